@@ -1,0 +1,27 @@
+import type { HttpBindings } from '@hono/node-server';
+import { Hono } from 'hono';
+import { cors } from 'hono/cors';
+import { createApp } from '../src/app.ts';
+import type { Dependencies } from '../src/dependencies.ts';
+import { createFaultRouter } from './faults.ts';
+import { devFeatures } from './features/index.ts';
+import type { ReceivedMail } from './mailServer.ts';
+
+/** The real app behind CORS (for the browser preview), fault injection and the `/dev` routes. */
+export function createDevApp(dependencies: Dependencies, receivedMail: ReceivedMail[]) {
+  const app = createApp(dependencies);
+  const devApp = new Hono<{ Bindings: HttpBindings }>();
+
+  devApp.use(cors({ exposeHeaders: ['Retry-After'], maxAge: 3600 }));
+  devApp.route('/', createFaultRouter());
+  devApp.get('/dev/mail', (c) => {
+    const recipient = c.req.query('to');
+    return c.json(receivedMail.filter((mail) => !recipient || mail.to === recipient));
+  });
+  for (const feature of devFeatures) {
+    if (feature.createRouter) devApp.route('/dev', feature.createRouter(dependencies));
+  }
+  devApp.all('*', (c) => app.fetch(c.req.raw, c.env));
+
+  return devApp;
+}

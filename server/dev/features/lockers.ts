@@ -1,0 +1,3 @@
+import type { DevFeature } from './devFeature.ts';
+
+export const lockersFeature: DevFeature = {};

@@ -1,0 +1,73 @@
+CREATE TYPE "public"."language" AS ENUM('en', 'tr');--> statement-breakpoint
+CREATE TYPE "public"."legacy_source" AS ENUM('none', 'telegram', 'philately');--> statement-breakpoint
+CREATE TYPE "public"."theme" AS ENUM('light', 'dark', 'system');--> statement-breakpoint
+CREATE TYPE "public"."operator_scope" AS ENUM('tracking', 'lockers', 'shop', 'telegrams', 'consignments', 'payments', 'metrics');--> statement-breakpoint
+CREATE TYPE "public"."shipment_status" AS ENUM('accepted', 'in_transit', 'at_branch', 'out_for_delivery', 'in_locker', 'delivered', 'returned', 'unknown');--> statement-breakpoint
+CREATE TABLE "idempotency_records" (
+	"request_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"encrypted_response" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "auth_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"name" text NOT NULL,
+	"phone" text NOT NULL,
+	"password_hash" text,
+	"legacy_source" "legacy_source" DEFAULT 'none' NOT NULL,
+	"language" "language" NOT NULL,
+	"theme" "theme" DEFAULT 'system' NOT NULL,
+	"email_verified_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "operator_keys" (
+	"name" text PRIMARY KEY NOT NULL,
+	"key_hash" text NOT NULL,
+	"scopes" "operator_scope"[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "operator_keys_keyHash_unique" UNIQUE("key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "shipments" (
+	"tracking_no" text PRIMARY KEY NOT NULL,
+	"status" "shipment_status" DEFAULT 'unknown' NOT NULL,
+	"last_update" timestamp (3) with time zone NOT NULL,
+	"origin_country" text,
+	"origin_province" text,
+	"destination_country" text,
+	"destination_province" text,
+	"estimated_delivery_date" date
+);
+--> statement-breakpoint
+CREATE TABLE "tracking_events" (
+	"tracking_no" text NOT NULL,
+	"time" timestamp (3) with time zone NOT NULL,
+	"code" text NOT NULL,
+	"place" text NOT NULL,
+	"description" text,
+	CONSTRAINT "tracking_events_tracking_no_time_code_pk" PRIMARY KEY("tracking_no","time","code")
+);
+--> statement-breakpoint
+ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracking_events" ADD CONSTRAINT "tracking_events_tracking_no_shipments_tracking_no_fk" FOREIGN KEY ("tracking_no") REFERENCES "public"."shipments"("tracking_no") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "idempotency_records_user_id_index" ON "idempotency_records" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "auth_tokens_user_id_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "auth_tokens_expires_at_index" ON "auth_tokens" USING btree ("expires_at");

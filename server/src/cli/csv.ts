@@ -1,0 +1,131 @@
+import { isUtf8 } from 'node:buffer';
+import { readFile } from 'node:fs/promises';
+import { parse } from 'csv-parse/sync';
+import { z } from 'zod';
+import { foldForSearch } from '../i18n/turkishText.ts';
+import { describeIssues, validationMessages } from '../i18n/validationMessages.ts';
+import { MoneyInputSchema } from '../values/money.ts';
+import { findUnstorableText } from '../values/text.ts';
+
+const MAX_REPORTED_ISSUE_COUNT = 50;
+
+const DecimalTextSchema = z.string().transform((text) => text.replace(',', '.'));
+
+/** A number with a decimal point or comma, and no thousands separator. */
+export const CsvNumberSchema = DecimalTextSchema.pipe(
+  z.string().regex(/^-?\d+(\.\d+)?$/),
+).transform(Number);
+
+/** An amount of lira with a decimal point or comma, parsed to kuruş. */
+export const CsvMoneySchema = DecimalTextSchema.pipe(MoneyInputSchema);
+
+export interface CsvIssue {
+  /** As a spreadsheet shows it: the header is row 1. */
+  rowNumber: number;
+  column: string;
+  message: string;
+}
+
+export class CsvImportError extends Error {
+  constructor(readonly issues: CsvIssue[]) {
+    const lines = issues
+      .slice(0, MAX_REPORTED_ISSUE_COUNT)
+      .map(({ rowNumber, column, message }) => `Row ${rowNumber}, column ${column}: ${message}`);
+    super([`Nothing was imported. Errors: ${issues.length}`, ...lines].join('\n'));
+  }
+}
+
+export type CsvRow<Schema extends z.ZodObject> = z.output<Schema> & { rowNumber: number };
+
+interface CsvOptions<Schema extends z.ZodObject> {
+  /** Columns whose combined values must differ in every row. */
+  uniqueColumns?: (keyof z.output<Schema> & string)[];
+}
+
+/** Makes `Postal Code`, `POSTAL_CODE` and `postalCode` equal. */
+const normalizeHeader = (header: string) => foldForSearch(header).replace(/[ _-]/g, '');
+
+/** Returns the non-empty rows. Turkish Excel writes `;`, and UTF-8 with a BOM or Windows-1254. */
+function splitRecords(content: Buffer) {
+  const text = new TextDecoder(isUtf8(content) ? 'utf-8' : 'windows-1254').decode(content);
+  const records = parse(text, {
+    delimiter: /[;,\t]/.exec(text)?.[0] ?? ',',
+    record_delimiter: ['\r\n', '\n'],
+    relax_column_count: true,
+    relax_quotes: true,
+  });
+  return records
+    .map((cells, index) => ({ cells: cells.map((cell) => cell.trim()), rowNumber: index + 1 }))
+    .filter(({ cells }) => cells.some(Boolean));
+}
+
+function findColumnIndexes(rowSchema: z.ZodObject, headerCells: string[], rowNumber: number) {
+  const headers = headerCells.map(normalizeHeader);
+  const columns = Object.entries(rowSchema.shape).map(([column, schema]) => ({
+    column,
+    index: headers.indexOf(normalizeHeader(column)),
+    isRequired: !z.safeParse(schema, undefined).success,
+  }));
+  const issues = columns
+    .filter(({ index, isRequired }) => index === -1 && isRequired)
+    .map(({ column }) => ({ rowNumber, column, message: 'The header has no such column.' }));
+  if (issues.length > 0) throw new CsvImportError(issues);
+  return columns;
+}
+
+/**
+ * Validates every row against `rowSchema`, whose keys are the column names; an empty cell is
+ * `undefined`. Throws a `CsvImportError` with the issues of all rows.
+ */
+export function parseCsv<Schema extends z.ZodObject>(
+  content: Buffer,
+  rowSchema: Schema,
+  { uniqueColumns }: CsvOptions<Schema> = {},
+): CsvRow<Schema>[] {
+  const [header, ...records] = splitRecords(content);
+  if (!header || records.length === 0) throw new Error('The file has no rows below its header.');
+  const columns = findColumnIndexes(rowSchema, header.cells, header.rowNumber);
+  const rows: CsvRow<Schema>[] = [];
+  const issues: CsvIssue[] = [];
+  const rowNumbersByKey = new Map<string, number>();
+
+  for (const { cells, rowNumber } of records) {
+    const addIssue = (column: string, message: string) =>
+      issues.push({ rowNumber, column, message });
+    // An unquoted decimal comma in a comma-separated file shifts every later cell.
+    if (cells.slice(header.cells.length).some(Boolean)) {
+      addIssue(String(header.cells.length + 1), 'The row has more cells than the header.');
+      continue;
+    }
+    const values = Object.fromEntries(
+      columns.map(({ column, index }) => [column, cells[index] || undefined]),
+    );
+    const unstorablePath = findUnstorableText(values);
+    if (unstorablePath) addIssue(unstorablePath.join(), validationMessages.invalidCharacters.en);
+
+    const result = rowSchema.safeParse(values);
+    if (!result.success) {
+      const messages = Object.entries(describeIssues(result.error.issues));
+      for (const [column, text] of messages) addIssue(column, text.en);
+      continue;
+    }
+    rows.push({ ...result.data, rowNumber });
+
+    if (!uniqueColumns) continue;
+    const key = JSON.stringify(uniqueColumns.map((column) => result.data[column]));
+    const firstRowNumber = rowNumbersByKey.get(key);
+    if (firstRowNumber) addIssue(uniqueColumns.join(', '), `Repeats row ${firstRowNumber}.`);
+    else rowNumbersByKey.set(key, rowNumber);
+  }
+
+  if (issues.length > 0) throw new CsvImportError(issues);
+  return rows;
+}
+
+export async function readCsvFile<Schema extends z.ZodObject>(
+  path: string,
+  rowSchema: Schema,
+  options?: CsvOptions<Schema>,
+): Promise<CsvRow<Schema>[]> {
+  return parseCsv(await readFile(path), rowSchema, options);
+}

@@ -1,0 +1,43 @@
+import type { Context } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import { translate, type Language } from '../i18n/language.ts';
+import type { FieldMessages } from '../i18n/validationMessages.ts';
+import { ApiError, commonProblems } from './problems.ts';
+import type { AppEnv } from './router.ts';
+
+function toApiError(error: Error): ApiError {
+  if (error instanceof ApiError) return error;
+  // Hono's validators throw these for a body that they cannot parse.
+  if (error instanceof HTTPException && error.status === 400) {
+    return new ApiError(commonProblems.malformed_request);
+  }
+  if (error instanceof HTTPException && error.status === 415) {
+    return new ApiError(commonProblems.unsupported_media_type);
+  }
+  return new ApiError(commonProblems.internal_error);
+}
+
+export function translateFieldMessages(messages: FieldMessages, language: Language) {
+  return Object.entries(messages).map(([field, text]) => ({ field, message: text[language] }));
+}
+
+/** Answers with an RFC 9457 problem. An unexpected error's message goes to the log only. */
+export function handleError(error: Error, c: Context<AppEnv>): Response {
+  const { dependencies, language, requestId } = c.var;
+  const { problem, options } = toApiError(error);
+  if (problem === commonProblems.internal_error) {
+    dependencies.logger.error({ error, requestId }, 'Request failed');
+  }
+  if (problem.status === 401) c.header('WWW-Authenticate', 'Bearer');
+  if (options.retryAfterSeconds) c.header('Retry-After', String(options.retryAfterSeconds));
+
+  const body = {
+    ...options.extensions,
+    status: problem.status,
+    code: problem.code,
+    detail: translate(problem, language, options.parameters),
+    errors: options.errors && translateFieldMessages(options.errors, language),
+    requestId,
+  };
+  return c.json(body, problem.status, { 'Content-Type': 'application/problem+json' });
+}

@@ -1,0 +1,30 @@
+import type { Transaction } from '../database/client.ts';
+import type { Dependencies } from '../dependencies.ts';
+import type { Router } from '../http/router.ts';
+import type { Job, RecurringJob } from '../jobs/job.ts';
+
+export interface CliCommand {
+  /** The name and arguments, such as `import-tariff <file>`. */
+  usage: string;
+  description: string;
+  /** Returns the text to print. */
+  run(dependencies: Dependencies, ...commandArguments: string[]): Promise<string>;
+}
+
+/** What a feature contributes to the server. */
+export interface ServerModule {
+  routers?: Router[];
+  /** Raises the body size limit, in bytes, by Hono path pattern such as `/products/:id`. */
+  bodyLimits?: Record<string, number>;
+  jobs?: Job[];
+  recurringJobs?: RecurringJob[];
+  commands?: CliCommand[];
+  /** Runs after the migrations on every start, so it must be idempotent. */
+  loadReferenceData?(dependencies: Dependencies): Promise<void>;
+  /** Runs in the transaction that deletes an account, before the `users` row is deleted. */
+  deleteMemberData?(
+    dependencies: Dependencies,
+    transaction: Transaction,
+    userId: string,
+  ): Promise<void>;
+}

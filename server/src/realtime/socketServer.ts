@@ -1,0 +1,108 @@
+import type { Server as HttpServer } from 'node:http';
+import { Server, type Socket } from 'socket.io';
+import { z } from 'zod';
+import type { Dependencies } from '../dependencies.ts';
+import type { Stoppable } from '../lifecycle.ts';
+import { findMemberByToken } from '../modules/auth/authTokens.ts';
+import { hashToken } from '../values/secrets.ts';
+import { startListener } from './listener.ts';
+import type { RealtimeMessage } from './publish.ts';
+
+const MAX_SUBSCRIPTION_COUNT = 150;
+const MAX_MESSAGE_BYTES = 16 * 1024;
+
+const SubscriptionSchema = z.array(z.string().max(64)).max(MAX_SUBSCRIPTION_COUNT);
+
+const SHIPMENT_ROOM_PREFIX = 'shipment:';
+const getShipmentRoom = (trackingNo: string) => SHIPMENT_ROOM_PREFIX + trackingNo;
+const getMemberRoom = (userId: string) => `member:${userId}`;
+const getTokenRoom = (tokenHash: string) => `token:${tokenHash}`;
+
+/** A socket without a token is a guest's. Returns whether the socket may connect. */
+async function authenticateSocket(dependencies: Dependencies, socket: Socket): Promise<boolean> {
+  const token: unknown = socket.handshake.auth.token;
+  if (!token) return true;
+  if (typeof token !== 'string') return false;
+  const member = await findMemberByToken(dependencies, token);
+  if (!member) return false;
+  await socket.join([getMemberRoom(member.id), getTokenRoom(hashToken(token))]);
+  return true;
+}
+
+/** Replaces the socket's subscriptions. An invalid list leaves them unchanged. */
+function replaceSubscriptions(socket: Socket, trackingNumbers: unknown) {
+  const result = SubscriptionSchema.safeParse(trackingNumbers);
+  if (!result.success) return { ok: false, maxCount: MAX_SUBSCRIPTION_COUNT };
+  const rooms = new Set(result.data.map(getShipmentRoom));
+  for (const room of socket.rooms) {
+    if (room.startsWith(SHIPMENT_ROOM_PREFIX) && !rooms.has(room)) void socket.leave(room);
+  }
+  void socket.join([...rooms]);
+  return { ok: true };
+}
+
+function deliverMessage(io: Server, message: RealtimeMessage): void {
+  switch (message.type) {
+    case 'shipment:update': {
+      // Most shipments have no subscriber, and `emit` encodes its packet regardless.
+      const room = getShipmentRoom(message.update.trackingNo);
+      if (io.sockets.adapter.rooms.has(room)) io.to(room).emit(message.type, message.update);
+      break;
+    }
+    case 'locker:update':
+      io.to(getMemberRoom(message.userId)).emit(message.type, message.update);
+      break;
+    case 'disconnectMember':
+      io.in(getMemberRoom(message.userId))
+        .except(message.exceptTokenHash ? getTokenRoom(message.exceptTokenHash) : [])
+        .disconnectSockets(true);
+      break;
+    case 'disconnectToken':
+      io.in(getTokenRoom(message.tokenHash)).disconnectSockets(true);
+      break;
+  }
+}
+
+export async function startRealtime(
+  dependencies: Dependencies,
+  httpServer: HttpServer,
+): Promise<Stoppable> {
+  const io = new Server(httpServer, {
+    // Long polling would need sticky sessions across instances.
+    transports: ['websocket'],
+    maxHttpBufferSize: MAX_MESSAGE_BYTES,
+    serveClient: false,
+  });
+
+  io.use((socket, next) => {
+    authenticateSocket(dependencies, socket).then(
+      (isAllowed) => next(isAllowed ? undefined : new Error('unauthenticated')),
+      (error: unknown) => {
+        dependencies.logger.error({ error }, 'Socket authentication failed');
+        // Clients retry after a closed transport, but not after a refusal.
+        socket.conn.close();
+      },
+    );
+  });
+
+  io.on('connection', (socket) => {
+    socket.on('shipment:subscribe', (trackingNumbers: unknown, acknowledge: unknown) => {
+      const result = replaceSubscriptions(socket, trackingNumbers);
+      if (typeof acknowledge === 'function') acknowledge(result);
+    });
+  });
+
+  const listener = await startListener(dependencies, {
+    onMessage: (message) => deliverMessage(io, message),
+    // Updates and revocations were missed. A client whose transport closes reconnects by itself,
+    // which authenticates it again and makes it refetch.
+    onReconnect: () => io.sockets.sockets.forEach((socket) => socket.conn.close()),
+  });
+
+  return {
+    async stop() {
+      await listener.stop();
+      await io.close();
+    },
+  };
+}
