@@ -1,0 +1,5 @@
+export * from './metrics';
+export * from './palettes';
+export * from './themeContext';
+export * from './typeScale';
+export * from './useGutter';

@@ -1,0 +1,26 @@
+import type { TextStyle } from 'react-native';
+
+export const fontFamilies = {
+  title: 'PlusJakartaSans_700Bold',
+  regular: 'Montserrat_500Medium',
+  strong: 'Montserrat_600SemiBold',
+} as const;
+
+export const typeScale = {
+  display: { fontFamily: fontFamilies.title, fontSize: 38, lineHeight: 48 },
+  title: { fontFamily: fontFamilies.title, fontSize: 28, lineHeight: 36 },
+  subtitle: { fontFamily: fontFamilies.title, fontSize: 22, lineHeight: 30 },
+  heading: { fontFamily: fontFamilies.title, fontSize: 18, lineHeight: 26 },
+  body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 24 },
+  bodyStrong: { fontFamily: fontFamilies.strong, fontSize: 16, lineHeight: 24 },
+  small: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20 },
+  smallStrong: { fontFamily: fontFamilies.strong, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 17 },
+  captionStrong: { fontFamily: fontFamilies.strong, fontSize: 12, lineHeight: 17 },
+  tabLabel: { fontFamily: fontFamilies.strong, fontSize: 11, lineHeight: 16 },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typeScale;
+
+/** Text follows the system text size up to 200%. */
+export const MAX_FONT_SCALE = 2;
