@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+
+import { NetworkError } from './errors';
+
+const STALE_TIME_MS = 15_000;
+const PERSIST_THROTTLE_MS = 250;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        // A network failure marks the app offline, so this retry waits for the connection.
+        retry: (failureCount, error) => error instanceof NetworkError && failureCount < 1,
+        retryDelay: 0,
+      },
+      // An action either happens now or fails visibly; it is never queued for later.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/** Spread into a query that must be readable offline. Never use it for a secret. */
+export const offlineQueryOptions = { meta: { isPersisted: true }, gcTime: Infinity };
+
+export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'queryCache',
+    throttleTime: PERSIST_THROTTLE_MS,
+  }),
+  // Change it when the shape of a persisted response changes.
+  buster: '1',
+  maxAge: Infinity,
+  dehydrateOptions: {
+    shouldDehydrateQuery: (query) =>
+      query.meta?.isPersisted === true && query.state.data !== undefined,
+    shouldDehydrateMutation: () => false,
+  },
+  hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+};

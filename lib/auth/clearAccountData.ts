@@ -1,0 +1,18 @@
+import type { QueryFilters } from '@tanstack/react-query';
+
+import { clearRecentNumbers } from '@/lib/tracking/recentNumbersStore';
+import { resetTrackingInput } from '@/lib/tracking/trackingInputStore';
+
+import type { SessionDependencies } from './session';
+
+/** Removes everything that the phone holds for an account. */
+export async function clearAccountData(
+  { queryClient }: SessionDependencies,
+  accountId: string,
+): Promise<void> {
+  const accountQueries: QueryFilters = { predicate: ({ queryKey }) => queryKey[1] === accountId };
+  await queryClient.cancelQueries(accountQueries);
+  queryClient.removeQueries(accountQueries);
+  clearRecentNumbers();
+  resetTrackingInput();
+}

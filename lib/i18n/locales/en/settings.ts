@@ -1,0 +1,8 @@
+export const settings = {
+  title: 'Settings',
+  language: 'Language',
+  // Each language is named in itself, so that its speakers can find it.
+  languageNames: { en: 'English', tr: 'Türkçe' },
+  theme: 'Theme',
+  themes: { light: 'Light', dark: 'Dark', system: 'Same as phone' },
+};

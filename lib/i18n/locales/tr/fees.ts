@@ -1,0 +1,3 @@
+import type { fees as english } from '../en/fees';
+
+export const fees: typeof english = {};

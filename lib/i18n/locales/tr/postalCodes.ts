@@ -1,0 +1,3 @@
+import type { postalCodes as english } from '../en/postalCodes';
+
+export const postalCodes: typeof english = {};

@@ -1,0 +1,3 @@
+import type { savedItems as english } from '../en/savedItems';
+
+export const savedItems: typeof english = {};

@@ -1,0 +1,3 @@
+import type { steps as english } from '../en/steps';
+
+export const steps: typeof english = {};

@@ -1,0 +1,3 @@
+import type { telegrams as english } from '../en/telegrams';
+
+export const telegrams: typeof english = {};

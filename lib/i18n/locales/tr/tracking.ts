@@ -1,0 +1,72 @@
+import type { tracking as english } from '../en/tracking';
+
+export const tracking: typeof english = {
+  title: 'Gönderi takibi',
+  numbersLabel: 'Takip numaraları',
+  numbersPlaceholder: 'Her satıra bir takip numarası',
+  paste: 'Yapıştır',
+  clipboardEmpty: 'Panoda yapıştırılacak metin yok.',
+  scan: 'Okut',
+  submit: 'Sorgula',
+  numberRequired: 'Bir takip numarası yazın, yapıştırın ya da okutun.',
+  tooMany:
+    'Tek seferde en fazla {{limit}} numara sorgulayabilirsiniz. Devam etmek için {{surplus}} numarayı silin.',
+  introTitle: 'Kargonuz nerede?',
+  introMessage:
+    'Tek seferde {{limit}} numaraya kadar sorgulayın. Gelen mesajı olduğu gibi yapıştırın, numarayı biz buluruz.',
+  recent: 'Son sorgular',
+  clearRecent: 'Geçmişi sil',
+  notFound: 'Bulunamadı',
+  notFoundHint: {
+    format: 'Takip numarası 10–20 harf ve rakamdan oluşur.',
+    typo: 'Rakamlardan biri yanlış yazılmış olabilir.',
+    unknown: 'Numarayı kontrol edin ya da daha sonra deneyin.',
+  },
+  trackAnother: 'Başka numara sorgula',
+
+  scannerTitle: 'Barkod okut',
+  scannerHint: 'Kamerayı barkoda ya da karekoda tutun. Art arda okutabilirsiniz.',
+  torchOn: 'Feneri aç',
+  torchOff: 'Feneri kapat',
+  scanOutcome: {
+    added: 'Listeye eklendi',
+    duplicate: 'Zaten listede',
+    invalid: 'Bu barkodda takip numarası yok',
+    limitReached: 'Liste dolu: tek seferde {{limit}} numara',
+  },
+  trackScanned_one: '{{count}} gönderiyi sorgula',
+  trackScanned_other: '{{count}} gönderiyi sorgula',
+  typeInstead: 'Numarayı elle yaz',
+  cameraDeniedTitle: 'Kamera izni kapalı',
+  cameraDeniedMessage:
+    'Turna kamerayı yalnızca barkod okumak için kullanır. Telefon ayarlarından izin verin ya da numarayı elle yazın.',
+
+  shipmentTitle: 'Gönderi',
+  copyNumber: 'Takip numarasını kopyala',
+  shareMessage: '{{trackingNo}} numaralı gönderiyi Turna’dan takip edin: {{url}}',
+  expectedToday: 'Tahmini teslimat bugün',
+  expectedOn: 'Tahmini teslimat {{date}}',
+  lastUpdate: 'Son hareket {{time}}',
+  history: 'Hareketler',
+  noEvents: 'Gönderi kargoya verildiğinde hareketleri burada görünecek.',
+  status: {
+    unknown: 'Kargoya verilmesi bekleniyor',
+    accepted: 'Kabul edildi',
+    in_transit: 'Yolda',
+    at_branch: 'Şubede',
+    out_for_delivery: 'Dağıtımda',
+    in_locker: 'Kargo dolabında',
+    delivered: 'Teslim edildi',
+    returned: 'Göndericiye iade edildi',
+  },
+  shortStatus: {
+    unknown: 'Bekleniyor',
+    accepted: 'Kabul edildi',
+    in_transit: 'Yolda',
+    at_branch: 'Şubede',
+    out_for_delivery: 'Dağıtımda',
+    in_locker: 'Dolapta',
+    delivered: 'Teslim edildi',
+    returned: 'İade edildi',
+  },
+};

@@ -1,0 +1,71 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { io } from 'socket.io-client';
+
+import { useApiUrl } from '@/lib/api/ApiProvider';
+import { useAuthStore } from '@/lib/auth/authStore';
+import { useIsOnline } from '@/lib/connectivity/connectivityStore';
+import { useIsForeground } from '@/lib/device/appState';
+
+import { getFollowedTrackingNumbers, useFollowedShipmentsStore } from './followedShipments';
+import { refreshResources, type LiveEventType } from './refreshResources';
+
+export const SOCKET_EVENT_TYPES: LiveEventType[] = ['shipment:update', 'locker:update'];
+
+/** A burst of events, such as a sorted batch of the member's parcels, causes one refetch. */
+const REFRESH_DELAY_MS = 100;
+
+/** Keeps a socket open while the app is in the foreground. Returns whether it is connected. */
+export function useSocketUpdates(): boolean {
+  const apiUrl = useApiUrl();
+  const queryClient = useQueryClient();
+  const token = useAuthStore((state) => state.token);
+  const isFollowingShipments = useFollowedShipmentsStore((state) => state.groups.length > 0);
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const [isConnected, setIsConnected] = useState(false);
+  const isNeeded = isOnline && isForeground && (token !== null || isFollowingShipments);
+
+  useEffect(() => {
+    if (!isNeeded) return;
+    const socket = io(apiUrl, { transports: ['websocket'], auth: token ? { token } : {} });
+    const refreshTimers = new Map<LiveEventType, ReturnType<typeof setTimeout>>();
+
+    const scheduleRefresh = (eventType: LiveEventType) => {
+      if (refreshTimers.has(eventType)) return;
+      const refresh = () => {
+        refreshTimers.delete(eventType);
+        refreshResources(queryClient, [eventType]);
+      };
+      refreshTimers.set(eventType, setTimeout(refresh, REFRESH_DELAY_MS));
+    };
+    const subscribe = (onAcknowledged: () => void = () => undefined) => {
+      if (socket.connected) {
+        socket.emit('shipment:subscribe', getFollowedTrackingNumbers(), onAcknowledged);
+      }
+    };
+
+    for (const eventType of SOCKET_EVENT_TYPES) {
+      socket.on(eventType, () => scheduleRefresh(eventType));
+    }
+    socket.on('connect', () => {
+      setIsConnected(true);
+      // Events that were sent before the subscription took effect are not replayed.
+      subscribe(() => SOCKET_EVENT_TYPES.forEach(scheduleRefresh));
+    });
+    socket.on('disconnect', (reason) => {
+      setIsConnected(false);
+      // The server drops a socket whose token was revoked; the refetch then meets the 401.
+      if (reason === 'io server disconnect') SOCKET_EVENT_TYPES.forEach(scheduleRefresh);
+    });
+    const unsubscribeFromStore = useFollowedShipmentsStore.subscribe(() => subscribe());
+
+    return () => {
+      unsubscribeFromStore();
+      socket.disconnect();
+      refreshTimers.forEach((timer) => clearTimeout(timer));
+    };
+  }, [apiUrl, isNeeded, queryClient, token]);
+
+  return isConnected;
+}

@@ -1,0 +1,4 @@
+/** The server's input limits, repeated for instant feedback. A test compares them with OpenAPI. */
+export const limits = {
+  trackingBatchSize: 20,
+} as const;
