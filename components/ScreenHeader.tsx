@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { sizes } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+// Headers do not scroll away, so they grow less than body text does.
+const MAX_HEADER_FONT_SCALE = 1.3;
+
+type Props = { title: string; actions?: ReactNode; onBack?: () => void };
+
+export function TabHeader({ title, actions }: Props) {
+  return (
+    <Row gap="sm" style={styles.header}>
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {actions}
+    </Row>
+  );
+}
+
+export function StackHeader({ title, actions, onBack }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row gap="sm" style={styles.header}>
+      <IconButton
+        icon="chevron-back"
+        label={t('common.back')}
+        onPress={onBack ?? (() => navigation.goBack())}
+      />
+      <Text
+        role="heading"
+        variant="heading"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <Row gap="sm" justify="flex-end" style={styles.actions}>
+        {actions}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: sizes.touchTarget },
+  title: { flex: 1 },
+  actions: { minWidth: sizes.touchTarget },
+});

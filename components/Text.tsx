@@ -1,0 +1,20 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { MAX_FONT_SCALE, typeScale, useColors, type ColorName, type TextVariant } from '@/theme';
+
+export type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+};
+
+export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typeScale[variant], { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}

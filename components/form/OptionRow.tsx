@@ -1,0 +1,58 @@
+import { playHaptic } from '@/lib/device/haptics';
+import { createThemedStyles, radius, space } from '@/theme';
+
+import { Icon, type IconName } from '../Icon';
+import { Column } from '../Stack';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+export type Option<Value extends string = string> = {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconName;
+};
+
+type Props = Omit<Option, 'value'> & { isSelected: boolean; onPress: () => void };
+
+/** One choice of a single-choice list. */
+export function OptionRow({ label, description, icon, isSelected, onPress }: Props) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => {
+        playHaptic('selection');
+        onPress();
+      }}
+      style={[styles.row, isSelected && styles.selected]}
+    >
+      {icon && <Icon name={icon} color={isSelected ? 'brand' : 'textSecondary'} />}
+      <Column fill>
+        <Text variant={isSelected ? 'bodyStrong' : 'body'} color={isSelected ? 'brand' : 'text'}>
+          {label}
+        </Text>
+        {description ? (
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        ) : null}
+      </Column>
+      {isSelected && <Icon name="checkmark-circle" color="brand" />}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 52,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.field,
+  },
+  selected: { backgroundColor: colors.brandTint },
+}));
