@@ -1,0 +1,43 @@
+import { NavigationContainer } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
+import { useState } from 'react';
+
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { createQueryClient } from '@/lib/api/queryClient';
+import type { AppServices } from '@/lib/services/AppServices';
+
+import { AppEffects } from './AppEffects';
+import { AppProviders, Overlays } from './AppProviders';
+import { linking } from './navigation/linking';
+import { RootStack } from './navigation/RootStack';
+import { useNavigationTheme } from './navigation/useNavigationTheme';
+import { useStartup } from './useStartup';
+
+void SplashScreen.preventAutoHideAsync();
+
+type Props = { services: AppServices; apiUrl: string };
+
+export function App({ services, apiUrl }: Props) {
+  const [queryClient] = useState(createQueryClient);
+  const isReady = useStartup(services);
+  if (!isReady) return null;
+
+  return (
+    <AppProviders services={services} apiUrl={apiUrl} queryClient={queryClient}>
+      <ErrorBoundary>
+        <Navigation />
+      </ErrorBoundary>
+    </AppProviders>
+  );
+}
+
+function Navigation() {
+  return (
+    <NavigationContainer linking={linking} theme={useNavigationTheme()} onReady={SplashScreen.hide}>
+      <Overlays>
+        <RootStack />
+        <AppEffects />
+      </Overlays>
+    </NavigationContainer>
+  );
+}

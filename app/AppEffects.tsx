@@ -1,0 +1,11 @@
+import { useQuerySync } from '@/lib/api/useQuerySync';
+import { useConnectivityMonitor } from '@/lib/connectivity/useConnectivityMonitor';
+import { useLiveUpdates } from '@/lib/realtime/useLiveUpdates';
+
+/** Runs the work that goes on behind every screen. Renders nothing. */
+export function AppEffects() {
+  useConnectivityMonitor();
+  useLiveUpdates();
+  useQuerySync();
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { RouteDefinition } from '@/app/navigation/types';
+
+export type FeesRouteParams = {
+  FeeCalculator: undefined;
+};
+
+export const feesRoutes: RouteDefinition[] = [];

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SearchField } from '@/components/form/SearchField';
+import { IconButton } from '@/components/IconButton';
+import { resetTrackingInput, submitTrackingText } from '@/lib/tracking/trackingInputStore';
+
+export function HomeTrackingField() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [text, setText] = useState('');
+  const hasText = text.trim() !== '';
+
+  const track = () => {
+    submitTrackingText(text);
+    setText('');
+    navigation.navigate('Track');
+  };
+  const scan = () => {
+    resetTrackingInput();
+    navigation.navigate('Scanner');
+  };
+
+  return (
+    <SearchField
+      label={t('home.trackingNumber')}
+      autoCapitalize="characters"
+      value={text}
+      onChangeText={setText}
+      onSubmitEditing={track}
+      trailing={
+        <IconButton
+          variant="primary"
+          icon={hasText ? 'arrow-forward' : 'barcode-outline'}
+          label={hasText ? t('home.trackTyped') : t('tracking.scan')}
+          onPress={hasText ? track : scan}
+        />
+      }
+    />
+  );
+}

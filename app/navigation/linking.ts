@@ -1,0 +1,21 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+
+import { stackRoutes } from './stackRoutes';
+import { tabRoutes } from './tabRoutes';
+import type { StackParams } from './types';
+
+function collectPaths(routes: { name: string; path?: string }[]): Record<string, string> {
+  return Object.fromEntries(
+    routes.flatMap(({ name, path }) => (path === undefined ? [] : [[name, path]])),
+  );
+}
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: [createURL('/'), 'turna://'],
+  config: {
+    // A link opened from a cold start has Home behind it.
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: collectPaths(tabRoutes) }, ...collectPaths(stackRoutes) },
+  },
+};

@@ -1,0 +1,19 @@
+import type { ComponentType } from 'react';
+
+import { HomeScreen } from '@/app/home/HomeScreen';
+import type { IconName } from '@/components/Icon';
+
+import type { TabParams } from './types';
+
+export type TabDefinition = {
+  name: keyof TabParams;
+  component: ComponentType;
+  path: string;
+  icon: IconName;
+  selectedIcon: IconName;
+  isMemberOnly?: boolean;
+};
+
+export const tabRoutes: TabDefinition[] = [
+  { name: 'Home', component: HomeScreen, path: '', icon: 'home-outline', selectedIcon: 'home' },
+];
