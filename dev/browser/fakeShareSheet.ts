@@ -1,0 +1,11 @@
+import { showToast } from '@/components/Toast';
+import type { ShareSheet } from '@/lib/services/AppServices';
+
+/** Shows what would be shared, and keeps it in `preview.sharedText` for end-to-end tests. */
+export const fakeShareSheet: ShareSheet = {
+  shareText(message) {
+    localStorage.setItem('preview.sharedText', message);
+    showToast({ message, kind: 'info' });
+    return Promise.resolve();
+  },
+};
