@@ -2,6 +2,7 @@ CREATE TYPE "public"."language" AS ENUM('en', 'tr');--> statement-breakpoint
 CREATE TYPE "public"."legacy_source" AS ENUM('none', 'telegram', 'philately');--> statement-breakpoint
 CREATE TYPE "public"."theme" AS ENUM('light', 'dark', 'system');--> statement-breakpoint
 CREATE TYPE "public"."operator_scope" AS ENUM('tracking', 'lockers', 'shop', 'telegrams', 'consignments', 'payments', 'metrics');--> statement-breakpoint
+CREATE TYPE "public"."service_point_type" AS ENUM('office', 'branch', 'atm', 'locker');--> statement-breakpoint
 CREATE TYPE "public"."shipment_status" AS ENUM('accepted', 'in_transit', 'at_branch', 'out_for_delivery', 'in_locker', 'delivered', 'returned', 'unknown');--> statement-breakpoint
 CREATE TABLE "idempotency_records" (
 	"request_hash" text PRIMARY KEY NOT NULL,
@@ -44,6 +45,22 @@ CREATE TABLE "operator_keys" (
 	CONSTRAINT "operator_keys_keyHash_unique" UNIQUE("key_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "service_points" (
+	"id" text PRIMARY KEY NOT NULL,
+	"type" "service_point_type" NOT NULL,
+	"name" text NOT NULL,
+	"address_line" text NOT NULL,
+	"postal_code" text NOT NULL,
+	"district" text NOT NULL,
+	"province" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"opening_hours" jsonb NOT NULL,
+	"is_listed" boolean DEFAULT true NOT NULL,
+	"revision" bigserial NOT NULL,
+	CONSTRAINT "service_points_coordinates" CHECK ("service_points"."lat" between -90 and 90 and "service_points"."lng" between -180 and 180)
+);
+--> statement-breakpoint
 CREATE TABLE "shipments" (
 	"tracking_no" text PRIMARY KEY NOT NULL,
 	"status" "shipment_status" DEFAULT 'unknown' NOT NULL,
@@ -70,4 +87,5 @@ ALTER TABLE "tracking_events" ADD CONSTRAINT "tracking_events_tracking_no_shipme
 CREATE INDEX "idempotency_records_user_id_index" ON "idempotency_records" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_id_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "auth_tokens_expires_at_index" ON "auth_tokens" USING btree ("expires_at");
+CREATE INDEX "auth_tokens_expires_at_index" ON "auth_tokens" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "service_points_revision_index" ON "service_points" USING btree ("revision");
