@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule.ts';
+import { archiveRouter } from './routes.ts';
 
-export const archiveModule: ServerModule = {};
+export const archiveModule: ServerModule = { routers: [archiveRouter] };
