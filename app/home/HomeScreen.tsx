@@ -4,17 +4,21 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
+import { useArchive } from '@/lib/api/archive';
 import { useMember } from '@/lib/auth/authStore';
 
 import { HomeTrackingField } from './HomeTrackingField';
+import { JoinBanner } from './JoinBanner';
 import { RecentShipments } from './RecentShipments';
 import { ServiceGrid } from './ServiceGrid';
+import { ShipmentsOnTheWay } from './ShipmentsOnTheWay';
 
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const member = useMember();
+  const { dataUpdatedAt } = useArchive();
   const title = member
     ? t('home.memberGreeting', { firstName: member.name.split(' ')[0] })
     : t('home.guestGreeting');
@@ -22,6 +26,7 @@ export function HomeScreen() {
   return (
     <Screen
       title={title}
+      updatedAt={dataUpdatedAt}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
       actions={
         <IconButton
@@ -33,7 +38,8 @@ export function HomeScreen() {
     >
       <HomeTrackingField />
       <ServiceGrid />
-      <RecentShipments />
+      {member ? <ShipmentsOnTheWay /> : <RecentShipments />}
+      {!member && <JoinBanner />}
     </Screen>
   );
 }

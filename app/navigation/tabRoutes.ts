@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { ArchiveScreen } from '@/app/archive/ArchiveScreen';
 import { HomeScreen } from '@/app/home/HomeScreen';
 import type { IconName } from '@/components/Icon';
 
@@ -16,4 +17,12 @@ export type TabDefinition = {
 
 export const tabRoutes: TabDefinition[] = [
   { name: 'Home', component: HomeScreen, path: '', icon: 'home-outline', selectedIcon: 'home' },
+  {
+    name: 'Archive',
+    component: ArchiveScreen,
+    path: 'archive',
+    icon: 'cube-outline',
+    selectedIcon: 'cube',
+    isMemberOnly: true,
+  },
 ];

@@ -8,8 +8,10 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useShareShipment } from '@/components/shipment/useShareShipment';
 import { DetailSkeleton } from '@/components/Skeleton';
+import { useArchive } from '@/lib/api/archive';
 import { useTrackingResults } from '@/lib/api/tracking';
 
+import { AddToArchiveButton, SavedEntryActions } from './ArchiveActions';
 import { getNotFoundReason } from './getNotFoundReason';
 import { ShipmentHero } from './ShipmentHero';
 import { ShipmentHistory } from './ShipmentHistory';
@@ -21,12 +23,19 @@ export function ShipmentDetailScreen({ route, navigation }: ScreenProps<'Shipmen
   const resultsQuery = useTrackingResults([trackingNo]);
   const shareShipment = useShareShipment();
   const shipment = resultsQuery.data?.[0]?.shipment;
+  const archiveEntry = useArchive().data?.find((entry) => entry.trackingNo === trackingNo);
+  const archiveActions = archiveEntry ? (
+    <SavedEntryActions entry={archiveEntry} />
+  ) : (
+    <AddToArchiveButton trackingNo={trackingNo} />
+  );
 
   return (
     <Screen
       title={t('tracking.shipmentTitle')}
       updatedAt={resultsQuery.dataUpdatedAt}
       onRefresh={resultsQuery.refetch}
+      footer={shipment && archiveActions}
       actions={
         shipment && (
           <IconButton
@@ -41,7 +50,7 @@ export function ShipmentDetailScreen({ route, navigation }: ScreenProps<'Shipmen
         {() =>
           shipment ? (
             <>
-              <ShipmentHero shipment={shipment} />
+              <ShipmentHero shipment={shipment} label={archiveEntry?.label} />
               <ShipmentHistory shipment={shipment} />
             </>
           ) : (

@@ -17,6 +17,15 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "archive_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"tracking_no" text NOT NULL,
+	"label" text,
+	"added_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "archive_entries_user_id_tracking_no_unique" UNIQUE("user_id","tracking_no")
+);
+--> statement-breakpoint
 CREATE TABLE "auth_tokens" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -82,10 +91,13 @@ CREATE TABLE "tracking_events" (
 );
 --> statement-breakpoint
 ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "archive_entries" ADD CONSTRAINT "archive_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "archive_entries" ADD CONSTRAINT "archive_entries_tracking_no_shipments_tracking_no_fk" FOREIGN KEY ("tracking_no") REFERENCES "public"."shipments"("tracking_no") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracking_events" ADD CONSTRAINT "tracking_events_tracking_no_shipments_tracking_no_fk" FOREIGN KEY ("tracking_no") REFERENCES "public"."shipments"("tracking_no") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotency_records_user_id_index" ON "idempotency_records" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "archive_entries_tracking_no_index" ON "archive_entries" USING btree ("tracking_no");--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_id_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "auth_tokens_expires_at_index" ON "auth_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "service_points_revision_index" ON "service_points" USING btree ("revision");

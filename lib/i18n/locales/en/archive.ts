@@ -1,1 +1,19 @@
-export const archive = {};
+export const archive = {
+  title: 'Archive',
+  search: 'Search by name or number',
+  emptyTitle: 'No saved shipments',
+  emptyMessage: 'Save a shipment and its latest status stays here, even offline.',
+  trackShipment: 'Track a shipment',
+  add: 'Add to archive',
+  addByNumber: 'Save a shipment',
+  oneNumberOnly: 'Enter one number at a time.',
+  saved: 'Saved to your archive',
+  removed: 'Removed from your archive',
+  label: 'Name',
+  optionalLabel: 'Name (optional)',
+  labelTitle: 'Name this shipment',
+  labelHint: 'Only you can see it.',
+  labelPlaceholder: 'Winter boots',
+  addLabel: 'Add name',
+  editLabel: 'Rename',
+};

@@ -14,5 +14,11 @@ export const home = {
     nearestPoint: 'Nearest point',
     postalCodes: 'Postal codes',
   },
+  onTheWay: 'On the way',
+  nothingOnTheWayTitle: 'Nothing on the way',
+  nothingOnTheWayMessage: 'Track a shipment and save it to follow it here.',
+  joinTitle: 'All your parcels in one place',
+  joinMessage: 'Save shipments, open lockers and send parcels without queuing.',
+  joinAction: 'Sign in or register',
   recentlyTracked: 'Recently tracked',
 };

@@ -22,5 +22,11 @@ export const home: typeof english = {
     nearestPoint: 'En yakın nokta',
     postalCodes: 'Posta kodları',
   },
+  onTheWay: 'Yoldakiler',
+  nothingOnTheWayTitle: 'Yolda gönderiniz yok',
+  nothingOnTheWayMessage: 'Sorgulayıp kaydettiğiniz gönderileri buradan izleyin.',
+  joinTitle: 'Tüm kargolarınız tek yerde',
+  joinMessage: 'Gönderilerinizi kaydedin, dolaptan teslim alın, sıra beklemeden gönderin.',
+  joinAction: 'Giriş yap veya üye ol',
   recentlyTracked: 'Son sorgulananlar',
 };
