@@ -6,7 +6,6 @@ import type { Stoppable } from '../lifecycle.ts';
 import { unwrapQueryError } from '../logger.ts';
 
 const CONCURRENCY = 8;
-const POOL_SIZE = 4;
 const RESTART_DELAY_MS = 2000;
 
 /** Drops graphile-worker's metadata, which includes payloads and whole error objects. */
@@ -34,7 +33,6 @@ function startRunner(dependencies: Dependencies) {
 
   return run({
     connectionString: config.databaseUrl,
-    maxPoolSize: POOL_SIZE,
     concurrency: CONCURRENCY,
     noHandleSignals: true,
     logger: createWorkerLogger(logger),

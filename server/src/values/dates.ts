@@ -30,19 +30,24 @@ export function addCalendarDays(date: string, dayCount: number): string {
   return toIstanbulDate(addDays(parseISO(date, { in: tz(BUSINESS_TIME_ZONE) }), dayCount));
 }
 
+// Constructing a formatter costs far more than using one.
+const createFormatters = (options: Intl.DateTimeFormatOptions) => ({
+  en: new Intl.DateTimeFormat(LOCALES.en, options),
+  tr: new Intl.DateTimeFormat(LOCALES.tr, options),
+});
+const dateFormatters = createFormatters({ dateStyle: 'long', timeZone: 'UTC' });
+const instantFormatters = createFormatters({
+  dateStyle: 'long',
+  timeStyle: 'short',
+  timeZone: BUSINESS_TIME_ZONE,
+});
+
 /** For mail and pages: `12 January 2027`. */
 export function formatDate(date: string, language: Language): string {
-  return new Date(date).toLocaleDateString(LOCALES[language], {
-    dateStyle: 'long',
-    timeZone: 'UTC',
-  });
+  return dateFormatters[language].format(new Date(date));
 }
 
 /** For mail and pages, in Istanbul time: `12 January 2027 at 14:30`. */
 export function formatInstant(instant: Date, language: Language): string {
-  return instant.toLocaleString(LOCALES[language], {
-    dateStyle: 'long',
-    timeStyle: 'short',
-    timeZone: BUSINESS_TIME_ZONE,
-  });
+  return instantFormatters[language].format(instant);
 }

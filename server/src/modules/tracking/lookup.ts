@@ -6,6 +6,8 @@ import { compareNewestFirst, eventTypes, findEventType } from './eventCodes.ts';
 import { isTrackingNo, type Shipment } from './schemas.ts';
 import type { ShipmentStatus } from './tables.ts';
 
+const MAX_EVENT_COUNT = 200;
+
 interface EventRecord {
   time: string;
   place: string;
@@ -45,6 +47,8 @@ const SHIPMENT_RECORD_SQL = `json_build_object(
       select ${toIsoText('time')} as time, place, code, description
       from tracking_events
       where tracking_events.tracking_no = shipments.tracking_no
+      order by tracking_events.time desc
+      limit ${MAX_EVENT_COUNT}
     ) as event
   )
 )`;

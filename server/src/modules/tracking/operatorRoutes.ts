@@ -1,0 +1,34 @@
+import { createRoute } from '@hono/zod-openapi';
+import { requireOperator } from '../../http/authentication.ts';
+import { jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import { createRouter } from '../../http/router.ts';
+import { ingestBatch } from './batches.ts';
+import {
+  IngestionRequestSchema,
+  IngestionResponseSchema,
+  ShipmentReportSchema,
+} from './operatorSchemas.ts';
+
+export const trackingOperatorRouter = createRouter();
+
+trackingOperatorRouter.openAPIRegistry.register('ShipmentReport', ShipmentReportSchema);
+
+trackingOperatorRouter.openapi(
+  createRoute({
+    method: 'post',
+    path: '/operator/shipments',
+    summary: 'Report shipments and their events',
+    description: 'Idempotent; events may arrive in any order.',
+    ...requireOperator('tracking'),
+    request: { body: jsonBody(IngestionRequestSchema) },
+    responses: {
+      200: jsonResponse(IngestionResponseSchema, 'One result per item, in request order.'),
+      ...problemResponses,
+    },
+  }),
+  async (c) => {
+    const { dependencies, language } = c.var;
+    const { shipments } = c.req.valid('json');
+    return c.json({ results: await ingestBatch(dependencies, shipments, language) }, 200);
+  },
+);
