@@ -6,6 +6,7 @@ import type { Dependencies } from '../src/dependencies.ts';
 import { createFaultRouter } from './faults.ts';
 import { devFeatures } from './features/index.ts';
 import type { ReceivedMail } from './mailServer.ts';
+import { supportPaymentPopup } from './paymentPopup.ts';
 
 /** The real app behind CORS (for the browser preview), fault injection and the `/dev` routes. */
 export function createDevApp(dependencies: Dependencies, receivedMail: ReceivedMail[]) {
@@ -21,6 +22,7 @@ export function createDevApp(dependencies: Dependencies, receivedMail: ReceivedM
   for (const feature of devFeatures) {
     if (feature.createRouter) devApp.route('/dev', feature.createRouter(dependencies));
   }
+  devApp.use('/payments/*', supportPaymentPopup);
   devApp.all('*', (c) => app.fetch(c.req.raw, c.env));
 
   return devApp;

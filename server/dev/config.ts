@@ -1,5 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import type { Config } from '../src/config.ts';
+import { createFakeBankConfig } from './fakeBank/state.ts';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/turna_dev';
 
@@ -32,14 +33,7 @@ export function createDevConfig(overrides: Partial<Config> = {}): Config {
       email: 'destek@turna.example',
       phone: '+90 312 000 00 00',
     },
-    bank: {
-      pageUrl: `${publicUrl}/dev/bank/fim/est3Dgate`,
-      apiUrl: `http://127.0.0.1:${port}/dev/bank/fim/api`,
-      clientId: '100100000',
-      storeKey: 'dev-store-key',
-      apiUsername: 'dev-api-user',
-      apiPassword: 'dev-api-password',
-    },
+    bank: createFakeBankConfig(`http://127.0.0.1:${port}/dev/bank`, `${publicUrl}/dev/bank`),
     ...overrides,
   };
 }

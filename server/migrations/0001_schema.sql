@@ -2,6 +2,9 @@ CREATE TYPE "public"."language" AS ENUM('en', 'tr');--> statement-breakpoint
 CREATE TYPE "public"."legacy_source" AS ENUM('none', 'telegram', 'philately');--> statement-breakpoint
 CREATE TYPE "public"."theme" AS ENUM('light', 'dark', 'system');--> statement-breakpoint
 CREATE TYPE "public"."operator_scope" AS ENUM('tracking', 'lockers', 'shop', 'telegrams', 'consignments', 'payments', 'metrics');--> statement-breakpoint
+CREATE TYPE "public"."payment_status" AS ENUM('pending', 'paid', 'declined', 'abandoned', 'timed_out', 'reversed');--> statement-breakpoint
+CREATE TYPE "public"."purchase_kind" AS ENUM('shop_order', 'telegram', 'consignment');--> statement-breakpoint
+CREATE TYPE "public"."refund_status" AS ENUM('pending', 'completed', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."service_point_type" AS ENUM('office', 'branch', 'atm', 'locker');--> statement-breakpoint
 CREATE TYPE "public"."shipment_status" AS ENUM('accepted', 'in_transit', 'at_branch', 'out_for_delivery', 'in_locker', 'delivered', 'returned', 'unknown');--> statement-breakpoint
 CREATE TABLE "idempotency_records" (
@@ -54,6 +57,36 @@ CREATE TABLE "operator_keys" (
 	CONSTRAINT "operator_keys_keyHash_unique" UNIQUE("key_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"purchase_kind" "purchase_kind" NOT NULL,
+	"purchase_id" uuid NOT NULL,
+	"user_id" uuid,
+	"amount_kurus" bigint NOT NULL,
+	"status" "payment_status" NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"next_check_at" timestamp (3) with time zone,
+	CONSTRAINT "payments_amount_check" CHECK ("payments"."amount_kurus" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reference" text NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"amount_kurus" bigint NOT NULL,
+	"status" "refund_status" NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone NOT NULL,
+	"error_code" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	CONSTRAINT "refunds_reference_unique" UNIQUE("reference"),
+	CONSTRAINT "refunds_paymentId_unique" UNIQUE("payment_id")
+);
+--> statement-breakpoint
 CREATE TABLE "service_points" (
 	"id" text PRIMARY KEY NOT NULL,
 	"type" "service_point_type" NOT NULL,
@@ -94,10 +127,19 @@ ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_user_id_us
 ALTER TABLE "archive_entries" ADD CONSTRAINT "archive_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "archive_entries" ADD CONSTRAINT "archive_entries_tracking_no_shipments_tracking_no_fk" FOREIGN KEY ("tracking_no") REFERENCES "public"."shipments"("tracking_no") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracking_events" ADD CONSTRAINT "tracking_events_tracking_no_shipments_tracking_no_fk" FOREIGN KEY ("tracking_no") REFERENCES "public"."shipments"("tracking_no") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotency_records_user_id_index" ON "idempotency_records" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "archive_entries_tracking_no_index" ON "archive_entries" USING btree ("tracking_no");--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_id_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "auth_tokens_expires_at_index" ON "auth_tokens" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "payments_purchase_id_index" ON "payments" USING btree ("purchase_id");--> statement-breakpoint
+CREATE INDEX "payments_user_id_index" ON "payments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "payments_next_check_at_index" ON "payments" USING btree ("next_check_at") WHERE "payments"."next_check_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_pending_per_purchase" ON "payments" USING btree ("purchase_id") WHERE "payments"."status" = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_paid_per_purchase" ON "payments" USING btree ("purchase_id") WHERE "payments"."status" = 'paid';--> statement-breakpoint
+CREATE INDEX "refunds_due_index" ON "refunds" USING btree ("next_attempt_at") WHERE "refunds"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "refunds_rejected_index" ON "refunds" USING btree ("created_at","id") WHERE "refunds"."status" = 'rejected';--> statement-breakpoint
 CREATE INDEX "service_points_revision_index" ON "service_points" USING btree ("revision");

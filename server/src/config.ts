@@ -25,6 +25,7 @@ const EnvironmentSchema = z.object({
   BANK_STORE_KEY: RequiredTextSchema,
   BANK_API_USERNAME: RequiredTextSchema,
   BANK_API_PASSWORD: RequiredTextSchema,
+  BANK_TIMEOUT_MS: z.coerce.number().int().min(100).max(30_000).default(8000),
 });
 
 export type Config = ReturnType<typeof parseConfig>;
@@ -62,6 +63,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv) {
       storeKey: variables.BANK_STORE_KEY,
       apiUsername: variables.BANK_API_USERNAME,
       apiPassword: variables.BANK_API_PASSWORD,
+      timeoutMs: variables.BANK_TIMEOUT_MS,
     },
   };
 }

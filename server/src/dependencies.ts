@@ -5,6 +5,8 @@ import { createRateLimiter, type RateLimiter } from './http/rateLimiter.ts';
 import { createLogger } from './logger.ts';
 import { createSmtpMailer, type Mailer } from './mail/mailer.ts';
 import { serverModules } from './modules/index.ts';
+import { createNestpayGateway } from './modules/payments/gateway/nestpayGateway.ts';
+import type { PaymentGateway } from './modules/payments/gateway/paymentGateway.ts';
 import type { ServerModule } from './modules/serverModule.ts';
 
 export interface Clock {
@@ -17,6 +19,7 @@ export interface Dependencies {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  paymentGateway: PaymentGateway;
   rateLimiter: RateLimiter;
   /** Passed in, because a module that imported the list of modules would import itself. */
   modules: ServerModule[];
@@ -34,6 +37,7 @@ export function createDependencies(
     clock: { now: () => new Date() },
     logger,
     mailer: createSmtpMailer(config),
+    paymentGateway: createNestpayGateway(config.bank),
     rateLimiter: createRateLimiter(database, config),
     modules: serverModules,
   };

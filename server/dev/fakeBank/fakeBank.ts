@@ -4,58 +4,58 @@ import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { Hono } from 'hono';
 import { z } from 'zod';
-import { createHostedPage } from './hostedPage.js';
-import { createLedger } from './ledger.js';
-import { FAKE_BANK_CREDENTIALS, FaultsSchema, type BankState, type FaultsInput } from './state.js';
-import { createXmlApi } from './xmlApi.js';
+import { createHostedPage } from './hostedPage.ts';
+import { createLedger } from './ledger.ts';
+import { FaultsSchema, type BankState, type FaultsInput } from './state.ts';
+import { createXmlApi } from './xmlApi.ts';
 
 /** Lets a script in another process do what `FakeBank` offers to a test. */
 function createControlApi(state: BankState) {
   return new Hono()
-    .get('/ledger', (context) =>
-      context.json({
+    .get('/ledger', (c) =>
+      c.json({
         netTotalKurus: state.ledger.getNetTotalKurus(),
         entries: state.ledger.listEntries(),
       }),
     )
-    .post('/settle-day', (context) => {
+    .post('/settle-day', (c) => {
       state.ledger.settleDay();
-      return context.body(null, 204);
+      return c.body(null, 204);
     })
-    .put('/faults', async (context) => {
-      const result = FaultsSchema.safeParse(await context.req.json());
-      if (!result.success) return context.text(z.prettifyError(result.error), 400);
+    .put('/faults', async (c) => {
+      const result = FaultsSchema.safeParse(await c.req.json());
+      if (!result.success) return c.text(z.prettifyError(result.error), 400);
       state.faults = result.data;
-      return context.json(state.faults);
+      return c.json(state.faults);
     });
 }
 
-/** Starts a bank that speaks the NestPay protocol. Port 0 picks a free port. */
-export async function startFakeBank({ port = 0, listenHost = '127.0.0.1' } = {}) {
+/** A bank that speaks the NestPay protocol, with its ledger in memory. */
+export function createFakeBank() {
   const state: BankState = { ledger: createLedger(), faults: FaultsSchema.parse({}) };
-  const app = new Hono()
-    .route('/fim', createHostedPage(state))
-    .route('/fim', createXmlApi(state))
-    .route('/control', createControlApi(state));
-
-  const handleRequest = getRequestListener(app.fetch);
-  const server = createServer((request, response) => void handleRequest(request, response));
-  await once(server.listen(port, listenHost), 'listening');
-  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-
   return {
     ...state.ledger,
-    url,
-    settings: {
-      ...FAKE_BANK_CREDENTIALS,
-      hostedPageUrl: `${url}/fim/est3Dgate`,
-      apiUrl: `${url}/fim/api`,
-    },
+    app: new Hono()
+      .route('/fim', createHostedPage(state))
+      .route('/fim', createXmlApi(state))
+      .route('/control', createControlApi(state)),
     /** Replaces all faults; `setFaults({})` clears them. */
     setFaults(faults: FaultsInput) {
       state.faults = FaultsSchema.parse(faults);
     },
-    async close() {
+  };
+}
+
+/** Serves a new bank on loopback. Port 0 selects a free one. */
+export async function startFakeBank(port = 0) {
+  const bank = createFakeBank();
+  const server = createServer(getRequestListener(bank.app.fetch));
+  await once(server.listen(port, '127.0.0.1'), 'listening');
+
+  return {
+    ...bank,
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    async stop() {
       server.close();
       server.closeAllConnections();
       await once(server, 'close');

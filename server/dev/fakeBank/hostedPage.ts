@@ -1,10 +1,11 @@
 import { Hono } from 'hono';
 import { z } from 'zod';
-import { computeFormHash } from '../../src/modules/payments/gateway/formHash.js';
-import { hasApprovedSale } from './ledger.js';
-import { renderCardPage, renderRedirectPage } from './pages.js';
-import { FAKE_BANK_CREDENTIALS, type BankState } from './state.js';
-import { getCardOutcome, type CardOutcome } from './testCards.js';
+import { computeFormHash } from '../../src/modules/payments/gateway/formHash.ts';
+import { parseMoney } from '../../src/values/money.ts';
+import { hasApprovedSale } from './ledger.ts';
+import { renderCardPage, renderRedirectPage } from './pages.ts';
+import { FAKE_BANK_CREDENTIALS, type BankState } from './state.ts';
+import { getCardOutcome, type CardOutcome } from './testCards.ts';
 
 const MerchantFormSchema = z
   .object({
@@ -34,7 +35,7 @@ function chargeCard(
   form: MerchantForm,
   outcome: CardOutcome,
 ): Record<string, string> {
-  const amountKurus = Math.round(Number(form.amount) * 100);
+  const amountKurus = parseMoney(form.amount);
   if (hasApprovedSale(ledger.getEntry(form.oid))) {
     return { Response: 'Error', ProcReturnCode: '99', ErrorCode: 'CORE-2507' };
   }
@@ -66,15 +67,15 @@ async function sendCallbacks(url: string, fields: Record<string, string>, count:
 /** The bank's card page and the request that it submits. */
 export function createHostedPage(state: BankState) {
   return new Hono()
-    .post('/est3Dgate', async (context) => {
-      const form = MerchantFormSchema.safeParse(await context.req.parseBody()).data;
-      if (!form) return context.text(INVALID_FORM_MESSAGE, 400);
-      return context.html(renderCardPage(form));
+    .post('/est3Dgate', async (c) => {
+      const form = MerchantFormSchema.safeParse(await c.req.parseBody()).data;
+      if (!form) return c.text(INVALID_FORM_MESSAGE, 400);
+      return c.html(renderCardPage(form));
     })
-    .post('/charge', async (context) => {
-      const { pan = '', ...merchantFields } = await context.req.parseBody<{ pan?: string }>();
+    .post('/charge', async (c) => {
+      const { pan = '', ...merchantFields } = await c.req.parseBody<{ pan?: string }>();
       const form = MerchantFormSchema.safeParse(merchantFields).data;
-      if (!form) return context.text(INVALID_FORM_MESSAGE, 400);
+      if (!form) return c.text(INVALID_FORM_MESSAGE, 400);
 
       const { oid, amount, currency, clientid } = form;
       const outcomeFields = chargeCard(state, form, getCardOutcome(pan));
@@ -83,6 +84,6 @@ export function createHostedPage(state: BankState) {
       await sendCallbacks(form.callbackUrl, result, state.faults.callbackCount);
 
       const returnUrl = outcomeFields.Response === 'Approved' ? form.okUrl : form.failUrl;
-      return context.html(renderRedirectPage(form.lang, returnUrl, result));
+      return c.html(renderRedirectPage(form.lang, returnUrl, result));
     });
 }

@@ -23,6 +23,8 @@ export function createLedger() {
   return {
     getEntry: (orderId: string) => entries.get(orderId),
 
+    clearEntries: () => entries.clear(),
+
     listEntries: () => [...entries.values()],
 
     recordSale(orderId: string, amountKurus: number, status: SaleStatus) {

@@ -1,15 +1,15 @@
 import { html, raw } from 'hono/html';
-import type { MerchantForm } from './hostedPage.js';
-import { PAGE_STYLES } from './pageStyles.js';
-import { PAGE_TEXTS } from './pageTexts.js';
-import { TEST_CARDS, type CardOutcome } from './testCards.js';
-
-type Language = keyof typeof PAGE_TEXTS;
-type Markup = ReturnType<typeof html>;
+import type { Language } from '../../src/i18n/language.ts';
+import type { Html } from '../../src/pages/layout.ts';
+import { formatMoney, parseMoney } from '../../src/values/money.ts';
+import type { MerchantForm } from './hostedPage.ts';
+import { PAGE_STYLES } from './pageStyles.ts';
+import { PAGE_TEXTS } from './pageTexts.ts';
+import { TEST_CARDS, type CardOutcome } from './testCards.ts';
 
 const CARD_OUTCOMES: CardOutcome[] = ['approved', 'declined', 'authenticationFailed'];
 
-function renderDocument(language: Language, content: Markup) {
+function renderDocument(language: Language, content: Html) {
   const texts = PAGE_TEXTS[language];
   return html`<!doctype html>
     <html lang="${language}">
@@ -36,11 +36,7 @@ function renderHiddenFields(fields: Record<string, string>) {
 
 export function renderCardPage(form: MerchantForm) {
   const texts = PAGE_TEXTS[form.lang];
-  const amount = new Intl.NumberFormat(form.lang, {
-    style: 'currency',
-    currency: 'TRY',
-    currencyDisplay: 'narrowSymbol',
-  }).format(Number(form.amount));
+  const amount = formatMoney(parseMoney(form.amount), form.lang);
 
   return renderDocument(
     form.lang,

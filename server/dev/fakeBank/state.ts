@@ -1,12 +1,23 @@
 import { z } from 'zod';
-import type { Ledger } from './ledger.js';
+import type { Config } from '../../src/config.ts';
+import type { Ledger } from './ledger.ts';
 
 export const FAKE_BANK_CREDENTIALS = {
   clientId: '100000001',
   storeKey: 'dev-store-key',
-  apiUserName: 'dev-api-user',
+  apiUsername: 'dev-api-user',
   apiPassword: 'dev-api-password',
 };
+
+/** `browserBaseUrl` is where the payer reaches the bank, if not at `baseUrl`. */
+export function createFakeBankConfig(baseUrl: string, browserBaseUrl = baseUrl): Config['bank'] {
+  return {
+    ...FAKE_BANK_CREDENTIALS,
+    pageUrl: `${browserBaseUrl}/fim/est3Dgate`,
+    apiUrl: `${baseUrl}/fim/api`,
+    timeoutMs: 8000,
+  };
+}
 
 /** Omitted fields take their default, which is a bank without faults. */
 export const FaultsSchema = z.strictObject({

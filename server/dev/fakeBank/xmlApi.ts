@@ -3,16 +3,17 @@ import XMLBuilder from 'fast-xml-builder';
 import { XMLParser } from 'fast-xml-parser';
 import { Hono } from 'hono';
 import { z } from 'zod';
-import { getBalanceKurus, type LedgerEntry, type SaleStatus } from './ledger.js';
-import { FAKE_BANK_CREDENTIALS, type BankState } from './state.js';
+import { MoneyInputSchema } from '../../src/values/money.ts';
+import { getBalanceKurus, type LedgerEntry, type SaleStatus } from './ledger.ts';
+import { FAKE_BANK_CREDENTIALS, type BankState } from './state.ts';
 
 const RequestSchema = z.object({
-  Name: z.literal(FAKE_BANK_CREDENTIALS.apiUserName),
+  Name: z.literal(FAKE_BANK_CREDENTIALS.apiUsername),
   Password: z.literal(FAKE_BANK_CREDENTIALS.apiPassword),
   ClientId: z.literal(FAKE_BANK_CREDENTIALS.clientId),
   OrderId: z.string(),
   Type: z.enum(['Void', 'Credit']).optional(),
-  Total: z.coerce.number().optional(),
+  Total: MoneyInputSchema.default(0),
   Extra: z.object({ ORDERHISTORY: z.string().optional() }).optional(),
 });
 const DocumentSchema = z.object({ CC5Request: RequestSchema });
@@ -95,9 +96,7 @@ function runRequest({ ledger, faults }: BankState, request: ApiRequest) {
     return request.Extra?.ORDERHISTORY ? describeHistory(entry) : describeStatus(entry);
   }
   if (faults.rejectsRefunds) return createRefusal('Declined', 'ISO8583-62', 'Kisitli kart.');
-  return request.Type === 'Void'
-    ? voidSale(entry)
-    : creditSale(entry, Math.round((request.Total ?? 0) * 100));
+  return request.Type === 'Void' ? voidSale(entry) : creditSale(entry, request.Total);
 }
 
 /** The bank's XML API: status and history queries, voids and credits. */
@@ -105,15 +104,15 @@ export function createXmlApi(state: BankState) {
   const parser = new XMLParser({ parseTagValue: false });
   const builder = new XMLBuilder();
 
-  return new Hono().post('/api', async (context) => {
+  return new Hono().post('/api', async (c) => {
     const { api } = state.faults;
     const stallUntilAborted = async () => {
-      const { signal } = context.req.raw;
+      const { signal } = c.req.raw;
       if (!signal.aborted) await once(signal, 'abort');
-      return context.body(null, 504);
+      return c.body(null, 504);
     };
-    const { DATA } = await context.req.parseBody<{ DATA: string }>();
-    if (api === 'unavailable') return context.body(null, 503);
+    const { DATA } = await c.req.parseBody<{ DATA: string }>();
+    if (api === 'unavailable') return c.body(null, 503);
     if (api === 'stalled') return stallUntilAborted();
 
     const request = DocumentSchema.safeParse(parser.parse(DATA)).data?.CC5Request;
@@ -122,7 +121,7 @@ export function createXmlApi(state: BankState) {
       : createRefusal('Error', 'CORE-2201', 'Kullanici dogrulanamadi.');
     if (api === 'stalled_after_refund' && request?.Type) return stallUntilAborted();
 
-    return context.body(builder.build({ CC5Response: reply }), 200, {
+    return c.body(builder.build({ CC5Response: reply }), 200, {
       'Content-Type': 'text/xml;charset=ISO-8859-9',
     });
   });

@@ -22,8 +22,8 @@ export const devFeatures: DevFeature[] = [
   archiveFeature,
   lockersFeature,
   savedItemsFeature,
-  paymentsFeature,
   shopFeature,
   telegramsFeature,
   consignmentsFeature,
+  paymentsFeature,
 ];

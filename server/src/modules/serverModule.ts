@@ -2,6 +2,7 @@ import type { Transaction } from '../database/client.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Router } from '../http/router.ts';
 import type { Job, RecurringJob } from '../jobs/job.ts';
+import type { PurchaseHandler } from './payments/purchaseHandler.ts';
 
 export interface CliCommand {
   /** The name and arguments, such as `import-tariff <file>`. */
@@ -19,6 +20,8 @@ export interface ServerModule {
   jobs?: Job[];
   recurringJobs?: RecurringJob[];
   commands?: CliCommand[];
+  /** For a module that sells something. */
+  purchaseHandler?: PurchaseHandler;
   /** Runs after the migrations on every start, so it must be idempotent. */
   loadReferenceData?(dependencies: Dependencies): Promise<void>;
   /** Runs in the transaction that deletes an account, before the `users` row is deleted. */

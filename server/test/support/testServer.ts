@@ -3,6 +3,8 @@ import { sql } from 'drizzle-orm';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { createDevConfig } from '../../dev/config.ts';
 import { dropDatabase, replaceDatabaseName, withMaintenanceClient } from '../../dev/databases.ts';
+import { startFakeBank } from '../../dev/fakeBank/fakeBank.ts';
+import { createFakeBankConfig } from '../../dev/fakeBank/state.ts';
 import { createApp } from '../../src/app.ts';
 import type { Config } from '../../src/config.ts';
 import { createDependencies, type Dependencies } from '../../src/dependencies.ts';
@@ -36,16 +38,24 @@ async function cloneTemplateDatabase(): Promise<string> {
 /**
  * Call with `await` at the top of a test file. Serves the real app on a loopback port, with a
  * database of its own unless `config.databaseUrl` names another instance's. Rows persist between
- * the file's tests; the clock, mail, logs, jobs and rate limits are reset before each.
+ * the file's tests; the clock, mail, logs, jobs, rate limits and bank faults are reset before each.
  */
 export async function startTestServer({ config = {}, extraModules = [] }: TestServerOptions = {}) {
   const databaseUrl = config.databaseUrl ?? (await cloneTemplateDatabase());
+  const bank = await startFakeBank();
   const clock = createTestClock();
   const sentMail: Mail[] = [];
   const logLines: string[] = [];
 
   const realDependencies = createDependencies(
-    createDevConfig({ host: '127.0.0.1', port: 0, trustedProxyCount: 1, ...config, databaseUrl }),
+    createDevConfig({
+      host: '127.0.0.1',
+      port: 0,
+      trustedProxyCount: 1,
+      bank: createFakeBankConfig(bank.url),
+      ...config,
+      databaseUrl,
+    }),
     createLogger('debug', { write: (line) => logLines.push(line) }),
   );
   const dependencies: Dependencies = {
@@ -61,6 +71,7 @@ export async function startTestServer({ config = {}, extraModules = [] }: TestSe
 
   beforeEach(async ({ onTestFailed }) => {
     clock.reset();
+    bank.setFaults({});
     sentMail.length = 0;
     logLines.length = 0;
     dependencies.rateLimiter = createRateLimiter(database, dependencies.config);
@@ -73,6 +84,7 @@ export async function startTestServer({ config = {}, extraModules = [] }: TestSe
 
   afterAll(async () => {
     await server.stop();
+    await bank.stop();
     await database.$client.end();
     if (!config.databaseUrl) await dropDatabase(databaseUrl);
   });
@@ -83,6 +95,7 @@ export async function startTestServer({ config = {}, extraModules = [] }: TestSe
     dependencies,
     database,
     clock,
+    bank,
     sentMail,
     logLines,
     runDueJobs: () => runDueJobs(dependencies),

@@ -1,3 +1,12 @@
 import type { ServerModule } from '../serverModule.ts';
+import { bankRouter } from './bankRoutes.ts';
+import { reconcilePaymentsJob, sendDueRefundsJob, timeOutUnpaidPurchasesJob } from './jobs.ts';
+import { refundOperatorRouter } from './operatorRoutes.ts';
+import { sendRefundJob } from './refundProcessing.ts';
+import { paymentRouter } from './routes.ts';
 
-export const paymentsModule: ServerModule = {};
+export const paymentsModule: ServerModule = {
+  routers: [paymentRouter, bankRouter, refundOperatorRouter],
+  jobs: [sendRefundJob],
+  recurringJobs: [reconcilePaymentsJob, timeOutUnpaidPurchasesJob, sendDueRefundsJob],
+};

@@ -1,6 +1,6 @@
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
-import { GatewayError, type BankOrder, type RefundReply } from './paymentGateway.js';
+import { GatewayError, type BankOrder, type RefundReply } from './paymentGateway.ts';
 
 const ReplySchema = z.object({
   Response: z.enum(['Approved', 'Declined', 'Error']),

@@ -1,7 +1,9 @@
+import type { Language } from '../../../i18n/language.ts';
+
 export interface HostedFormRequest {
   orderId: string;
   amountKurus: number;
-  language: 'en' | 'tr';
+  language: Language;
   successUrl: string;
   failureUrl: string;
   callbackUrl: string;
