@@ -1,6 +1,7 @@
 CREATE TYPE "public"."language" AS ENUM('en', 'tr');--> statement-breakpoint
 CREATE TYPE "public"."legacy_source" AS ENUM('none', 'telegram', 'philately');--> statement-breakpoint
 CREATE TYPE "public"."theme" AS ENUM('light', 'dark', 'system');--> statement-breakpoint
+CREATE TYPE "public"."priced_service" AS ENUM('telegram', 'shop_shipping', 'parcel_pickup');--> statement-breakpoint
 CREATE TYPE "public"."operator_scope" AS ENUM('tracking', 'lockers', 'shop', 'telegrams', 'consignments', 'payments', 'metrics');--> statement-breakpoint
 CREATE TYPE "public"."payment_status" AS ENUM('pending', 'paid', 'declined', 'abandoned', 'timed_out', 'reversed');--> statement-breakpoint
 CREATE TYPE "public"."purchase_kind" AS ENUM('shop_order', 'telegram', 'consignment');--> statement-breakpoint
@@ -49,6 +50,28 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "holidays" (
+	"date" date PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "service_prices" (
+	"service" "priced_service" PRIMARY KEY NOT NULL,
+	"fee_kurus" bigint NOT NULL,
+	CONSTRAINT "service_prices_fee_check" CHECK ("service_prices"."fee_kurus" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "tariff_zones" (
+	"name" text PRIMARY KEY NOT NULL,
+	"max_distance_km" integer,
+	"countries" text[],
+	"eta_days_min" integer NOT NULL,
+	"eta_days_max" integer NOT NULL,
+	"rates" jsonb NOT NULL,
+	CONSTRAINT "tariff_zones_maxDistanceKm_unique" UNIQUE("max_distance_km"),
+	CONSTRAINT "tariff_zones_coverage_check" CHECK (num_nonnulls("tariff_zones"."max_distance_km", "tariff_zones"."countries") = 1),
+	CONSTRAINT "tariff_zones_eta_check" CHECK ("tariff_zones"."eta_days_min" between 1 and "tariff_zones"."eta_days_max")
+);
+--> statement-breakpoint
 CREATE TABLE "operator_keys" (
 	"name" text PRIMARY KEY NOT NULL,
 	"key_hash" text NOT NULL,
@@ -85,6 +108,21 @@ CREATE TABLE "refunds" (
 	"completed_at" timestamp (3) with time zone,
 	CONSTRAINT "refunds_reference_unique" UNIQUE("reference"),
 	CONSTRAINT "refunds_paymentId_unique" UNIQUE("payment_id")
+);
+--> statement-breakpoint
+CREATE TABLE "postal_code_revision" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "postal_codes" (
+	"province" text NOT NULL,
+	"district" text NOT NULL,
+	"neighbourhood" text NOT NULL,
+	"code" text NOT NULL,
+	"sort_index" integer NOT NULL,
+	"search_text" text NOT NULL,
+	CONSTRAINT "postal_codes_province_district_neighbourhood_pk" PRIMARY KEY("province","district","neighbourhood"),
+	CONSTRAINT "postal_codes_code_check" CHECK ("postal_codes"."code" ~ '^[0-9]{5}$')
 );
 --> statement-breakpoint
 CREATE TABLE "service_points" (
@@ -142,4 +180,7 @@ CREATE UNIQUE INDEX "payments_one_pending_per_purchase" ON "payments" USING btre
 CREATE UNIQUE INDEX "payments_one_paid_per_purchase" ON "payments" USING btree ("purchase_id") WHERE "payments"."status" = 'paid';--> statement-breakpoint
 CREATE INDEX "refunds_due_index" ON "refunds" USING btree ("next_attempt_at") WHERE "refunds"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "refunds_rejected_index" ON "refunds" USING btree ("created_at","id") WHERE "refunds"."status" = 'rejected';--> statement-breakpoint
+CREATE INDEX "postal_codes_code_index" ON "postal_codes" USING btree ("code" collate "C","sort_index");--> statement-breakpoint
+CREATE INDEX "postal_codes_prefix_index" ON "postal_codes" USING btree ("search_text" collate "C");--> statement-breakpoint
+CREATE INDEX "postal_codes_trigram_index" ON "postal_codes" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "service_points_revision_index" ON "service_points" USING btree ("revision");

@@ -1,3 +1,9 @@
+import { hasTariff } from '../../src/modules/fees/tariff.ts';
+import { importSampleTariff } from '../sampleTariff/importSampleTariff.ts';
 import type { DevFeature } from './devFeature.ts';
 
-export const feesFeature: DevFeature = {};
+export const feesFeature: DevFeature = {
+  async seed(dependencies) {
+    if (!(await hasTariff(dependencies.database))) await importSampleTariff(dependencies);
+  },
+};

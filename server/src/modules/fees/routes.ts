@@ -1,0 +1,44 @@
+import { createRoute, z } from '@hono/zod-openapi';
+import { jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import { createRouter } from '../../http/router.ts';
+import { toIstanbulDate } from '../../values/dates.ts';
+import { getServicePrice } from './prices.ts';
+import { quoteParcel, toFeeEstimate, toPrice } from './quotes.ts';
+import { FeeEstimateSchema, FeeQuerySchema, PricedServiceSchema, PriceSchema } from './schemas.ts';
+
+export const feesRouter = createRouter();
+
+feesRouter.openapi(
+  createRoute({
+    method: 'post',
+    path: '/fees/estimate',
+    summary: 'Estimate the fee and delivery time of a shipment',
+    request: { body: jsonBody(FeeQuerySchema) },
+    responses: { 200: jsonResponse(FeeEstimateSchema, 'The estimate.'), ...problemResponses },
+  }),
+  async (c) => {
+    const { database, clock } = c.var.dependencies;
+    const { origin, destination, handoverDate, ...parcel } = c.req.valid('json');
+    const quote = await quoteParcel(database, {
+      origin,
+      destination,
+      parcel,
+      handoverDate: handoverDate ?? toIstanbulDate(clock.now()),
+    });
+    return c.json(toFeeEstimate(quote), 200);
+  },
+);
+
+feesRouter.openapi(
+  createRoute({
+    method: 'get',
+    path: '/fees/prices/{service}',
+    summary: 'Get the flat price of a service',
+    request: { params: z.object({ service: PricedServiceSchema }) },
+    responses: { 200: jsonResponse(PriceSchema, 'The current price.'), ...problemResponses },
+  }),
+  async (c) => {
+    const { service } = c.req.valid('param');
+    return c.json(toPrice(await getServicePrice(c.var.dependencies.database, service)), 200);
+  },
+);
