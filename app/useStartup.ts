@@ -2,6 +2,7 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import { restoreSession } from '@/lib/auth/session';
+import { useDraftStore } from '@/lib/drafts/draftStore';
 import type { AppServices } from '@/lib/services/AppServices';
 import { useSettingsStore } from '@/lib/settings/settingsStore';
 import { fontAssets } from '@/theme/fontAssets';
@@ -14,6 +15,7 @@ export function useStartup(services: AppServices): boolean {
     void Promise.allSettled([
       loadFonts(fontAssets),
       useSettingsStore.persist.rehydrate(),
+      useDraftStore.persist.rehydrate(),
       restoreSession(services),
     ]).then(() => setIsReady(true));
   }, [services]);

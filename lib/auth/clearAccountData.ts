@@ -1,5 +1,6 @@
 import type { QueryFilters } from '@tanstack/react-query';
 
+import { clearDrafts } from '@/lib/drafts/draftStore';
 import { clearRecentNumbers } from '@/lib/tracking/recentNumbersStore';
 import { resetTrackingInput } from '@/lib/tracking/trackingInputStore';
 
@@ -13,6 +14,7 @@ export async function clearAccountData(
   const accountQueries: QueryFilters = { predicate: ({ queryKey }) => queryKey[1] === accountId };
   await queryClient.cancelQueries(accountQueries);
   queryClient.removeQueries(accountQueries);
+  clearDrafts();
   clearRecentNumbers();
   resetTrackingInput();
 }

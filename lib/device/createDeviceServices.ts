@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import type { AppServices } from '@/lib/services/AppServices';
 
 import { barcodeCamera } from './barcodeCamera';
+import { datePicker } from './datePicker';
 import { pushGateway } from './pushGateway';
 import { secureStorage } from './secureStorage';
 import { shareSheet } from './shareSheet';
@@ -10,6 +11,7 @@ import { shareSheet } from './shareSheet';
 export function createDeviceServices(): AppServices {
   return {
     barcodeCamera,
+    datePicker,
     openSystemSettings: () => Linking.openSettings(),
     pushGateway,
     secureStorage,

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 /** What only a phone can do. Each entry point hands in its own implementation. */
 export type AppServices = {
   barcodeCamera: BarcodeCamera;
+  datePicker: DatePicker;
   openSystemSettings: () => Promise<void>;
   pushGateway: PushGateway;
   secureStorage: SecureStorage;
@@ -22,6 +23,25 @@ export type BarcodeCamera = {
   requestPermission: () => Promise<Permission>;
   /** Fills its parent. */
   View: ComponentType<BarcodeCameraProps>;
+};
+
+/** Dates are `YYYY-MM-DD`. */
+export type DatePickerProps = {
+  value: string;
+  minDate: string;
+  maxDate: string;
+  language: 'en' | 'tr';
+  colorScheme: 'light' | 'dark';
+  accentColor: string;
+  onChange: (date: string) => void;
+  /** Called when a dialog is closed without a choice. */
+  onDismiss: () => void;
+};
+
+export type DatePicker = {
+  /** Whether `View` opens a dialog when it mounts; otherwise it draws a calendar in place. */
+  isDialog: boolean;
+  View: ComponentType<DatePickerProps>;
 };
 
 /** Says that something changed. The app then asks the server, so it carries no private data. */
