@@ -3,7 +3,7 @@ import { validationMessages, withMessage } from '../i18n/validationMessages.ts';
 
 // PostgreSQL rejects NUL in any text, and an unpaired surrogate in JSON.
 const UNSTORABLE_PATTERN = /[\0\p{Surrogate}]/u;
-const CONTROL_PATTERN = /[\p{Control}\u2028\u2029]/u;
+const CONTROL_PATTERN = /[\p{Control}\p{Surrogate}\u2028\u2029]/u;
 const CONTROL_EXCEPT_WHITESPACE_PATTERN = /[^\P{Control}\t\n\r]/u;
 const MAX_NESTING_DEPTH = 32;
 

@@ -10,7 +10,7 @@ export async function connectSocket(server: { url: string }, token?: string) {
     reconnectionDelay: 50,
   });
   onTestFinished(() => void socket.close());
-  const events: [string, unknown][] = [];
+  const events: [string, Record<string, string>][] = [];
   socket.onAny((name, payload) => events.push([name, payload]));
   await new Promise<void>((resolve, reject) => {
     socket.once('connect', resolve).once('connect_error', reject);

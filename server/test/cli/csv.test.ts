@@ -1,0 +1,52 @@
+import { describe, expect, it } from 'vitest';
+import { z } from 'zod';
+import { CsvMoneySchema, CsvNumberSchema, parseCsv } from '../../src/cli/csv.ts';
+
+const RowSchema = z.object({
+  city: z.string(),
+  maxWeightKg: CsvNumberSchema,
+  price: CsvMoneySchema,
+  note: z.string().optional(),
+});
+
+const HEADER = 'city,maxWeightKg,price\n';
+const expectedRow = { city: 'Iğdır', maxWeightKg: 1.5, price: 41_250 };
+
+const parseText = (text: string) =>
+  parseCsv(Buffer.from(text), RowSchema, { uniqueColumns: ['city'] });
+
+describe('parseCsv', () => {
+  it('reads a clean file', () => {
+    expect(parseText(`${HEADER}Iğdır,1.5,412.50\n`)).toEqual([{ ...expectedRow, rowNumber: 2 }]);
+  });
+
+  it('reads a file from Turkish Excel', () => {
+    const text = '\uFEFFPRİCE;City;MAX_WEIGHT_KG\r\n;;\r\n\r\n412,5; Iğdır ;1,5\r\n;;\r\n';
+
+    expect(parseText(text)).toEqual([{ ...expectedRow, rowNumber: 4 }]);
+  });
+
+  it('reads Windows-1254', () => {
+    const content = Buffer.from(`${HEADER}I\xF0d\xFDr,1.5,412.50`, 'latin1');
+
+    expect(parseCsv(content, RowSchema)).toMatchObject([expectedRow]);
+  });
+
+  it('names the row and column of every error', () => {
+    expect(() => parseText(`${HEADER}Van,heavy,1\nMuş,1,1\n,1,1`)).toThrow(
+      /Row 2, column maxWeightKg: .*\nRow 4, column city: This field is required/,
+    );
+  });
+
+  it.each([
+    ['a missing column', 'city,price\nVan,1', 'Row 1, column maxWeightKg'],
+    ['an unquoted decimal comma', `${HEADER}Van,1,412,50`, 'Row 2, column 4'],
+    ['a thousands separator', `${HEADER}Van,1,"1.250,50"`, 'Row 2, column price'],
+    ['a NUL byte', `${HEADER}V\0an,1,1`, 'Row 2, column city'],
+    ['a repeated key', `${HEADER}Van,1,1\nVan,2,2`, 'Row 3, column city: Repeats row 2.'],
+    ['an unclosed quote', `${HEADER}"Van,1,1`, 'at line 2'],
+    ['a file without rows', HEADER, 'no rows'],
+  ])('refuses %s', (_, text, expectedMessage) => {
+    expect(() => parseText(text)).toThrow(expectedMessage);
+  });
+});
