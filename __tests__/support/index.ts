@@ -1,0 +1,4 @@
+export * from './apiStub';
+export * from './fakeServices';
+export * from './members';
+export * from './render';
