@@ -2,6 +2,7 @@ import { archiveModule } from './archive/index.ts';
 import { authModule } from './auth/index.ts';
 import { consignmentsModule } from './consignments/index.ts';
 import { feesModule } from './fees/index.ts';
+import { legalModule } from './legal/index.ts';
 import { lockersModule } from './lockers/index.ts';
 import { operationsModule } from './operations/index.ts';
 import { operatorKeysModule } from './operatorKeys/index.ts';
@@ -18,6 +19,7 @@ export const serverModules: ServerModule[] = [
   operationsModule,
   operatorKeysModule,
   authModule,
+  legalModule,
   postalCodesModule,
   feesModule,
   servicePointsModule,

@@ -2,6 +2,8 @@ import type { Transaction } from '../database/client.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Router } from '../http/router.ts';
 import type { Job, RecurringJob } from '../jobs/job.ts';
+import type { Member } from './auth/authTokens.ts';
+import type { DeletionWarnings } from './auth/schemas.ts';
 import type { PurchaseHandler } from './payments/purchaseHandler.ts';
 
 export interface CliCommand {
@@ -24,6 +26,11 @@ export interface ServerModule {
   purchaseHandler?: PurchaseHandler;
   /** Runs after the migrations on every start, so it must be idempotent. */
   loadReferenceData?(dependencies: Dependencies): Promise<void>;
+  /** Counts what the member would lose sight of by deleting the account. */
+  countDeletionWarnings?(
+    dependencies: Dependencies,
+    member: Member,
+  ): Promise<Partial<DeletionWarnings>>;
   /** Runs in the transaction that deletes an account, before the `users` row is deleted. */
   deleteMemberData?(
     dependencies: Dependencies,

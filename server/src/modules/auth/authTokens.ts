@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns';
-import { and, eq, getTableColumns, gt } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, ne } from 'drizzle-orm';
 import type { Queryable } from '../../database/client.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { publishRealtime } from '../../realtime/publish.ts';
 import { generateToken, hashToken } from '../../values/secrets.ts';
 import { authTokens, users } from './tables.ts';
 
@@ -29,4 +30,22 @@ export async function findMemberByToken(
     .prepare('find_member_by_token')
     .execute();
   return member;
+}
+
+export async function revokeAuthToken({ database }: Dependencies, tokenHash: string) {
+  await database.transaction(async (transaction) => {
+    await transaction.delete(authTokens).where(eq(authTokens.tokenHash, tokenHash));
+    await publishRealtime(transaction, [{ type: 'disconnectToken', tokenHash }]);
+  });
+}
+
+/** Signs the member out on every phone but the one that holds `exceptTokenHash`. */
+export async function revokeMemberTokens(
+  queryable: Queryable,
+  userId: string,
+  exceptTokenHash?: string,
+) {
+  const isRevoked = exceptTokenHash ? ne(authTokens.tokenHash, exceptTokenHash) : undefined;
+  await queryable.delete(authTokens).where(and(eq(authTokens.userId, userId), isRevoked));
+  await publishRealtime(queryable, [{ type: 'disconnectMember', userId, exceptTokenHash }]);
 }

@@ -1,4 +1,15 @@
 import type { ServerModule } from '../serverModule.ts';
+import { sendVerificationCodeJob } from './emailVerification.ts';
+import { purgeExpiredTokensJob } from './jobs.ts';
+import { importLegacyAccountsCommand } from './legacyImport.ts';
+import { sendPasswordResetJob } from './passwordReset.ts';
+import { passwordResetPageRouter } from './passwordResetPage.ts';
 import { profileRouter } from './profileRoutes.ts';
+import { authRouter } from './routes.ts';
 
-export const authModule: ServerModule = { routers: [profileRouter] };
+export const authModule: ServerModule = {
+  routers: [authRouter, profileRouter, passwordResetPageRouter],
+  jobs: [sendVerificationCodeJob, sendPasswordResetJob],
+  recurringJobs: [purgeExpiredTokensJob],
+  commands: [importLegacyAccountsCommand],
+};

@@ -1,9 +1,17 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireMember } from '../../http/authentication.ts';
-import { jsonResponse, problemResponses } from '../../http/openApi.ts';
+import { jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createRouter } from '../../http/router.ts';
-import { toUser } from './profile.ts';
-import { UserSchema } from './schemas.ts';
+import { deleteAccount, getDeletionWarnings } from './accountDeletion.ts';
+import { changePassword } from './credentials.ts';
+import { toUser, updateProfile } from './profile.ts';
+import {
+  AccountDeletionSchema,
+  DeletionWarningsSchema,
+  PasswordChangeSchema,
+  ProfileUpdateSchema,
+  UserSchema,
+} from './schemas.ts';
 
 export const profileRouter = createRouter();
 
@@ -16,4 +24,58 @@ profileRouter.openapi(
     responses: { 200: jsonResponse(UserSchema, 'The member.'), ...problemResponses },
   }),
   (c) => c.json(toUser(c.var.member), 200),
+);
+
+profileRouter.openapi(
+  createRoute({
+    method: 'patch',
+    path: '/me',
+    summary: 'Change the member’s name, phone, language or theme',
+    ...requireMember(),
+    request: { body: jsonBody(ProfileUpdateSchema) },
+    responses: { 200: jsonResponse(UserSchema, 'The updated member.'), ...problemResponses },
+  }),
+  async (c) =>
+    c.json(await updateProfile(c.var.dependencies, c.var.member, c.req.valid('json')), 200),
+);
+
+profileRouter.openapi(
+  createRoute({
+    method: 'put',
+    path: '/me/password',
+    summary: 'Change the password and sign out every other phone',
+    ...requireMember(),
+    request: { body: jsonBody(PasswordChangeSchema) },
+    responses: { 204: { description: 'The password is changed.' }, ...problemResponses },
+  }),
+  async (c) => {
+    await changePassword(c.var.dependencies, c.var, c.req.valid('json'));
+    return c.body(null, 204);
+  },
+);
+
+profileRouter.openapi(
+  createRoute({
+    method: 'get',
+    path: '/me/deletion-warnings',
+    summary: 'Count what is still open for the member',
+    ...requireMember(),
+    responses: { 200: jsonResponse(DeletionWarningsSchema, 'The counts.'), ...problemResponses },
+  }),
+  async (c) => c.json(await getDeletionWarnings(c.var.dependencies, c.var.member), 200),
+);
+
+profileRouter.openapi(
+  createRoute({
+    method: 'delete',
+    path: '/me',
+    summary: 'Delete the account',
+    ...requireMember(),
+    request: { body: jsonBody(AccountDeletionSchema) },
+    responses: { 204: { description: 'The account is deleted.' }, ...problemResponses },
+  }),
+  async (c) => {
+    await deleteAccount(c.var.dependencies, c.var.member, c.req.valid('json').password);
+    return c.body(null, 204);
+  },
 );

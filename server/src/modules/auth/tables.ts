@@ -1,4 +1,5 @@
-import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { check, index, integer, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../database/columns.ts';
 import { LANGUAGES } from '../../i18n/language.ts';
 
@@ -17,20 +18,58 @@ export const users = pgTable('users', {
   language: languageEnum().notNull(),
   theme: themeEnum().notNull().default('system'),
   emailVerifiedAt: instant(),
+  /** The version of the terms that the member accepted at `createdAt`. */
+  termsVersion: text(),
   createdAt: instant().notNull(),
 });
 
-export const authTokens = pgTable(
-  'auth_tokens',
+const referenceUser = () => uuid().references(() => users.id, { onDelete: 'cascade' });
+
+function defineTokenTable<Name extends string>(name: Name) {
+  return pgTable(
+    name,
+    {
+      tokenHash: text().primaryKey(),
+      userId: referenceUser().notNull(),
+      expiresAt: instant().notNull(),
+    },
+    (table) => [
+      index(`${name}_user_id_index`).on(table.userId),
+      index(`${name}_expires_at_index`).on(table.expiresAt),
+    ],
+  );
+}
+
+export const authTokens = defineTokenTable('auth_tokens');
+export const passwordResetTokens = defineTokenTable('password_reset_tokens');
+
+export const verificationCodes = pgTable(
+  'verification_codes',
   {
-    tokenHash: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: referenceUser().primaryKey(),
+    codeHash: text().notNull(),
+    attemptCount: integer().notNull(),
     expiresAt: instant().notNull(),
   },
+  (table) => [index('verification_codes_expires_at_index').on(table.expiresAt)],
+);
+
+export const legacyAccounts = pgTable(
+  'legacy_accounts',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    source: legacySourceEnum().notNull(),
+    username: text().notNull(),
+    email: text().notNull(),
+    name: text().notNull(),
+    phone: text().notNull(),
+    /** bcrypt as imported, argon2id once linked, and null after the member sets a new password. */
+    passwordHash: text(),
+    userId: referenceUser(),
+  },
   (table) => [
-    index('auth_tokens_user_id_index').on(table.userId),
-    index('auth_tokens_expires_at_index').on(table.expiresAt),
+    unique('legacy_accounts_source_username_unique').on(table.source, table.username),
+    index('legacy_accounts_user_id_index').on(table.userId),
+    check('legacy_accounts_source_check', sql`${table.source} <> 'none'`),
   ],
 );
