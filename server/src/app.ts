@@ -1,9 +1,13 @@
 import { requestId } from 'hono/request-id';
-import { secureHeaders } from 'hono/secure-headers';
 import type { Dependencies } from './dependencies.ts';
 import { limitBodySize, setMaxBodySize } from './http/bodyLimit.ts';
 import { handleError } from './http/errorHandler.ts';
-import { limitRequestsPerIp, logRequest, provideContext } from './http/middleware.ts';
+import {
+  limitRequestsPerIp,
+  logRequest,
+  provideContext,
+  setSecurityHeaders,
+} from './http/middleware.ts';
 import { createOpenApiDocument } from './http/openApi.ts';
 import { ApiError, commonProblems } from './http/problems.ts';
 import { createRouter } from './http/router.ts';
@@ -20,8 +24,7 @@ export function createApp(dependencies: Dependencies) {
     provideContext(dependencies),
     requestId(),
     logRequest,
-    // Product images are embedded by other origins, such as mail clients.
-    secureHeaders({ crossOriginResourcePolicy: false, xFrameOptions: 'DENY' }),
+    setSecurityHeaders,
     limitRequestsPerIp(dependencies),
     limitBodySize,
   );

@@ -1,6 +1,7 @@
 import type { Context } from 'hono';
 import { createMiddleware } from 'hono/factory';
 import { routePath } from 'hono/route';
+import { secureHeaders } from 'hono/secure-headers';
 import type { Dependencies } from '../dependencies.ts';
 import { parseLanguage } from '../i18n/language.ts';
 import type { RateLimit } from './rateLimiter.ts';
@@ -41,6 +42,19 @@ export const logRequest = createMiddleware<AppEnv>(async (c, next) => {
     },
     'Request completed',
   );
+});
+
+export const setSecurityHeaders = secureHeaders({
+  xFrameOptions: 'DENY',
+  // Product images are embedded by other origins, such as mail clients.
+  crossOriginResourcePolicy: false,
+  // Obsolete or without effect on these responses, and each header costs time on every request.
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+  removePoweredBy: false,
 });
 
 export function limitRequestsPerIp(dependencies: Dependencies) {

@@ -56,10 +56,14 @@ const SHIPMENT_RECORD_SQL = `json_build_object(
 /** A select field for any query that includes the `shipments` table; pass it to `toShipment`. */
 export const shipmentRecordField = sql<ShipmentRecord>`${sql.raw(SHIPMENT_RECORD_SQL)}`;
 
-/** Named, so that each connection parses and plans it once. */
+/**
+ * Named, so that each connection parses and plans it once. The subquery hides the array's length
+ * from the planner, which otherwise plans again for every short list.
+ */
 export const FIND_SHIPMENTS_QUERY = {
   name: 'find_shipments',
-  text: `select ${SHIPMENT_RECORD_SQL} as record from shipments where tracking_no = any($1)`,
+  text: `select ${SHIPMENT_RECORD_SQL} as record from shipments
+    where tracking_no = any((select $1::text[])::text[])`,
 };
 
 function formatLocation(country: string | null, province: string | null, language: Language) {
