@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { restoreSession } from '@/lib/auth/session';
 import { useDraftStore } from '@/lib/drafts/draftStore';
+import { restoreAttempt } from '@/lib/payments/attemptStore';
 import type { AppServices } from '@/lib/services/AppServices';
 import { useSettingsStore } from '@/lib/settings/settingsStore';
 import { fontAssets } from '@/theme/fontAssets';
@@ -16,7 +17,7 @@ export function useStartup(services: AppServices): boolean {
       loadFonts(fontAssets),
       useSettingsStore.persist.rehydrate(),
       useDraftStore.persist.rehydrate(),
-      restoreSession(services),
+      restoreSession(services).then(() => restoreAttempt(services)),
     ]).then(() => setIsReady(true));
   }, [services]);
   return isReady;

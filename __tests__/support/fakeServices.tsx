@@ -27,6 +27,7 @@ export function createFakeServices(): AppServices {
       View: createFakeView('barcodeCamera'),
     },
     openSystemSettings: jest.fn().mockResolvedValue(undefined),
+    paymentBrowser: { openPage: jest.fn().mockResolvedValue(undefined) },
     pushGateway: {
       register: jest.fn().mockResolvedValue('push-token'),
       onMessage: jest.fn(() => jest.fn()),

@@ -1,6 +1,7 @@
 import type { QueryFilters } from '@tanstack/react-query';
 
 import { clearDrafts } from '@/lib/drafts/draftStore';
+import { clearAttempt } from '@/lib/payments/attemptStore';
 import { clearRecentNumbers } from '@/lib/tracking/recentNumbersStore';
 import { resetTrackingInput } from '@/lib/tracking/trackingInputStore';
 
@@ -8,7 +9,7 @@ import type { SessionDependencies } from './session';
 
 /** Removes everything that the phone holds for an account. */
 export async function clearAccountData(
-  { queryClient }: SessionDependencies,
+  { queryClient, services }: SessionDependencies,
   accountId: string,
 ): Promise<void> {
   const accountQueries: QueryFilters = { predicate: ({ queryKey }) => queryKey[1] === accountId };
@@ -17,4 +18,5 @@ export async function clearAccountData(
   clearDrafts();
   clearRecentNumbers();
   resetTrackingInput();
+  await clearAttempt(services);
 }

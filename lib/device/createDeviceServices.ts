@@ -4,6 +4,7 @@ import type { AppServices } from '@/lib/services/AppServices';
 
 import { barcodeCamera } from './barcodeCamera';
 import { datePicker } from './datePicker';
+import { paymentBrowser } from './paymentBrowser';
 import { pushGateway } from './pushGateway';
 import { secureStorage } from './secureStorage';
 import { shareSheet } from './shareSheet';
@@ -13,6 +14,7 @@ export function createDeviceServices(): AppServices {
     barcodeCamera,
     datePicker,
     openSystemSettings: () => Linking.openSettings(),
+    paymentBrowser,
     pushGateway,
     secureStorage,
     shareSheet,

@@ -5,6 +5,7 @@ export type AppServices = {
   barcodeCamera: BarcodeCamera;
   datePicker: DatePicker;
   openSystemSettings: () => Promise<void>;
+  paymentBrowser: PaymentBrowser;
   pushGateway: PushGateway;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
@@ -42,6 +43,11 @@ export type DatePicker = {
   /** Whether `View` opens a dialog when it mounts; otherwise it draws a calendar in place. */
   isDialog: boolean;
   View: ComponentType<DatePickerProps>;
+};
+
+export type PaymentBrowser = {
+  /** Resolves when the page returns to the app or the user closes it. Neither tells the result. */
+  openPage: (url: string) => Promise<void>;
 };
 
 /** Says that something changed. The app then asks the server, so it carries no private data. */

@@ -1,1 +1,83 @@
-export const payments = {};
+export const payments = {
+  sheetTitle: 'Payment',
+  totalWithVat: 'Total, VAT included',
+  securityNote: 'You enter your card on the bank’s 3-D Secure page. Turna never sees its details.',
+  payByCard: 'Pay {{amount}} by card',
+
+  paidMessage: 'We’ve received your payment of {{amount}}.',
+  nextSteps: 'What happens next',
+  shareTelegram: 'My Turna telegram’s reference is {{reference}}.',
+  payAgain: 'Try paying again',
+  notNow: 'Not now',
+  reviewAndRetry: 'Review and try again',
+  noPaymentTitle: 'No payment in progress',
+  noPaymentMessage: 'You can find what you’ve paid for under Account.',
+
+  outcomes: {
+    checking: { title: 'Checking your payment', message: 'We’re asking the bank for the result.' },
+    pending: {
+      title: 'Waiting for the bank',
+      message:
+        'There’s no need to pay again. We’ll keep checking, even if you close this screen or the app.',
+    },
+    declined: {
+      title: 'Payment declined',
+      message: 'You haven’t been charged. Try another card, or check with your bank.',
+    },
+    abandoned: {
+      title: 'Payment not finished',
+      message: 'The bank’s page was closed before you paid. You haven’t been charged.',
+    },
+    timed_out: {
+      title: 'Payment timed out',
+      message: 'It wasn’t completed within 30 minutes. You haven’t been charged.',
+    },
+    reversed: {
+      title: 'We’re returning your payment',
+      message:
+        'It arrived too late or didn’t match the total, so all of it goes back to your card.',
+    },
+  },
+
+  kinds: {
+    shop_order: {
+      name: 'Shop order',
+      paidTitle: 'Your order is confirmed',
+      referenceLabel: 'Order number',
+      firstStep: 'Your receipt is on its way by e-mail.',
+      secondStep: 'Once we ship the order, its tracking number appears in My orders.',
+      openDetail: 'View order',
+      keptMessage: 'Your basket is just as you left it.',
+    },
+    telegram: {
+      name: 'Telegram',
+      paidTitle: 'Your telegram is booked',
+      referenceLabel: 'Telegram reference',
+      firstStep: 'Follow its delivery with this reference and your phone number.',
+      secondStep: 'You can cancel for a full refund until 2 hours before delivery.',
+      openDetail: 'Follow telegram',
+      keptMessage: 'Everything you wrote is still here.',
+    },
+    consignment: {
+      name: 'Parcel pickup',
+      paidTitle: 'Your pickup is booked',
+      referenceLabel: 'Order reference',
+      firstStep: 'Have your parcel packed and ready on the pickup day.',
+      secondStep: 'Show the barcode to the courier, or print the label.',
+      openDetail: 'Show barcode',
+      keptMessage: 'Your order is saved as a draft in My shipments.',
+    },
+  },
+
+  refund: {
+    copyReference: 'Copy refund reference',
+    pending: {
+      title: 'Refund in progress',
+      message: 'The full amount goes back to the card you paid with. Keep this refund reference.',
+    },
+    completed: {
+      title: 'Refund complete',
+      message: 'Your bank may take a few days to show it. Keep this refund reference.',
+    },
+  },
+};

@@ -1,3 +1,85 @@
 import type { payments as english } from '../en/payments';
 
-export const payments: typeof english = {};
+export const payments: typeof english = {
+  sheetTitle: 'Ödeme',
+  totalWithVat: 'Toplam (KDV dahil)',
+  securityNote:
+    'Kart bilgilerinizi bankanın 3D Secure sayfasında girersiniz. Turna bu bilgileri görmez.',
+  payByCard: 'Kartla {{amount}} öde',
+
+  paidMessage: '{{amount}} tutarındaki ödemenizi aldık.',
+  nextSteps: 'Sırada ne var?',
+  shareTelegram: 'Turna telgrafımın referans numarası: {{reference}}',
+  payAgain: 'Ödemeyi tekrar dene',
+  notNow: 'Şimdi değil',
+  reviewAndRetry: 'Kontrol et ve tekrar dene',
+  noPaymentTitle: 'Devam eden ödeme yok',
+  noPaymentMessage: 'Ödemesini yaptığınız işlemleri Hesap sekmesinde bulabilirsiniz.',
+
+  outcomes: {
+    checking: { title: 'Ödemeniz kontrol ediliyor', message: 'Sonucu bankadan öğreniyoruz.' },
+    pending: {
+      title: 'Bankanın yanıtı bekleniyor',
+      message:
+        'Yeniden ödeme yapmanıza gerek yok. Bu ekranı veya uygulamayı kapatsanız da takip etmeyi sürdüreceğiz.',
+    },
+    declined: {
+      title: 'Ödeme onaylanmadı',
+      message: 'Kartınızdan çekim yapılmadı. Başka bir kart deneyin veya bankanızla görüşün.',
+    },
+    abandoned: {
+      title: 'Ödeme yarım kaldı',
+      message: 'Banka sayfası ödeme tamamlanmadan kapandı. Kartınızdan çekim yapılmadı.',
+    },
+    timed_out: {
+      title: 'Ödeme süresi doldu',
+      message: 'Ödeme 30 dakika içinde tamamlanmadı. Kartınızdan çekim yapılmadı.',
+    },
+    reversed: {
+      title: 'Ödemenizi iade ediyoruz',
+      message: 'Ödeme geç ulaştığı veya tutar uyuşmadığı için tamamı kartınıza iade ediliyor.',
+    },
+  },
+
+  kinds: {
+    shop_order: {
+      name: 'Mağaza siparişi',
+      paidTitle: 'Siparişiniz alındı',
+      referenceLabel: 'Sipariş numarası',
+      firstStep: 'Makbuzunuzu e-posta adresinize gönderiyoruz.',
+      secondStep: 'Siparişiniz yola çıkınca takip numarası Siparişlerim’de görünür.',
+      openDetail: 'Siparişi görüntüle',
+      keptMessage: 'Sepetiniz bıraktığınız gibi duruyor.',
+    },
+    telegram: {
+      name: 'Telgraf',
+      paidTitle: 'Telgrafınız alındı',
+      referenceLabel: 'Telgraf referans numarası',
+      firstStep: 'Teslimatı bu referans ve telefon numaranızla takip edebilirsiniz.',
+      secondStep: 'Teslimata 2 saat kalana kadar ücretsiz iptal edebilirsiniz.',
+      openDetail: 'Telgrafı takip et',
+      keptMessage: 'Yazdıklarınızın hepsi duruyor.',
+    },
+    consignment: {
+      name: 'Adresten alım',
+      paidTitle: 'Kurye talebiniz alındı',
+      referenceLabel: 'Sipariş referans numarası',
+      firstStep: 'Gönderinizi alım gününde paketlenmiş olarak hazır bulundurun.',
+      secondStep: 'Barkodu kuryeye gösterin veya etiketi yazdırın.',
+      openDetail: 'Barkodu göster',
+      keptMessage: 'Siparişiniz Gönderilerim’de taslak olarak duruyor.',
+    },
+  },
+
+  refund: {
+    copyReference: 'İade referansını kopyala',
+    pending: {
+      title: 'İade sürüyor',
+      message: 'Tutarın tamamı ödeme yaptığınız karta iade edilir. Bu iade referansını saklayın.',
+    },
+    completed: {
+      title: 'İade tamamlandı',
+      message: 'Kartınıza yansıması birkaç gün sürebilir. Bu iade referansını saklayın.',
+    },
+  },
+};

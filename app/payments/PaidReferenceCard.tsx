@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { copyText } from '@/components/copyText';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { showErrorToast } from '@/components/Toast';
+import type { Purchase } from '@/lib/payments/purchase';
+import { useServices } from '@/lib/services/servicesContext';
+
+export function PaidReferenceCard({ purchase: { kind, reference } }: { purchase: Purchase }) {
+  const { t } = useTranslation();
+  const { shareSheet } = useServices();
+  const shareReference = () =>
+    void shareSheet.shareText(t('payments.shareTelegram', { reference })).catch(showErrorToast);
+
+  return (
+    <Card>
+      <Column accessible align="center">
+        <Text variant="caption" color="textSecondary">
+          {t(`payments.kinds.${kind}.referenceLabel`)}
+        </Text>
+        <Text selectable variant="subtitle" color="brand" align="center">
+          {reference}
+        </Text>
+      </Column>
+      {/* A guest needs the reference to find the telegram from another phone. */}
+      {kind === 'telegram' && (
+        <Row wrap gap="sm">
+          <Button
+            fill
+            variant="secondary"
+            size="small"
+            icon="copy-outline"
+            label={t('common.copy')}
+            onPress={() => copyText(reference)}
+          />
+          <Button
+            fill
+            variant="secondary"
+            size="small"
+            icon="share-outline"
+            label={t('common.share')}
+            onPress={shareReference}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
