@@ -7,6 +7,9 @@ CREATE TYPE "public"."payment_status" AS ENUM('pending', 'paid', 'declined', 'ab
 CREATE TYPE "public"."purchase_kind" AS ENUM('shop_order', 'telegram', 'consignment');--> statement-breakpoint
 CREATE TYPE "public"."refund_status" AS ENUM('pending', 'completed', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."service_point_type" AS ENUM('office', 'branch', 'atm', 'locker');--> statement-breakpoint
+CREATE TYPE "public"."telegram_failure_reason" AS ENUM('payment_declined', 'payment_timed_out', 'address_not_found', 'recipient_unavailable', 'refused', 'other');--> statement-breakpoint
+CREATE TYPE "public"."telegram_occasion" AS ENUM('special_day', 'congratulation', 'invitation', 'other');--> statement-breakpoint
+CREATE TYPE "public"."telegram_status" AS ENUM('pending_payment', 'paid', 'in_delivery', 'delivered', 'cancelled', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."shipment_status" AS ENUM('accepted', 'in_transit', 'at_branch', 'out_for_delivery', 'in_locker', 'delivered', 'returned', 'unknown');--> statement-breakpoint
 CREATE TABLE "idempotency_records" (
 	"request_hash" text PRIMARY KEY NOT NULL,
@@ -152,6 +155,21 @@ CREATE TABLE "postal_codes" (
 	CONSTRAINT "postal_codes_code_check" CHECK ("postal_codes"."code" ~ '^[0-9]{5}$')
 );
 --> statement-breakpoint
+CREATE TABLE "saved_recipients" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"address" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_texts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "service_points" (
 	"id" text PRIMARY KEY NOT NULL,
 	"type" "service_point_type" NOT NULL,
@@ -166,6 +184,30 @@ CREATE TABLE "service_points" (
 	"is_listed" boolean DEFAULT true NOT NULL,
 	"revision" bigserial NOT NULL,
 	CONSTRAINT "service_points_coordinates" CHECK ("service_points"."lat" between -90 and 90 and "service_points"."lng" between -180 and 180)
+);
+--> statement-breakpoint
+CREATE TABLE "telegrams" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reference" text NOT NULL,
+	"user_id" uuid,
+	"is_account_deleted" boolean DEFAULT false NOT NULL,
+	"sender_name" text NOT NULL,
+	"sender_phone" text NOT NULL,
+	"occasion" "telegram_occasion" NOT NULL,
+	"text" text NOT NULL,
+	"recipient" jsonb NOT NULL,
+	"deliver_at" timestamp (3) with time zone NOT NULL,
+	"fee_kurus" bigint NOT NULL,
+	"payment_ref" text,
+	"status" "telegram_status" DEFAULT 'pending_payment' NOT NULL,
+	"failure_reason" "telegram_failure_reason",
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"dispatched_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "telegrams_reference_unique" UNIQUE("reference"),
+	CONSTRAINT "telegrams_payment_check" CHECK ("telegrams"."payment_ref" is not null or "telegrams"."status" in ('pending_payment', 'failed')),
+	CONSTRAINT "telegrams_failure_reason_check" CHECK (("telegrams"."status" = 'failed') = ("telegrams"."failure_reason" is not null))
 );
 --> statement-breakpoint
 CREATE TABLE "shipments" (
@@ -197,6 +239,9 @@ ALTER TABLE "password_reset_tokens" ADD CONSTRAINT "password_reset_tokens_user_i
 ALTER TABLE "verification_codes" ADD CONSTRAINT "verification_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_recipients" ADD CONSTRAINT "saved_recipients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_texts" ADD CONSTRAINT "saved_texts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "telegrams" ADD CONSTRAINT "telegrams_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracking_events" ADD CONSTRAINT "tracking_events_tracking_no_shipments_tracking_no_fk" FOREIGN KEY ("tracking_no") REFERENCES "public"."shipments"("tracking_no") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotency_records_user_id_index" ON "idempotency_records" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
@@ -217,4 +262,9 @@ CREATE INDEX "refunds_rejected_index" ON "refunds" USING btree ("created_at","id
 CREATE INDEX "postal_codes_code_index" ON "postal_codes" USING btree ("code" collate "C","sort_index");--> statement-breakpoint
 CREATE INDEX "postal_codes_prefix_index" ON "postal_codes" USING btree ("search_text" collate "C");--> statement-breakpoint
 CREATE INDEX "postal_codes_trigram_index" ON "postal_codes" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
-CREATE INDEX "service_points_revision_index" ON "service_points" USING btree ("revision");
+CREATE INDEX "saved_recipients_user_id_index" ON "saved_recipients" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "saved_texts_user_id_index" ON "saved_texts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "service_points_revision_index" ON "service_points" USING btree ("revision");--> statement-breakpoint
+CREATE INDEX "telegrams_member_index" ON "telegrams" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "telegrams_queue_index" ON "telegrams" USING btree ("status","deliver_at","id") WHERE "telegrams"."status" in ('paid', 'in_delivery');--> statement-breakpoint
+CREATE INDEX "telegrams_unpaid_index" ON "telegrams" USING btree ("status","created_at") WHERE "telegrams"."payment_ref" is null;

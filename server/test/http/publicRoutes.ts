@@ -17,6 +17,8 @@ export const publicRoutes = [
   'GET /categories',
   'GET /products',
   'GET /products/{id}',
+  'GET /telegrams/delivery-options',
+  'POST /telegrams/quote',
   'POST /telegrams',
   'POST /telegrams/lookup',
   'POST /telegrams/{id}/cancel',

@@ -34,13 +34,14 @@ export async function identifyPayer(
   dependencies: Dependencies,
   { purchaseKind, purchaseId, guestProof }: PaymentRequest,
   userId: string | undefined,
+  clientIp: string,
 ): Promise<Payer> {
   if (!guestProof) {
     if (!userId) throw new ApiError(commonProblems.unauthenticated);
     return { userId };
   }
   const handler = getPurchaseHandler(dependencies, purchaseKind);
-  const provenId = await handler.findGuestPurchaseId?.(dependencies, guestProof);
+  const provenId = await handler.findGuestPurchaseId?.(dependencies, guestProof, clientIp);
   if (provenId !== purchaseId) throw new ApiError(commonProblems.not_found);
   return 'verifiedGuest';
 }

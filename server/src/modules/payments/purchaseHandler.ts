@@ -49,7 +49,11 @@ export interface PurchaseHandler {
     query: { createdBefore: Date; limit: number },
   ): Promise<string[]>;
   /** Throws an `ApiError` for a wrong proof. Without this method, guests cannot pay. */
-  findGuestPurchaseId?(dependencies: Dependencies, proof: GuestProof): Promise<string>;
+  findGuestPurchaseId?(
+    dependencies: Dependencies,
+    proof: GuestProof,
+    clientIp: string,
+  ): Promise<string>;
 }
 
 export function listPurchaseHandlers({ modules }: Dependencies): PurchaseHandler[] {

@@ -31,7 +31,7 @@ paymentRouter.openapi(
   async (c) => {
     const { dependencies, language, member } = c.var;
     const request = c.req.valid('json');
-    const payer = await identifyPayer(dependencies, request, member?.id);
+    const payer = await identifyPayer(dependencies, request, member?.id, c.var.clientIp);
     await reconcilePreviousAttempt(dependencies, request.purchaseId, payer);
 
     const session = await runIdempotently(c, async (transaction) => {

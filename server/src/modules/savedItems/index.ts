@@ -1,3 +1,7 @@
 import type { ServerModule } from '../serverModule.ts';
+import { savedRecipientsRouter } from './recipientRoutes.ts';
+import { savedTextsRouter } from './textRoutes.ts';
 
-export const savedItemsModule: ServerModule = {};
+export const savedItemsModule: ServerModule = {
+  routers: [savedTextsRouter, savedRecipientsRouter],
+};

@@ -1,0 +1,43 @@
+import { createRoute } from '@hono/zod-openapi';
+import { requireOperator } from '../../http/authentication.ts';
+import { IdParamsSchema, jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import { createPageSchema } from '../../http/pagination.ts';
+import { createRouter } from '../../http/router.ts';
+import { listQueue } from './queue.ts';
+import { OperatorTelegramSchema, QueueQuerySchema, StatusReportSchema } from './schemas.ts';
+import { recordStatusReport } from './transitions.ts';
+
+export const operatorRouter = createRouter();
+
+operatorRouter.openapi(
+  createRoute({
+    method: 'get',
+    path: '/operator/telegrams',
+    summary: 'List the telegrams that are due or in delivery',
+    ...requireOperator('telegrams'),
+    request: { query: QueueQuerySchema },
+    responses: {
+      200: jsonResponse(createPageSchema(OperatorTelegramSchema), 'Earliest delivery first.'),
+      ...problemResponses,
+    },
+  }),
+  async (c) => c.json(await listQueue(c.var.dependencies, c.req.valid('query')), 200),
+);
+
+operatorRouter.openapi(
+  createRoute({
+    method: 'post',
+    path: '/operator/telegrams/{id}/status',
+    summary: 'Report that a telegram is in delivery, was delivered or failed',
+    ...requireOperator('telegrams'),
+    request: { params: IdParamsSchema, body: jsonBody(StatusReportSchema) },
+    responses: {
+      204: { description: 'Recorded. A failed telegram is refunded.' },
+      ...problemResponses,
+    },
+  }),
+  async (c) => {
+    await recordStatusReport(c.var.dependencies, c.req.valid('param').id, c.req.valid('json'));
+    return c.body(null, 204);
+  },
+);
