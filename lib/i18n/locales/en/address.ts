@@ -1,1 +1,20 @@
-export const address = {};
+export const address = {
+  name: 'Full name',
+  phone: 'Phone',
+  foreignPhoneHint: 'Start with + and the country code.',
+  country: 'Country',
+  province: 'Province',
+  district: 'District',
+  neighbourhood: 'Neighbourhood',
+  line: 'Street address',
+  linePlaceholder: 'Street, building and flat',
+  city: 'Town or city',
+  state: 'State or region (optional)',
+  postalCode: 'Postal code',
+  optionalPostalCode: 'Postal code (if any)',
+  postalCodeIs: 'Postal code: {{code}}',
+  countryRequired: 'Choose a country.',
+  provinceRequired: 'Choose a province.',
+  districtRequired: 'Choose a district.',
+  neighbourhoodRequired: 'Choose a neighbourhood.',
+};

@@ -1,3 +1,45 @@
 import type { fees as english } from '../en/fees';
 
-export const fees: typeof english = {};
+export const fees: typeof english = {
+  title: 'Ücret hesaplama',
+  scope: 'Varış yeri',
+  scopes: { domestic: 'Yurt içi', international: 'Yurt dışı' },
+  from: 'Nereden',
+  to: 'Nereye',
+  calculate: 'Ücreti hesapla',
+  sendParcel: 'Hemen gönder',
+  promptTitle: 'Ücreti anında görün',
+  promptMessage: 'Güzergâhı seçin, ağırlığı ve ölçüleri girin.',
+  disclaimer:
+    'Bugün teslim edeceğiniz gönderi için tahmindir. Hafta sonları ve resmî tatiller süreye dâhil değildir.',
+
+  type: 'Tür',
+  types: { parcel: 'Koli', document: 'Evrak' },
+  typeDescriptions: { parcel: 'Kutu veya poşet içinde eşya', document: 'Zarf içinde belge' },
+  weight: 'Ağırlık',
+  size: 'Boyut',
+  presets: {
+    envelope: 'A5',
+    largeEnvelope: 'A4',
+    folder: 'Dosya',
+    small: 'Küçük',
+    medium: 'Orta',
+    large: 'Büyük',
+  },
+  dimensions: { lengthCm: 'Boy', widthCm: 'En', heightCm: 'Yükseklik' },
+  kg: 'kg',
+  cm: 'cm',
+  invalidWeight: '{{min, number}}–{{max}} kg olmalı.',
+  invalidDimension: '{{min}}–{{max}} cm olmalı.',
+  invalidAmount: 'Sıfırdan büyük bir tutar girin. Örnek: 1250,50',
+  ambiguousAmount: 'Bu tutar iki türlü okunabilir. {{digits}} yazın veya kuruşu iki haneyle girin.',
+
+  estimatedFee: 'Tahmini ücret',
+  estimatedDelivery: 'Tahmini teslimat',
+  businessDays_one: '{{range}} iş günü',
+  businessDays_other: '{{range}} iş günü',
+  basedOnVolume:
+    '<strong>{{chargeable}} kg</strong> üzerinden hesaplandı: hacimsel ağırlık (desi), gerçek ağırlıktan ({{actual}} kg) fazla.',
+  basedOnWeight:
+    'Gerçek ağırlık olan <strong>{{chargeable}} kg</strong> üzerinden hesaplandı. Boyut ücreti etkilemiyor.',
+};

@@ -1,0 +1,99 @@
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  DIMENSIONS,
+  EMPTY_PARCEL,
+  type DimensionValues,
+  type ParcelType,
+} from '@/lib/parcel/parcelForm';
+import { findSizePreset, SIZE_PRESETS } from '@/lib/parcel/sizePresets';
+
+import { getGroupField, useGroupField } from '../form/fieldGroup';
+import { FieldCell, FieldRow } from '../form/FieldRow';
+import { FormTextField, type FormControlProps } from '../form/FormTextField';
+import { PickerField } from '../form/PickerField';
+import { SegmentedControl } from '../SegmentedControl';
+
+const MIN_TYPE_WIDTH = 150;
+const MIN_MEASUREMENT_WIDTH = 90;
+
+const TYPE_OPTIONS = [
+  { value: 'parcel', icon: 'cube-outline' },
+  { value: 'document', icon: 'document-text-outline' },
+] as const;
+
+/** The fields of the `ParcelValues` at `name`, for the inside of a `Card`. */
+export function ParcelFields<Values extends FieldValues, Output>(
+  group: FormControlProps<Values, Output>,
+) {
+  const { t } = useTranslation();
+  const type = useGroupField(group, 'type');
+  const length = useGroupField(group, 'lengthCm');
+  const width = useGroupField(group, 'widthCm');
+  const height = useGroupField(group, 'heightCm');
+  const selectedType: ParcelType = type.value;
+  const presets = SIZE_PRESETS[selectedType];
+  const activePreset = findSizePreset(selectedType, {
+    lengthCm: length.value,
+    widthCm: width.value,
+    heightCm: height.value,
+  });
+
+  const setDimensions = ({ lengthCm, widthCm, heightCm }: DimensionValues = EMPTY_PARCEL) => {
+    length.setValue(lengthCm);
+    width.setValue(widthCm);
+    height.setValue(heightCm);
+  };
+
+  return (
+    <>
+      <FieldRow>
+        <FieldCell minWidth={MIN_TYPE_WIDTH}>
+          <PickerField
+            label={t('fees.type')}
+            options={TYPE_OPTIONS.map((option) => ({
+              ...option,
+              label: t(`fees.types.${option.value}`),
+              description: t(`fees.typeDescriptions.${option.value}`),
+            }))}
+            value={selectedType}
+            onChange={(chosenType) => {
+              // A box's preset would price an envelope by the box's volume; typed sizes stay.
+              if (activePreset && chosenType !== selectedType) {
+                setDimensions(SIZE_PRESETS[chosenType][presets.indexOf(activePreset)]);
+              }
+              type.setValue(chosenType);
+            }}
+          />
+        </FieldCell>
+        <FieldCell minWidth={MIN_MEASUREMENT_WIDTH}>
+          <FormTextField
+            {...getGroupField(group, 'weightKg')}
+            label={t('fees.weight')}
+            unit={t('fees.kg')}
+            inputMode="decimal"
+          />
+        </FieldCell>
+      </FieldRow>
+      <SegmentedControl
+        label={t('fees.size')}
+        options={presets.map(({ name }) => ({ value: name, label: t(`fees.presets.${name}`) }))}
+        value={activePreset?.name ?? ''}
+        onChange={(chosenName) => setDimensions(presets.find(({ name }) => name === chosenName))}
+      />
+      <FieldRow>
+        {DIMENSIONS.map((dimension) => (
+          <FieldCell key={dimension} minWidth={MIN_MEASUREMENT_WIDTH}>
+            <FormTextField
+              {...getGroupField(group, dimension)}
+              label={t(`fees.dimensions.${dimension}`)}
+              unit={t('fees.cm')}
+              inputMode="decimal"
+            />
+          </FieldCell>
+        ))}
+      </FieldRow>
+    </>
+  );
+}
