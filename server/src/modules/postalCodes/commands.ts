@@ -10,6 +10,12 @@ import { replacePostalCodes } from './storage.ts';
 
 const CODE_LENGTH = 5;
 
+/** Spreadsheets drop the leading zero of the codes of provinces 01 to 09. */
+export const CsvPostalCodeSchema = z
+  .string()
+  .regex(/^\d{4,5}$/)
+  .overwrite((code) => code.padStart(CODE_LENGTH, '0'));
+
 const PlaceNameSchema = createLineSchema(MAX_PLACE_NAME_LENGTH).overwrite((name) =>
   name.replace(/\s+/g, ' '),
 );
@@ -19,11 +25,7 @@ const PostalCodeRowSchema = z
     province: ProvinceNameSchema.transform((province) => province.name),
     district: PlaceNameSchema,
     neighbourhood: PlaceNameSchema,
-    // Spreadsheets drop the leading zero of the codes of provinces 01 to 09.
-    code: z
-      .string()
-      .regex(/^\d{4,5}$/)
-      .overwrite((code) => code.padStart(CODE_LENGTH, '0')),
+    code: CsvPostalCodeSchema,
   })
   .refine(({ province, code }) => findProvince(province)?.code === code.slice(0, 2), {
     path: ['code'],

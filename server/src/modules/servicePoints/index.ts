@@ -1,3 +1,8 @@
 import type { ServerModule } from '../serverModule.ts';
+import { importServicePointsCommand } from './csvImport.ts';
+import { servicePointsRouter } from './routes.ts';
 
-export const servicePointsModule: ServerModule = {};
+export const servicePointsModule: ServerModule = {
+  routers: [servicePointsRouter],
+  commands: [importServicePointsCommand],
+};

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import type { Language, LocalizedText } from '../../i18n/language.ts';
+import { foldForSearch } from '../../i18n/turkishText.ts';
 
 const PeriodSchema = z.object({
   opensAt: z.string().openapi({ example: '08:30' }),
@@ -65,4 +66,27 @@ export function formatOpeningHours(openingHours: OpeningHours, language: Languag
       ({ weekdays, periods }) => `${formatWeekdays(weekdays, language)} ${formatPeriods(periods)}`,
     )
     .join('; ');
+}
+
+const TIME_PATTERN = String.raw`([01]?\d|2[0-4])[:.]([0-5]\d)`;
+const PERIOD_PATTERN = new RegExp(`^${TIME_PATTERN}-${TIME_PATTERN}$`);
+
+function parsePeriod(text: string): Period | undefined {
+  const [, opensHour, opensMinute, closesHour, closesMinute] = PERIOD_PATTERN.exec(text) ?? [];
+  if (!opensHour || !closesHour) return undefined;
+  const opensAt = `${opensHour.padStart(2, '0')}:${opensMinute}`;
+  const closesAt = `${closesHour.padStart(2, '0')}:${closesMinute}`;
+  return opensAt < closesAt && closesAt <= '24:00' ? { opensAt, closesAt } : undefined;
+}
+
+/** Parses one day: `08:30-12:30 13:30-17:00` or `closed`. Returns undefined for anything else. */
+export function parsePeriods(text: string): Period[] | undefined {
+  if (['closed', 'kapali'].includes(foldForSearch(text))) return [];
+  const periods: Period[] = [];
+  for (const periodText of text.replace(/\s*[-–]\s*/g, '-').split(/[\s,;]+/)) {
+    const period = parsePeriod(periodText);
+    if (!period || period.opensAt <= (periods.at(-1)?.closesAt ?? '')) return undefined;
+    periods.push(period);
+  }
+  return periods;
 }

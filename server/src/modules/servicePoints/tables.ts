@@ -38,7 +38,7 @@ export const servicePoints = pgTable(
     openingHours: jsonb().$type<OpeningHours>().notNull(),
     /** False once an import omits the point: it leaves the map but stays readable by id. */
     isListed: boolean().notNull().default(true),
-    /** Renewed by every write, so the maximum tells whether a cached catalogue is current. */
+    /** Renewed by every save, so the maximum tells whether a cached catalogue is current. */
     revision: bigserial({ mode: 'number' }),
   },
   (table) => [

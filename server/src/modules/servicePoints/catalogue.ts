@@ -1,0 +1,70 @@
+import { eq, max } from 'drizzle-orm';
+import Supercluster from 'supercluster';
+import { getFirstRow, type Database } from '../../database/client.ts';
+import { foldForSearch } from '../../i18n/turkishText.ts';
+import { formatAddress } from './servicePoints.ts';
+import { servicePoints, type ServicePointRow, type ServicePointType } from './tables.ts';
+
+const CLUSTER_OPTIONS = { extent: 256, radius: 60, maxZoom: 17 };
+
+export type ClusterIndex = Supercluster<{ row: ServicePointRow }, object>;
+
+/** The listed points in memory, where a search or a country-wide clustering needs no table scan. */
+export interface Catalogue {
+  entries: { row: ServicePointRow; searchText: string }[];
+  getClusterIndex(types: ServicePointType[]): ClusterIndex;
+}
+
+const cache = new WeakMap<Database, { revision: number | null; catalogue: Promise<Catalogue> }>();
+
+function buildClusterIndex(rows: ServicePointRow[]): ClusterIndex {
+  const index: ClusterIndex = new Supercluster(CLUSTER_OPTIONS);
+  return index.load(
+    rows.map((row) => ({
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [row.lng, row.lat] },
+      properties: { row },
+    })),
+  );
+}
+
+async function loadCatalogue(database: Database): Promise<Catalogue> {
+  // Clusters depend on the input order, which must be the same on every instance.
+  const rows = await database
+    .select()
+    .from(servicePoints)
+    .where(eq(servicePoints.isListed, true))
+    .orderBy(servicePoints.id);
+  const indexesByTypes = new Map<string, ClusterIndex>();
+
+  return {
+    entries: rows.map((row) => ({
+      row,
+      searchText: foldForSearch(`${row.name} ${formatAddress(row)}`),
+    })),
+    getClusterIndex(types) {
+      const key = [...new Set(types)].sort().join();
+      const index =
+        indexesByTypes.get(key) ??
+        buildClusterIndex(rows.filter((row) => types.includes(row.type)));
+      indexesByTypes.set(key, index);
+      return index;
+    },
+  };
+}
+
+/** Costs one index lookup while the table is unchanged, and reloads after any write. */
+export async function getCatalogue(database: Database): Promise<Catalogue> {
+  const { revision } = await database
+    .select({ revision: max(servicePoints.revision) })
+    .from(servicePoints)
+    .then(getFirstRow);
+  const cached = cache.get(database);
+  if (cached?.revision === revision) return cached.catalogue;
+
+  // The promise is cached, so that concurrent requests share one load.
+  const catalogue = loadCatalogue(database);
+  cache.set(database, { revision, catalogue });
+  catalogue.catch(() => cache.delete(database));
+  return catalogue;
+}
