@@ -5,18 +5,24 @@ import { Card } from '@/components/Card';
 import { OptionRow, type Option } from '@/components/form/OptionRow';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { useMember } from '@/lib/auth/authStore';
+import { changeSettings } from '@/lib/auth/memberSettings';
 import { useSettingsStore } from '@/lib/settings/settingsStore';
 import { space } from '@/theme';
+
+import { AccountSection } from './AccountSection';
+import { LegalSection } from './LegalSection';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const { language, theme } = useSettingsStore();
+  const member = useMember();
   return (
     <Screen title={t('settings.title')}>
       <ChoiceSection
         title={t('settings.language')}
         value={language}
-        onChange={(value) => useSettingsStore.setState({ language: value })}
+        onChange={(value) => changeSettings({ language: value })}
         options={[
           { value: 'tr', label: t('settings.languageNames.tr') },
           { value: 'en', label: t('settings.languageNames.en') },
@@ -25,13 +31,15 @@ export function SettingsScreen() {
       <ChoiceSection
         title={t('settings.theme')}
         value={theme}
-        onChange={(value) => useSettingsStore.setState({ theme: value })}
+        onChange={(value) => changeSettings({ theme: value })}
         options={[
           { value: 'light', icon: 'sunny-outline', label: t('settings.themes.light') },
           { value: 'dark', icon: 'moon-outline', label: t('settings.themes.dark') },
           { value: 'system', icon: 'phone-portrait-outline', label: t('settings.themes.system') },
         ]}
       />
+      {member && <AccountSection />}
+      <LegalSection />
     </Screen>
   );
 }

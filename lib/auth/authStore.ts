@@ -7,22 +7,42 @@ import type { Schemas } from '@/lib/api/types';
 export type User = Schemas['User'];
 
 type AuthState = {
-  /** `undecided` until the user signs in or chooses to continue as a guest. */
-  status: 'undecided' | 'guest' | 'member';
+  /**
+   * `undecided` until the user signs in or chooses to continue as a guest, and `expired` once the
+   * server has rejected the member's token.
+   */
+  status: 'undecided' | 'guest' | 'member' | 'expired';
   user: User | null;
   /** Held in memory here; its only stored copy is in secure storage. */
   token: string | null;
+  /** While `expired`: the member whose drafts the phone still holds. */
+  expiredAccount: Pick<User, 'id' | 'email'> | null;
+  /** The member changed the language or the theme, and the server has yet to store it. */
+  hasUnsavedSettings: boolean;
+};
+
+export const signedOutState: AuthState = {
+  status: 'undecided',
+  user: null,
+  token: null,
+  expiredAccount: null,
+  hasUnsavedSettings: false,
 };
 
 export const useAuthStore = create<AuthState>()(
-  persist((): AuthState => ({ status: 'undecided', user: null, token: null }), {
+  persist(() => signedOutState, {
     name: 'auth',
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ status, user }) => ({ status, user }),
+    partialize: ({ token, ...storedState }) => storedState,
     // `restoreSession` loads it together with the token.
     skipHydration: true,
   }),
 );
+
+/** Stores a newer profile, unless its member signed out while the request was under way. */
+export function updateMember(user: User): void {
+  if (useAuthStore.getState().user?.id === user.id) useAuthStore.setState({ user });
+}
 
 /** The signed-in member, or `null` for a guest. */
 export function useMember(): User | null {

@@ -1,8 +1,11 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import type { Schemas } from '@/lib/api/types';
+import { clearDrafts } from '@/lib/drafts/draftStore';
 import type { AppServices } from '@/lib/services/AppServices';
+import { useSettingsStore } from '@/lib/settings/settingsStore';
 
-import { useAuthStore, type User } from './authStore';
+import { signedOutState, useAuthStore } from './authStore';
 import { clearAccountData } from './clearAccountData';
 
 export const TOKEN_STORAGE_KEY = 'authToken';
@@ -12,27 +15,62 @@ export type SessionDependencies = { services: AppServices; queryClient: QueryCli
 /** Loads the stored session without a request, so a start without a connection stays signed in. */
 export async function restoreSession({ secureStorage }: AppServices): Promise<void> {
   await useAuthStore.persist.rehydrate();
-  if (useAuthStore.getState().status !== 'member') {
+  const { user } = useAuthStore.getState();
+  if (!user) {
     // The iOS keychain survives an uninstall.
     await secureStorage.deleteItem(TOKEN_STORAGE_KEY);
     return;
   }
-  const token = await secureStorage.getItem(TOKEN_STORAGE_KEY);
-  useAuthStore.setState(token ? { token } : { status: 'undecided', user: null });
+  // A backup restored to another phone has the profile but not the token.
+  const token = await secureStorage.getItem(TOKEN_STORAGE_KEY).catch(() => null);
+  if (token) useAuthStore.setState({ token });
+  else markSessionExpired(user);
+}
+
+function markSessionExpired({ id, email }: Schemas['User']): void {
+  useAuthStore.setState({ ...signedOutState, status: 'expired', expiredAccount: { id, email } });
+}
+
+/** Erases an expired session's drafts unless `nextAccountId` is the same member's. */
+function clearExpiredDrafts(nextAccountId: string | null): void {
+  const { expiredAccount } = useAuthStore.getState();
+  if (expiredAccount && expiredAccount.id !== nextAccountId) clearDrafts();
 }
 
 export async function startSession(
-  { services }: SessionDependencies,
-  { token, user }: { token: string; user: User },
+  { secureStorage }: AppServices,
+  { token, user }: Schemas['Session'],
 ): Promise<void> {
-  await services.secureStorage.setItem(TOKEN_STORAGE_KEY, token);
-  useAuthStore.setState({ status: 'member', user, token });
+  await secureStorage.setItem(TOKEN_STORAGE_KEY, token);
+  clearExpiredDrafts(user.id);
+  useSettingsStore.setState({ language: user.language, theme: user.theme });
+  useAuthStore.setState({ ...signedOutState, status: 'member', user, token });
 }
 
-export async function endSession(dependencies: SessionDependencies): Promise<void> {
+export function continueAsGuest(): void {
+  clearExpiredDrafts(null);
+  useAuthStore.setState({ ...signedOutState, status: 'guest' });
+}
+
+async function clearSessionData(dependencies: SessionDependencies, accountId: string) {
+  await Promise.all([
+    dependencies.services.secureStorage.deleteItem(TOKEN_STORAGE_KEY),
+    clearAccountData(dependencies, accountId),
+  ]);
+}
+
+/** After a 401. Keeps the drafts, so that the member loses no typing by signing in again. */
+export async function expireSession(dependencies: SessionDependencies): Promise<void> {
   const { user } = useAuthStore.getState();
   if (!user) return;
-  useAuthStore.setState({ status: 'undecided', user: null, token: null });
-  await dependencies.services.secureStorage.deleteItem(TOKEN_STORAGE_KEY);
-  await clearAccountData(dependencies, user.id);
+  markSessionExpired(user);
+  await clearSessionData(dependencies, user.id);
+}
+
+/** After sign-out or deletion. Leaves nothing of the account on the phone. */
+export async function endSession(dependencies: SessionDependencies): Promise<void> {
+  const { user } = useAuthStore.getState();
+  useAuthStore.setState(signedOutState);
+  clearDrafts();
+  if (user) await clearSessionData(dependencies, user.id);
 }

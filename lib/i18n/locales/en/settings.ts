@@ -5,4 +5,6 @@ export const settings = {
   languageNames: { en: 'English', tr: 'Türkçe' },
   theme: 'Theme',
   themes: { light: 'Light', dark: 'Dark', system: 'Same as phone' },
+  account: 'Account',
+  legal: 'Legal',
 };

@@ -6,4 +6,6 @@ export const settings: typeof english = {
   languageNames: { en: 'English', tr: 'Türkçe' },
   theme: 'Tema',
   themes: { light: 'Açık', dark: 'Koyu', system: 'Telefonla aynı' },
+  account: 'Hesap',
+  legal: 'Yasal bilgiler',
 };

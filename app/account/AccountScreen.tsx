@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { SignOutMenuItem } from '@/components/account/SignOutMenuItem';
+import { MenuGroup, MenuItem } from '@/components/MenuGroup';
+import { Screen } from '@/components/Screen';
+import { useMember } from '@/lib/auth/authStore';
+
+import { GuestCard } from './GuestCard';
+import { ProfileCard } from './ProfileCard';
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const member = useMember();
+  const lockProps =
+    !member &&
+    ({ trailingIcon: 'lock-closed', accessibilityHint: t('common.membersOnly') } as const);
+
+  return (
+    <Screen title={t('account.title')}>
+      {member ? <ProfileCard member={member} /> : <GuestCard />}
+      {member && !member.emailVerified && (
+        <MenuGroup>
+          <MenuItem
+            icon="mail-unread-outline"
+            tone="warning"
+            label={t('auth.verification.title')}
+            description={t('account.verificationReason')}
+            onPress={() => navigate('VerifyEmail')}
+          />
+        </MenuGroup>
+      )}
+      <MenuGroup>
+        <MenuItem
+          icon="paper-plane-outline"
+          label={t('account.shipments')}
+          onPress={() => navigate('Consignments')}
+          {...lockProps}
+        />
+        <MenuItem
+          icon="grid-outline"
+          label={t('account.lockers')}
+          onPress={() => navigate('Lockers')}
+          {...lockProps}
+        />
+        <MenuItem
+          icon="bag-handle-outline"
+          label={t('account.orders')}
+          onPress={() => navigate('ShopOrders')}
+          {...lockProps}
+        />
+        <MenuItem
+          icon="mail-outline"
+          label={t('account.telegrams')}
+          onPress={() => navigate('Telegrams')}
+        />
+      </MenuGroup>
+      {member && (
+        <MenuGroup>
+          <MenuItem
+            icon="document-text-outline"
+            label={t('account.savedTexts')}
+            onPress={() => navigate('SavedTexts')}
+          />
+          <MenuItem
+            icon="people-outline"
+            label={t('account.savedRecipients')}
+            onPress={() => navigate('SavedRecipients')}
+          />
+        </MenuGroup>
+      )}
+      <MenuGroup>
+        <MenuItem
+          icon="settings-outline"
+          label={t('settings.title')}
+          onPress={() => navigate('Settings')}
+        />
+        {member && <SignOutMenuItem />}
+      </MenuGroup>
+    </Screen>
+  );
+}
