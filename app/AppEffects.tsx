@@ -1,4 +1,6 @@
+import { useProfileRefresh } from '@/lib/api/account';
 import { useQuerySync } from '@/lib/api/useQuerySync';
+import { useSettingsUpload } from '@/lib/auth/memberSettings';
 import { useConnectivityMonitor } from '@/lib/connectivity/useConnectivityMonitor';
 import { useLiveUpdates } from '@/lib/realtime/useLiveUpdates';
 
@@ -8,7 +10,9 @@ import { useResumePayment } from './payments/useResumePayment';
 export function AppEffects() {
   useConnectivityMonitor();
   useLiveUpdates();
+  useProfileRefresh();
   useQuerySync();
+  useSettingsUpload();
   useResumePayment();
   return null;
 }

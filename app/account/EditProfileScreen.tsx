@@ -24,7 +24,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const updateProfile = useUpdateProfile();
   const form = useForm({
     resolver: zodResolver(createProfileSchema(t)),
-    defaultValues: { name: member?.name, phone: formatPhoneInput(member?.phone ?? '') },
+    defaultValues: { name: member?.name ?? '', phone: formatPhoneInput(member?.phone ?? '') },
   });
   const submit = useSubmitHandler(form, (profile) =>
     updateProfile.mutateAsync(profile, {

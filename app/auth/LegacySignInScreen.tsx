@@ -27,7 +27,12 @@ export function LegacySignInScreen({ navigation }: ScreenProps<'LegacySignIn'>) 
   const [linkPrompt, setLinkPrompt] = useState<string | null>(null);
   const form = useForm({
     resolver: zodResolver(createLegacySignInSchema(t)),
-    defaultValues: { legacySource: 'telegram', username: '', password: '', memberPassword: '' },
+    defaultValues: {
+      legacySource: 'telegram' as const,
+      username: '',
+      password: '',
+      memberPassword: '',
+    },
   });
   const { control } = form;
   const { field: sourceField } = useController({ control, name: 'legacySource' });

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { AccountScreen } from '@/app/account/AccountScreen';
 import { ArchiveScreen } from '@/app/archive/ArchiveScreen';
 import { HomeScreen } from '@/app/home/HomeScreen';
 import type { IconName } from '@/components/Icon';
@@ -24,5 +25,12 @@ export const tabRoutes: TabDefinition[] = [
     icon: 'cube-outline',
     selectedIcon: 'cube',
     isMemberOnly: true,
+  },
+  {
+    name: 'Account',
+    component: AccountScreen,
+    path: 'account',
+    icon: 'person-outline',
+    selectedIcon: 'person',
   },
 ];

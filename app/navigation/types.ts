@@ -52,6 +52,8 @@ export type RouteDefinition<Name extends RouteName = RouteName> = {
     path?: string;
     /** A guest sees Sign-in in its place and continues to it once signed in. */
     isMemberOnly?: boolean;
+    /** Part of signing in: it closes as soon as the user is a member. */
+    isGuestOnly?: boolean;
   };
 }[Name];
 

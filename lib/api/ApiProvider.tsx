@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useMemo, type ReactNode } from 'react';
 
-import { endSession } from '@/lib/auth/session';
+import { expireSession } from '@/lib/auth/session';
 import { useServices } from '@/lib/services/servicesContext';
 
 import { createApiClient, type ApiClient } from './client';
@@ -12,7 +12,7 @@ export function ApiProvider({ url, children }: { url: string; children: ReactNod
   const services = useServices();
   const queryClient = useQueryClient();
   const api = useMemo(() => {
-    const onUnauthorized = () => void endSession({ services, queryClient });
+    const onUnauthorized = () => void expireSession({ services, queryClient });
     return { client: createApiClient({ baseUrl: url, onUnauthorized }), url };
   }, [url, services, queryClient]);
   return <ApiContext value={api}>{children}</ApiContext>;

@@ -13,4 +13,10 @@ export const limits = {
   maxWeightKg: 30,
   minDimensionCm: 1,
   maxDimensionCm: 150,
+  memberNameLength: 100,
+  emailLength: 254,
+  usernameLength: 254,
+  minPasswordLength: 8,
+  maxPasswordLength: 128,
+  verificationCodeLength: 6,
 } as const;

@@ -25,7 +25,7 @@ export const authFeature: DevFeature = {
       .values([MAIN_MEMBER, EMPTY_MEMBER].map((member) => ({ ...member, ...memberValues })))
       .onConflictDoNothing();
 
-    const passwordHash = await hashWithBcrypt(LEGACY_PASSWORD, { cost: 10 });
+    const passwordHash = await hashWithBcrypt(LEGACY_PASSWORD, 10);
     await database
       .insert(legacyAccounts)
       .values(LEGACY_ACCOUNTS.map((account) => ({ ...account, passwordHash })))

@@ -7,7 +7,7 @@ import { renderPage } from '../../pages/layout.ts';
 import { findMemberByResetToken, RESET_PAGE_PATH, resetPassword } from './passwordReset.ts';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, NewPasswordSchema } from './schemas.ts';
 
-const APP_SIGN_IN_URL = 'turna://sign-in';
+const APP_URL = 'turna://';
 
 const texts = {
   formTitle: { en: 'Choose a new password', tr: 'Yeni şifrenizi belirleyin' },
@@ -32,7 +32,7 @@ const texts = {
   },
   expiredTitle: { en: 'This link has expired', tr: 'Bağlantının süresi dolmuş' },
   expiredMessage: {
-    en: 'A reset link works once, for an hour. Choose “Forgot password?” in the app to get a new one.',
+    en: 'A reset link works once, for an hour. Choose “Forgot password” in the app to get a new one.',
     tr: 'Sıfırlama bağlantısı tek kullanımlıktır ve bir saat geçerlidir. Yenisi için uygulamada “Şifremi unuttum”u seçin.',
   },
   openApp: { en: 'Open Turna', tr: 'Turna’yı aç' },
@@ -78,7 +78,7 @@ function renderOutcome(c: Context<AppEnv>, outcome: 'done' | 'expired') {
     title: t(`${outcome}Title`),
     status: outcome === 'done' ? 200 : 410,
     content: html`<p>${t(`${outcome}Message`)}</p>
-      <a class="button" href="${APP_SIGN_IN_URL}">${t('openApp')}</a>`,
+      <a class="button" href="${APP_URL}">${t('openApp')}</a>`,
   });
 }
 
