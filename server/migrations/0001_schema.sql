@@ -7,6 +7,7 @@ CREATE TYPE "public"."payment_status" AS ENUM('pending', 'paid', 'declined', 'ab
 CREATE TYPE "public"."purchase_kind" AS ENUM('shop_order', 'telegram', 'consignment');--> statement-breakpoint
 CREATE TYPE "public"."refund_status" AS ENUM('pending', 'completed', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."service_point_type" AS ENUM('office', 'branch', 'atm', 'locker');--> statement-breakpoint
+CREATE TYPE "public"."shop_order_status" AS ENUM('pending_payment', 'paid', 'shipped', 'delivered', 'cancelled', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."telegram_failure_reason" AS ENUM('payment_declined', 'payment_timed_out', 'address_not_found', 'recipient_unavailable', 'refused', 'other');--> statement-breakpoint
 CREATE TYPE "public"."telegram_occasion" AS ENUM('special_day', 'congratulation', 'invitation', 'other');--> statement-breakpoint
 CREATE TYPE "public"."telegram_status" AS ENUM('pending_payment', 'paid', 'in_delivery', 'delivered', 'cancelled', 'failed');--> statement-breakpoint
@@ -186,6 +187,74 @@ CREATE TABLE "service_points" (
 	CONSTRAINT "service_points_coordinates" CHECK ("service_points"."lat" between -90 and 90 and "service_points"."lng" between -180 and 180)
 );
 --> statement-breakpoint
+CREATE TABLE "basket_lines" (
+	"user_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"qty" integer NOT NULL,
+	"added_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "basket_lines_user_id_product_id_pk" PRIMARY KEY("user_id","product_id"),
+	CONSTRAINT "basket_lines_qty_check" CHECK ("basket_lines"."qty" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "categories" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"parent_id" uuid,
+	"name" jsonb NOT NULL,
+	"sort_order" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "product_images" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "product_images_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"product_id" uuid NOT NULL,
+	"thumbnail" "bytea" NOT NULL,
+	"large" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "products_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"category_id" uuid NOT NULL,
+	"title" jsonb NOT NULL,
+	"description" jsonb NOT NULL,
+	"search_text" text NOT NULL,
+	"price_kurus" bigint NOT NULL,
+	"stock" integer NOT NULL,
+	"is_listed" boolean NOT NULL,
+	CONSTRAINT "products_stock_check" CHECK ("products"."stock" >= 0),
+	CONSTRAINT "products_price_check" CHECK ("products"."price_kurus" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "shop_order_lines" (
+	"order_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"line_index" integer NOT NULL,
+	"title" jsonb NOT NULL,
+	"unit_price_kurus" bigint NOT NULL,
+	"qty" integer NOT NULL,
+	CONSTRAINT "shop_order_lines_order_id_product_id_pk" PRIMARY KEY("order_id","product_id"),
+	CONSTRAINT "shop_order_lines_qty_check" CHECK ("shop_order_lines"."qty" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "shop_orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reference" text NOT NULL,
+	"user_id" uuid,
+	"status" "shop_order_status" NOT NULL,
+	"address" jsonb,
+	"shipping_kurus" bigint NOT NULL,
+	"total_kurus" bigint NOT NULL,
+	"terms_version" text NOT NULL,
+	"payment_ref" text,
+	"tracking_no" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"shipped_at" timestamp (3) with time zone,
+	"delivered_at" timestamp (3) with time zone,
+	"cancelled_at" timestamp (3) with time zone,
+	CONSTRAINT "shop_orders_reference_unique" UNIQUE("reference")
+);
+--> statement-breakpoint
 CREATE TABLE "telegrams" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"reference" text NOT NULL,
@@ -241,6 +310,14 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_recipients" ADD CONSTRAINT "saved_recipients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_texts" ADD CONSTRAINT "saved_texts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "basket_lines" ADD CONSTRAINT "basket_lines_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "basket_lines" ADD CONSTRAINT "basket_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "categories" ADD CONSTRAINT "categories_parent_id_categories_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_images" ADD CONSTRAINT "product_images_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shop_order_lines" ADD CONSTRAINT "shop_order_lines_order_id_shop_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."shop_orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shop_order_lines" ADD CONSTRAINT "shop_order_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shop_orders" ADD CONSTRAINT "shop_orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "telegrams" ADD CONSTRAINT "telegrams_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tracking_events" ADD CONSTRAINT "tracking_events_tracking_no_shipments_tracking_no_fk" FOREIGN KEY ("tracking_no") REFERENCES "public"."shipments"("tracking_no") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotency_records_user_id_index" ON "idempotency_records" USING btree ("user_id");--> statement-breakpoint
@@ -265,6 +342,15 @@ CREATE INDEX "postal_codes_trigram_index" ON "postal_codes" USING gin ("search_t
 CREATE INDEX "saved_recipients_user_id_index" ON "saved_recipients" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "saved_texts_user_id_index" ON "saved_texts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "service_points_revision_index" ON "service_points" USING btree ("revision");--> statement-breakpoint
+CREATE INDEX "product_images_product_index" ON "product_images" USING btree ("product_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "products_newest_index" ON "products" USING btree ("sequence_number","id");--> statement-breakpoint
+CREATE INDEX "products_price_index" ON "products" USING btree ("price_kurus","id");--> statement-breakpoint
+CREATE INDEX "products_category_newest_index" ON "products" USING btree ("category_id","sequence_number","id");--> statement-breakpoint
+CREATE INDEX "products_category_price_index" ON "products" USING btree ("category_id","price_kurus","id");--> statement-breakpoint
+CREATE INDEX "products_search_index" ON "products" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "shop_orders_user_index" ON "shop_orders" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "shop_orders_status_index" ON "shop_orders" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "shop_orders_one_pending_per_user_index" ON "shop_orders" USING btree ("user_id") WHERE "shop_orders"."status" = 'pending_payment';--> statement-breakpoint
 CREATE INDEX "telegrams_member_index" ON "telegrams" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "telegrams_queue_index" ON "telegrams" USING btree ("status","deliver_at","id") WHERE "telegrams"."status" in ('paid', 'in_delivery');--> statement-breakpoint
 CREATE INDEX "telegrams_unpaid_index" ON "telegrams" USING btree ("status","created_at") WHERE "telegrams"."payment_ref" is null;
