@@ -65,20 +65,20 @@ type TileProps = { icon: IconName; label: string; isMemberOnly?: boolean; onPres
 function ServiceTile({ icon, label, isMemberOnly = false, onPress }: TileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const isWide = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_FOUR_COLUMNS;
   const isLocked = useMember() === null && isMemberOnly;
   return (
     <Touchable
       aria-label={label}
       accessibilityHint={isLocked ? t('common.membersOnly') : undefined}
       onPress={onPress}
-      style={[styles.tile, { width: fontScale > MAX_FONT_SCALE_FOR_FOUR_COLUMNS ? '50%' : '25%' }]}
+      style={[styles.tile, { width: isWide ? '50%' : '25%' }]}
     >
       <View style={styles.iconSurface}>
         <Icon name={icon} size={26} color="brand" />
         {isLocked && <LockBadge />}
       </View>
-      <Text variant="captionStrong" align="center">
+      <Text variant="captionStrong" align="center" style={!isWide && styles.narrowLabel}>
         {label}
       </Text>
     </Touchable>
@@ -90,10 +90,11 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: space.md,
-    marginTop: space.xs,
+    marginVertical: space.xs,
     marginHorizontal: -space.sm,
   },
   tile: { alignItems: 'center', gap: 6, paddingHorizontal: space.xxs },
+  narrowLabel: { maxWidth: 78 },
   iconSurface: {
     width: 60,
     height: 60,

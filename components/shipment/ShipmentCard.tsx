@@ -30,7 +30,11 @@ export function ShipmentCard({ shipment, label, ...accessibilityProps }: Props) 
   const navigation = useNavigation();
   const { trackingNo, status, events } = shipment;
   const { icon, tone } = appearanceByStatus[status];
+  const statusLabel = t(`tracking.shortStatus.${status}`);
   const [latestEvent] = events;
+  // The place says more than a description that only repeats the badge.
+  const eventText =
+    latestEvent?.description === statusLabel ? latestEvent.place : latestEvent?.description;
 
   return (
     <Card
@@ -42,12 +46,12 @@ export function ShipmentCard({ shipment, label, ...accessibilityProps }: Props) 
         tone={tone}
         title={label ?? trackingNo}
         subtitle={label ? trackingNo : formatRoute(shipment)}
-        trailing={<Badge tone={tone} label={t(`tracking.shortStatus.${status}`)} />}
+        trailing={<Badge tone={tone} label={statusLabel} />}
       />
       <ShipmentProgress status={status} />
       {latestEvent && (
         <Text variant="caption" color="textSecondary">
-          {`${latestEvent.description} · ${formatDateTime(latestEvent.time)}`}
+          {`${eventText} · ${formatDateTime(latestEvent.time)}`}
         </Text>
       )}
     </Card>

@@ -4,7 +4,7 @@ import type { ShipmentStatus } from '@/lib/api/tracking';
 import { radius, tones, useColors } from '@/theme';
 
 import { Row } from '../Stack';
-import { appearanceByStatus, STAGE_COUNT } from './statusAppearance';
+import { appearanceByStatus, isOnTheWay, STAGE_COUNT } from './statusAppearance';
 
 type Props = { status: ShipmentStatus; isOnHero?: boolean };
 
@@ -12,7 +12,8 @@ type Props = { status: ShipmentStatus; isOnHero?: boolean };
 export function ShipmentProgress({ status, isOnHero = false }: Props) {
   const colors = useColors();
   const { tone, completedStageCount } = appearanceByStatus[status];
-  const completedColor = isOnHero ? colors.accent : colors[tones[tone].foreground];
+  const statusColor = isOnTheWay(status) ? colors.brand : colors[tones[tone].foreground];
+  const completedColor = isOnHero ? colors.accent : statusColor;
   const remainingColor = isOnHero ? colors.heroOverlay : colors.field;
   return (
     <Row aria-hidden gap="xs">

@@ -40,7 +40,7 @@ export function useTrackingResults(trackingNumbers: string[]) {
     // Opening a card that is already on screen, or in the offline archive, needs no request.
     initialData: () => {
       const results = findCachedResults();
-      if (results.length < trackingNumbers.length) return undefined;
+      if (results.length === 0 || results.length < trackingNumbers.length) return undefined;
       return results.map(({ trackingNo, shipment }) => ({ trackingNo, shipment }));
     },
     initialDataUpdatedAt: () => Math.min(...findCachedResults().map(({ updatedAt }) => updatedAt)),

@@ -39,6 +39,7 @@ export function useSocketUpdates(): boolean {
       };
       refreshTimers.set(eventType, setTimeout(refresh, REFRESH_DELAY_MS));
     };
+    const refreshAll = () => SOCKET_EVENT_TYPES.forEach(scheduleRefresh);
     const subscribe = (onAcknowledged: () => void = () => undefined) => {
       if (socket.connected) {
         socket.emit('shipment:subscribe', getFollowedTrackingNumbers(), onAcknowledged);
@@ -51,13 +52,15 @@ export function useSocketUpdates(): boolean {
     socket.on('connect', () => {
       setIsConnected(true);
       // Events that were sent before the subscription took effect are not replayed.
-      subscribe(() => SOCKET_EVENT_TYPES.forEach(scheduleRefresh));
+      subscribe(refreshAll);
     });
-    socket.on('disconnect', (reason) => {
+    const handleConnectionLoss = () => {
       setIsConnected(false);
-      // The server drops a socket whose token was revoked; the refetch then meets the 401.
-      if (reason === 'io server disconnect') SOCKET_EVENT_TYPES.forEach(scheduleRefresh);
-    });
+      // The server refuses a revoked token for good; the refetch then meets the 401.
+      if (!socket.active) refreshAll();
+    };
+    socket.on('disconnect', handleConnectionLoss);
+    socket.on('connect_error', handleConnectionLoss);
     const unsubscribeFromStore = useFollowedShipmentsStore.subscribe(() => subscribe());
 
     return () => {

@@ -17,7 +17,7 @@ export const home = {
   onTheWay: 'On the way',
   nothingOnTheWayTitle: 'Nothing on the way',
   nothingOnTheWayMessage: 'Track a shipment and save it to follow it here.',
-  joinTitle: 'All your parcels in one place',
+  joinTitle: 'All your parcels, together',
   joinMessage: 'Save shipments, open lockers and send parcels without queuing.',
   joinAction: 'Sign in or register',
   recentlyTracked: 'Recently tracked',

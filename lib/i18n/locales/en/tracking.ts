@@ -9,8 +9,7 @@ export const tracking = {
   numberRequired: 'Type, paste or scan a tracking number.',
   tooMany: 'You can track up to {{limit}} numbers at a time. Remove {{surplus}} to continue.',
   introTitle: 'Where’s your parcel?',
-  introMessage:
-    'Track up to {{limit}} numbers at once. Paste a whole message and we’ll find the number in it.',
+  introMessage: 'Track up to {{limit}} numbers at once. You can paste a whole text message too.',
   recent: 'Recent',
   clearRecent: 'Clear history',
   notFound: 'Not found',

@@ -1,0 +1,59 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { api, createTestQueryClient, renderScreen, testMember } from '@/__tests__/support';
+import { createArchiveEntry, createShipment, stubTracking } from '@/__tests__/support/shipments';
+import { ShipmentDetailScreen } from '@/app/tracking/ShipmentDetailScreen';
+
+const params = { trackingNo: 'KP04821937465' };
+
+beforeEach(() => stubTracking(createShipment()));
+
+describe('ShipmentDetailScreen', () => {
+  it('lists each event with its time and place', async () => {
+    await renderScreen(ShipmentDetailScreen, { params });
+
+    expect(await screen.findByText(/^4 Mar 2025 \d\d:\d\d · Çankaya$/)).toBeVisible();
+  });
+
+  it('leaves out a delivery estimate that has passed', async () => {
+    stubTracking(createShipment({ estimatedDeliveryDate: '2025-03-05' }));
+    await renderScreen(ShipmentDetailScreen, { params });
+
+    await screen.findByText(/^Last update/);
+
+    expect(screen.queryByText(/^Expected/)).toBeNull();
+  });
+
+  it('shares the link to the public page', async () => {
+    const { services } = await renderScreen(ShipmentDetailScreen, { params });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
+
+    expect(services.shareSheet.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('https://api.test/track/KP04821937465'),
+    );
+  });
+
+  it('sends a guest who saves it to Sign-in', async () => {
+    const { getCurrentRoute } = await renderScreen(ShipmentDetailScreen, { params });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Add to archive' }));
+
+    expect(getCurrentRoute().name).toBe('SignIn');
+  });
+
+  it('opens an archived shipment offline, without a request', async () => {
+    const queryClient = createTestQueryClient();
+    queryClient.setQueryData(['archive', testMember.id], [createArchiveEntry('Winter boots')]);
+
+    await renderScreen(ShipmentDetailScreen, {
+      params,
+      queryClient,
+      member: testMember,
+      isOffline: true,
+    });
+
+    expect(screen.getByText('Left the sorting centre')).toBeVisible();
+    expect(api.getRequests()).toEqual([]);
+  });
+});

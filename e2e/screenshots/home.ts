@@ -1,0 +1,35 @@
+import { expect, test } from '../support/screenshots';
+import { seededNumbers } from '../support/shipments';
+
+test('home of a guest', async ({ app, capture, page, t }) => {
+  await app.openAsGuest();
+  await expect(page.getByText(t('home.joinTitle'))).toBeVisible();
+  await capture('home-guest');
+});
+
+test('home of a new member', async ({ app, capture, network, page, t }) => {
+  network.stall('GET /archive');
+  await app.openAsMember();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('home-loading');
+
+  network.fail('GET /archive');
+  await app.restart();
+  await expect(page.getByText(t('common.serverError'))).toBeVisible();
+  await capture('home-error');
+
+  network.clearFaults();
+  await app.restart();
+  await expect(page.getByText(t('home.nothingOnTheWayTitle'))).toBeVisible();
+  await capture('home-empty');
+});
+
+test('home of a member with parcels', async ({ api, app, capture, network, page }) => {
+  const member = await api.signIn({ email: 'elif@example.com', password: 'turna-dev-1' });
+  await app.openAsMember({ member });
+  await expect(page.getByText(seededNumbers.outForDelivery)).toBeVisible();
+  await capture('home', { fullHeight: 1300 });
+
+  await network.goOffline();
+  await capture('home-offline');
+});
