@@ -145,6 +145,7 @@ module.exports = defineConfig([
         'error',
         {
           mode: 'jsx-only',
+          'should-validate-template': true,
           'jsx-attributes': {
             include: [
               '(accessibilityLabel|accessibilityHint|aria-label|aria-valuetext)',
@@ -153,7 +154,8 @@ module.exports = defineConfig([
           },
           'object-properties': { include: ['(label|title|description|message)'] },
           callees: { include: ['alert', 'announceForAccessibility'] },
-          words: { exclude: [/^\P{L}*$/u, 'Turna'] },
+          // Text without letters (a template's `\n` included) and the product name need no translation.
+          words: { exclude: [/^(\\n|\P{L})*$/u, 'Turna'] },
         },
       ],
     },
