@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
+import { NextPageFooter, type NextPageQuery } from './NextPageFooter';
 import { ScreenScrollView, useContentPadding } from './ScreenScrollView';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -14,12 +15,26 @@ type Props<Item> = Omit<FlashListProps<Item>, 'data' | 'onRefresh' | 'ListHeader
   /** Fills the screen under `header` while there are no items: a skeleton, error or empty state. */
   fallback: ReactElement;
   onRefresh?: () => Promise<unknown>;
+  /** An infinite query whose next page loads as the end of the list comes near. */
+  nextPageQuery?: NextPageQuery;
 };
 
 /** The body of a `Screen` with `isScrollable={false}`: a recycled list inside the gutters. */
-export function List<Item>({ data, header, fallback, onRefresh, ...props }: Props<Item>) {
+export function List<Item>({
+  data,
+  header,
+  fallback,
+  onRefresh,
+  nextPageQuery,
+  ...props
+}: Props<Item>) {
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
+
+  const loadNextPage = () => {
+    if (nextPageQuery?.hasNextPage && !nextPageQuery.isFetchingNextPage)
+      void nextPageQuery.fetchNextPage();
+  };
 
   if (!data?.length) {
     return (
@@ -34,6 +49,9 @@ export function List<Item>({ data, header, fallback, onRefresh, ...props }: Prop
       data={data}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={header && styles.header}
+      ListFooterComponent={nextPageQuery && <NextPageFooter query={nextPageQuery} />}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
       ItemSeparatorComponent={ItemGap}
       contentContainerStyle={contentPadding}
       refreshControl={refreshControl}

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export type DraftName = 'telegram' | 'consignment';
+export type DraftName = 'telegram' | 'consignment' | 'checkout';
 
 type Draft = {
   /** The form's values as typed, valid or not. */

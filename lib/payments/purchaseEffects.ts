@@ -17,7 +17,7 @@ function createDraftEffects(name: DraftName): PurchaseEffects {
 
 /** What a result changes on the phone. It may arrive after a restart, so no screen can do this. */
 export const purchaseEffects: Record<PurchaseKind, PurchaseEffects> = {
-  shop_order: {},
+  shop_order: createDraftEffects('checkout'),
   telegram: createDraftEffects('telegram'),
   consignment: createDraftEffects('consignment'),
 };
