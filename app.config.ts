@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const BRAND_COLOR = '#0670B0';
 const DARK_BACKGROUND_COLOR = '#0B141C';
 const APPLICATION_ID = 'app.turna.mobile';
+const googleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
 const permissionTexts = {
   en: {
@@ -27,6 +28,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   experiments: { reactCompiler: true },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
   locales: {
     en: { ios: permissionTexts.en },
     tr: { ios: permissionTexts.tr },
@@ -93,7 +95,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: DARK_BACKGROUND_COLOR },
       },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
   ],
 };
 

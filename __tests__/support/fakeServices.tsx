@@ -26,6 +26,12 @@ export function createFakeServices(): AppServices {
       requestPermission: jest.fn().mockResolvedValue('granted'),
       View: createFakeView('barcodeCamera'),
     },
+    locationProvider: {
+      getPermission: jest.fn().mockResolvedValue('granted'),
+      requestPermission: jest.fn().mockResolvedValue('granted'),
+      getPosition: jest.fn().mockResolvedValue({ lat: 40.9808, lng: 29.0236 }),
+    },
+    map: { isAvailable: true, View: createFakeView('map') },
     openSystemSettings: jest.fn().mockResolvedValue(undefined),
     paymentBrowser: { openPage: jest.fn().mockResolvedValue(undefined) },
     pushGateway: {

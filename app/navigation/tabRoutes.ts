@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { AccountScreen } from '@/app/account/AccountScreen';
 import { ArchiveScreen } from '@/app/archive/ArchiveScreen';
 import { HomeScreen } from '@/app/home/HomeScreen';
+import { NearbyScreen } from '@/app/servicePoints/NearbyScreen';
 import type { IconName } from '@/components/Icon';
 
 import type { TabParams } from './types';
@@ -25,6 +26,13 @@ export const tabRoutes: TabDefinition[] = [
     icon: 'cube-outline',
     selectedIcon: 'cube',
     isMemberOnly: true,
+  },
+  {
+    name: 'Nearby',
+    component: NearbyScreen,
+    path: 'nearby',
+    icon: 'map-outline',
+    selectedIcon: 'map',
   },
   {
     name: 'Account',

@@ -1,7 +1,15 @@
 import type { RouteDefinition } from '@/app/navigation/types';
 
+import { ServicePointRouteScreen } from './ServicePointRouteScreen';
+
 export type ServicePointsRouteParams = {
   ServicePointRoute: { servicePointId: string };
 };
 
-export const servicePointsRoutes: RouteDefinition[] = [];
+export const servicePointsRoutes: RouteDefinition[] = [
+  {
+    name: 'ServicePointRoute',
+    component: ServicePointRouteScreen,
+    path: 'service-points/:servicePointId',
+  },
+];

@@ -3,6 +3,8 @@ import type { AppServices } from '@/lib/services/AppServices';
 import { createFakePush } from '../fakePush';
 import { fakeBarcodeCamera, resetCameraPermission } from './fakeBarcodeCamera';
 import { fakeDatePicker } from './fakeDatePicker';
+import { fakeLocationProvider, resetLocationPermission } from './fakeLocationProvider';
+import { createFakeMap } from './fakeMap';
 import { fakePaymentBrowser } from './fakePaymentBrowser';
 import { fakeSecureStorage } from './fakeSecureStorage';
 import { fakeShareSheet } from './fakeShareSheet';
@@ -11,7 +13,13 @@ export function createBrowserServices(): AppServices {
   return {
     barcodeCamera: fakeBarcodeCamera,
     datePicker: fakeDatePicker,
-    openSystemSettings: () => Promise.resolve(resetCameraPermission()),
+    locationProvider: fakeLocationProvider,
+    map: createFakeMap(),
+    openSystemSettings() {
+      resetCameraPermission();
+      resetLocationPermission();
+      return Promise.resolve();
+    },
     paymentBrowser: fakePaymentBrowser,
     pushGateway: createFakePush(),
     secureStorage: fakeSecureStorage,

@@ -1,12 +1,9 @@
-import { Camera, CameraView, PermissionStatus, type PermissionResponse } from 'expo-camera';
+import { Camera, CameraView } from 'expo-camera';
 import { StyleSheet } from 'react-native';
 
-import type { BarcodeCamera, BarcodeCameraProps, Permission } from '@/lib/services/AppServices';
+import type { BarcodeCamera, BarcodeCameraProps } from '@/lib/services/AppServices';
 
-function toPermission({ granted, status }: PermissionResponse): Permission {
-  if (granted) return 'granted';
-  return status === PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
-}
+import { toPermission } from './permissions';
 
 function BarcodeCameraView({ isTorchOn, onScan }: BarcodeCameraProps) {
   return (

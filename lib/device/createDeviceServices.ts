@@ -4,6 +4,8 @@ import type { AppServices } from '@/lib/services/AppServices';
 
 import { barcodeCamera } from './barcodeCamera';
 import { datePicker } from './datePicker';
+import { locationProvider } from './locationProvider';
+import { createMap } from './map/createMap';
 import { paymentBrowser } from './paymentBrowser';
 import { pushGateway } from './pushGateway';
 import { secureStorage } from './secureStorage';
@@ -13,6 +15,8 @@ export function createDeviceServices(): AppServices {
   return {
     barcodeCamera,
     datePicker,
+    locationProvider,
+    map: createMap(),
     openSystemSettings: () => Linking.openSettings(),
     paymentBrowser,
     pushGateway,

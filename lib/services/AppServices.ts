@@ -1,9 +1,13 @@
 import type { ComponentType } from 'react';
 
+import type { LocationProvider, MapService } from './mapServices';
+
 /** What only a phone can do. Each entry point hands in its own implementation. */
 export type AppServices = {
   barcodeCamera: BarcodeCamera;
   datePicker: DatePicker;
+  locationProvider: LocationProvider;
+  map: MapService;
   openSystemSettings: () => Promise<void>;
   paymentBrowser: PaymentBrowser;
   pushGateway: PushGateway;

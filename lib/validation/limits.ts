@@ -19,4 +19,5 @@ export const limits = {
   minPasswordLength: 8,
   maxPasswordLength: 128,
   verificationCodeLength: 6,
+  servicePointSearchLength: 80,
 } as const;

@@ -1,1 +1,62 @@
-export const servicePoints = {};
+export const servicePoints = {
+  title: 'Nearest point',
+  allTypes: 'All',
+  types: { locker: 'Locker', branch: 'Branch', office: 'Head office', atm: 'Cash machine' },
+  cluster: '{{pointCount}} service points, zoom in',
+  search: 'Name or address',
+  showList: 'Show list',
+  showMap: 'Show map',
+  emptyTitle: 'No points found',
+  emptyMessage: 'Try a district or street name, or show all types.',
+
+  nearYou: 'Near you',
+  nearProvince: 'Central {{province}}',
+  nearMapCentre: 'Near the map centre',
+  chooseProvince: 'Choose a province',
+  useLocation: 'Use my location',
+  showLocation: 'Show my location',
+  yourLocation: 'Your location',
+  settings: 'Settings',
+  locationFailures: {
+    denied: 'Location access is off for Turna.',
+    unavailable: 'We couldn’t find your location.',
+  },
+
+  alwaysOpen: 'Open 24 hours',
+  open: 'Open now',
+  closed: 'Closed',
+  closesAt: 'Until {{time}}',
+  opensToday: 'Opens at {{time}}',
+  opensTomorrow: 'Opens tomorrow at {{time}}',
+  opensOn: 'Opens {{date}} at {{time}}',
+
+  route: 'Route',
+  openInMaps: 'Open in Maps',
+  hours: '{{hours}} h',
+  minutes: '{{minutes}} min',
+  estimates: {
+    walking: '{{distance}} · about {{duration}} on foot',
+    driving: '{{distance}} · about {{duration}} by car',
+  },
+  approximateFrom: {
+    location: 'Approximate, in a straight line from you',
+    map: 'Approximate, in a straight line from your pin',
+    province: 'Approximate, in a straight line from {{province}}',
+  },
+  start: {
+    title: 'Where are you starting from?',
+    chooseOnMap: 'Choose on the map',
+    chooseProvince: 'Start from a province centre',
+    continueInMaps: 'Continue in the maps app',
+    enableLocation: 'Turn on location in Settings',
+    tapMap: 'Tap the map where your route starts.',
+    change: 'Change',
+    marker: 'Start point',
+  },
+
+  attribution: {
+    mapbox: '© Mapbox',
+    openStreetMap: '© OpenStreetMap',
+    improve: 'Improve this map',
+  },
+};

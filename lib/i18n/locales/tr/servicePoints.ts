@@ -1,3 +1,64 @@
 import type { servicePoints as english } from '../en/servicePoints';
 
-export const servicePoints: typeof english = {};
+export const servicePoints: typeof english = {
+  title: 'En yakın nokta',
+  allTypes: 'Tümü',
+  types: { locker: 'Kargo dolabı', branch: 'Şube', office: 'Başmüdürlük', atm: 'ATM' },
+  cluster: '{{pointCount}} hizmet noktası, yakınlaştır',
+  search: 'Ad veya adres',
+  showList: 'Listeyi göster',
+  showMap: 'Haritayı göster',
+  emptyTitle: 'Nokta bulunamadı',
+  emptyMessage: 'İlçe veya sokak adıyla arayın ya da tüm türleri gösterin.',
+
+  nearYou: 'Yakınınızda',
+  nearProvince: '{{province}} merkezi',
+  nearMapCentre: 'Haritadaki bölge',
+  chooseProvince: 'İl seçin',
+  useLocation: 'Konumumu kullan',
+  showLocation: 'Konumumu göster',
+  yourLocation: 'Konumunuz',
+  settings: 'Ayarlar',
+  locationFailures: {
+    denied: 'Turna için konum izni kapalı.',
+    unavailable: 'Konumunuzu bulamadık.',
+  },
+
+  alwaysOpen: '24 saat açık',
+  open: 'Şu an açık',
+  closed: 'Kapalı',
+  closesAt: 'Kapanış {{time}}',
+  opensToday: 'Açılış {{time}}',
+  opensTomorrow: 'Açılış yarın {{time}}',
+  opensOn: 'Açılış {{date}} {{time}}',
+
+  route: 'Yol tarifi',
+  openInMaps: 'Haritalar’da aç',
+  hours: '{{hours}} sa',
+  minutes: '{{minutes}} dk',
+  estimates: {
+    walking: '{{distance}} · yürüyerek {{duration}}',
+    driving: '{{distance}} · araçla {{duration}}',
+  },
+  approximateFrom: {
+    location: 'Konumunuzdan kuş uçuşu, yaklaşık',
+    map: 'Seçtiğiniz yerden kuş uçuşu, yaklaşık',
+    province: '{{province}} merkezinden kuş uçuşu, yaklaşık',
+  },
+  start: {
+    title: 'Nereden yola çıkacaksınız?',
+    chooseOnMap: 'Haritadan seç',
+    chooseProvince: 'Bir il merkezinden başla',
+    continueInMaps: 'Harita uygulamasında devam et',
+    enableLocation: 'Ayarlardan konumu aç',
+    tapMap: 'Başlangıç noktası için haritaya dokunun.',
+    change: 'Değiştir',
+    marker: 'Başlangıç noktası',
+  },
+
+  attribution: {
+    mapbox: '© Mapbox',
+    openStreetMap: '© OpenStreetMap',
+    improve: 'Bu haritayı iyileştir',
+  },
+};

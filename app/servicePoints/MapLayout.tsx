@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OfflineBanner } from '@/components/OfflineBanner';
+import type { MapViewProps } from '@/lib/services/mapServices';
+import { useServices } from '@/lib/services/servicesContext';
+import { createThemedStyles, sizes, space, useGutter } from '@/theme';
+
+/** The height of the row of controls over the map, with its margins. */
+export const TOOLBAR_HEIGHT = sizes.touchTarget + 2 * space.md;
+
+type Props = Omit<MapViewProps, 'insets'> & {
+  toolbar: ReactNode;
+  /** Floats above the panel, at the trailing edge. */
+  action?: ReactNode;
+  /** How much of the map `children` covers. */
+  panelHeight: number;
+  children: ReactNode;
+};
+
+/** A full-screen map under a toolbar and a bottom panel. */
+export function MapLayout({ toolbar, action, panelHeight, children, ...mapProps }: Props) {
+  const styles = useStyles();
+  const gutter = useGutter();
+  const { top } = useSafeAreaInsets();
+  const { map } = useServices();
+  return (
+    <View style={styles.screen}>
+      <map.View insets={{ top: top + TOOLBAR_HEIGHT, bottom: panelHeight }} {...mapProps} />
+      <View pointerEvents="box-none" style={[styles.top, { top, paddingHorizontal: gutter }]}>
+        {toolbar}
+        <OfflineBanner />
+      </View>
+      <View style={[styles.action, { right: gutter, bottom: panelHeight + space.lg }]}>
+        {action}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.field },
+  top: { position: 'absolute', left: 0, right: 0, gap: space.sm, paddingTop: space.md },
+  action: { position: 'absolute' },
+}));

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import type { ServicePoint } from '@/lib/api/servicePoints';
+import { createThemedStyles, radius, sizes, space, useGutter } from '@/theme';
+
+import { PointActions } from './PointActions';
+import { PointDetails } from './PointDetails';
+import type { RoutePlan } from './useRoutePlan';
+
+type Props = {
+  point: ServicePoint;
+  plan: RoutePlan;
+  bottomInset?: number;
+  onHeightChange: (height: number) => void;
+  onClose?: () => void;
+};
+
+/** The selected point, over the bottom of the map. */
+export function PointPanel({ point, plan, bottomInset = 0, onHeightChange, onClose }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const gutter = useGutter();
+  return (
+    <View
+      role="region"
+      aria-label={point.name}
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      style={[styles.panel, { paddingHorizontal: gutter, paddingBottom: bottomInset + space.lg }]}
+    >
+      <ScrollView alwaysBounceVertical={false}>
+        <Row gap="sm" style={styles.header}>
+          <Text role="heading" variant="subtitle" style={styles.title}>
+            {point.name}
+          </Text>
+          {onClose && (
+            <IconButton icon="close" variant="plain" label={t('common.close')} onPress={onClose} />
+          )}
+        </Row>
+        {plan.prompt !== 'map' && <PointDetails point={point} />}
+      </ScrollView>
+      <PointActions point={point} plan={plan} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    maxHeight: '66%',
+    gap: space.md,
+    paddingTop: space.md,
+    borderTopLeftRadius: radius.hero,
+    borderTopRightRadius: radius.hero,
+    backgroundColor: colors.surface,
+    boxShadow: `0 -4px 16px ${colors.shadow}`,
+  },
+  header: { minHeight: sizes.touchTarget },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,71 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { getDistance } from 'geolib';
+
+import type { Viewport } from '@/lib/servicePoints/bounds';
+import type { Coordinates } from '@/lib/services/mapServices';
+
+import { useApi } from './ApiProvider';
+import { readBody } from './client';
+import { offlineQueryOptions } from './queryClient';
+import type { Schemas } from './types';
+
+/** Points and holidays change only when the operator imports them. */
+const STALE_TIME_MS = 10 * 60_000;
+
+export type ServicePoint = Schemas['ServicePoint'];
+export type ServicePointType = Schemas['ServicePointType'];
+export type ServicePointCluster = Schemas['ServicePointCluster'];
+
+/** About 100 m: the server never learns the user's exact position. */
+const roundDegrees = (degrees: number) => Number(degrees.toFixed(3));
+
+export function useNearestPoints(origin: Coordinates, types: ServicePointType[], query: string) {
+  const api = useApi();
+  const parameters = {
+    lat: roundDegrees(origin.lat),
+    lng: roundDegrees(origin.lng),
+    types: types.join(),
+    query: query.trim(),
+  };
+  return useQuery({
+    queryKey: ['servicePoints', 'nearest', parameters],
+    queryFn: () => readBody(api.GET('/service-points', { params: { query: parameters } })),
+    select: ({ items }) =>
+      items
+        .map((point) => ({ point, metres: getDistance(origin, point) }))
+        .sort((first, second) => first.metres - second.metres),
+    placeholderData: keepPreviousData,
+    staleTime: STALE_TIME_MS,
+  });
+}
+
+export function useMapMarkers(viewport: Viewport, types: ServicePointType[]) {
+  const api = useApi();
+  const parameters = { ...viewport, types: types.join() };
+  return useQuery({
+    queryKey: ['servicePoints', 'markers', parameters],
+    queryFn: () => readBody(api.GET('/service-point-markers', { params: { query: parameters } })),
+    placeholderData: keepPreviousData,
+    staleTime: STALE_TIME_MS,
+  });
+}
+
+export function useServicePoint(id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['servicePoints', 'detail', id],
+    queryFn: () => readBody(api.GET('/service-points/{id}', { params: { path: { id } } })),
+    staleTime: STALE_TIME_MS,
+  });
+}
+
+/** The coming public holidays, as `YYYY-MM-DD`. */
+export function useHolidays() {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['holidays'],
+    queryFn: async () => (await readBody(api.GET('/holidays'))).dates,
+    staleTime: STALE_TIME_MS,
+    ...offlineQueryOptions,
+  });
+}
