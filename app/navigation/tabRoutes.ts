@@ -4,6 +4,7 @@ import { AccountScreen } from '@/app/account/AccountScreen';
 import { ArchiveScreen } from '@/app/archive/ArchiveScreen';
 import { HomeScreen } from '@/app/home/HomeScreen';
 import { NearbyScreen } from '@/app/servicePoints/NearbyScreen';
+import { ShopScreen } from '@/app/shop/catalogue/ShopScreen';
 import type { IconName } from '@/components/Icon';
 
 import type { TabParams } from './types';
@@ -26,6 +27,13 @@ export const tabRoutes: TabDefinition[] = [
     icon: 'cube-outline',
     selectedIcon: 'cube',
     isMemberOnly: true,
+  },
+  {
+    name: 'Shop',
+    component: ShopScreen,
+    path: 'shop',
+    icon: 'storefront-outline',
+    selectedIcon: 'storefront',
   },
   {
     name: 'Nearby',

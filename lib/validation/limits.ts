@@ -20,4 +20,5 @@ export const limits = {
   maxPasswordLength: 128,
   verificationCodeLength: 6,
   servicePointSearchLength: 80,
+  productQueryLength: 100,
 } as const;

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/types';
+import { EmptyState } from '@/components/EmptyState';
+import { QueryFallback } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { DetailSkeleton } from '@/components/Skeleton';
+import { useBasket } from '@/lib/api/basket';
+import { useShopOrders } from '@/lib/api/shopOrders';
+
+import { StampIllustration } from '../StampIllustration';
+import { CheckoutForm } from './CheckoutForm';
+
+export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>) {
+  const { t } = useTranslation();
+  const basketQuery = useBasket();
+  // The latest order only suggests an address, so the form also opens if it fails to load.
+  const ordersQuery = useShopOrders();
+  const basket = basketQuery.data;
+
+  if (basket?.canCheckOut && (ordersQuery.isFetched || ordersQuery.isPaused)) {
+    return (
+      <CheckoutForm basket={basket} previousAddress={ordersQuery.data?.[0]?.address ?? undefined} />
+    );
+  }
+  return (
+    <Screen title={t('shop.checkoutTitle')}>
+      {basket && !basket.canCheckOut ? (
+        <EmptyState
+          illustration={<StampIllustration />}
+          title={t(basket.itemCount > 0 ? 'shop.basketChangedTitle' : 'shop.basketEmptyTitle')}
+          message={t(basket.itemCount > 0 ? 'shop.basketBlocked' : 'shop.basketEmptyMessage')}
+          action={{ label: t('shop.viewBasket'), onPress: () => navigation.popTo('Basket') }}
+        />
+      ) : (
+        <QueryFallback query={basketQuery} skeleton={<DetailSkeleton />} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AddressFields } from '@/components/address/AddressFields';
+import { AddressSummary } from '@/components/address/AddressSummary';
+import { Card } from '@/components/Card';
+import { Section } from '@/components/Section';
+import { createAddressSchema, toAddress } from '@/lib/address/addressForm';
+
+import type { CheckoutFormControl } from './useCheckoutForm';
+
+/** A complete address shows as a summary until the buyer changes it or the server refuses it. */
+export function DeliveryAddressSection({ control }: { control: CheckoutFormControl }) {
+  const { t } = useTranslation();
+  const address = useWatch({ control, name: 'address' });
+  const { errors } = useFormState({ control, name: 'address' });
+  const [isEditing, setIsEditing] = useState(
+    () => !createAddressSchema(t).safeParse(address).success,
+  );
+  if (errors.address && !isEditing) setIsEditing(true);
+
+  return (
+    <Section
+      title={t('shop.deliveryAddress')}
+      action={
+        isEditing
+          ? undefined
+          : { label: t('shop.changeAddress'), onPress: () => setIsEditing(true) }
+      }
+    >
+      <Card>
+        {isEditing ? (
+          <AddressFields control={control} name="address" scope="domestic" />
+        ) : (
+          <AddressSummary address={toAddress(address)} />
+        )}
+      </Card>
+    </Section>
+  );
+}

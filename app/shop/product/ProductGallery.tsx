@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { Image } from 'expo-image';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Column } from '@/components/Stack';
+import { Touchable } from '@/components/Touchable';
+import type { Product } from '@/lib/api/catalogue';
+import { createThemedStyles, radius, space, useGutter } from '@/theme';
+
+import { ImageSelector } from './ImageSelector';
+
+/** Leaves room for the title and the price on a short screen. */
+const MAX_SCREEN_HEIGHT_SHARE = 0.42;
+
+export function ProductGallery({ product: { id, images, thumbnailUrl } }: { product: Product }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const screenSize = useWindowDimensions();
+  const width = screenSize.width - 2 * useGutter();
+  const height = Math.min(width, screenSize.height * MAX_SCREEN_HEIGHT_SHARE);
+  const pagerRef = useRef<ScrollView>(null);
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  if (images.length === 0) return null;
+
+  return (
+    <Column gap="sm">
+      <View style={styles.frame}>
+        <ScrollView
+          ref={pagerRef}
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={32}
+          onScroll={(event) =>
+            setSelectedIndex(Math.round(event.nativeEvent.contentOffset.x / width))
+          }
+        >
+          {images.map((url, imageIndex) => (
+            <Touchable
+              key={url}
+              aria-label={t('shop.enlargeImage', { number: imageIndex + 1 })}
+              onPress={() => navigation.navigate('ProductImage', { productId: id, imageIndex })}
+            >
+              <Image
+                source={url}
+                placeholder={imageIndex === 0 ? thumbnailUrl : undefined}
+                placeholderContentFit="contain"
+                contentFit="contain"
+                accessibilityLabel=""
+                style={{ width, height }}
+              />
+            </Touchable>
+          ))}
+        </ScrollView>
+        <View style={styles.zoomHint}>
+          <Icon name="expand-outline" size={18} color="onHero" />
+        </View>
+      </View>
+      <ImageSelector
+        images={images}
+        selectedIndex={selectedIndex}
+        onSelect={(index) => pagerRef.current?.scrollTo({ x: index * width })}
+      />
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: { overflow: 'hidden', borderRadius: radius.hero, backgroundColor: colors.field },
+  zoomHint: {
+    position: 'absolute',
+    right: space.md,
+    bottom: space.md,
+    padding: space.sm,
+    borderRadius: radius.full,
+    backgroundColor: colors.scrim,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/types';
+import { Card } from '@/components/Card';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
+import { useProduct } from '@/lib/api/catalogue';
+import { hasErrorCode } from '@/lib/api/errors';
+import { radius } from '@/theme';
+
+import { BasketButton } from '../BasketButton';
+import { BrowseShopState } from '../BrowseShopState';
+import { AddToBasketBar } from './AddToBasketBar';
+import { ProductFacts } from './ProductFacts';
+import { ProductGallery } from './ProductGallery';
+import { RelatedProducts } from './RelatedProducts';
+
+export function ProductScreen({ route, navigation }: ScreenProps<'Product'>) {
+  const { t } = useTranslation();
+  const productQuery = useProduct(route.params.productId);
+  const isUnlisted = hasErrorCode(productQuery.error, 'not_found');
+
+  return (
+    <Screen
+      key={route.params.productId}
+      title={t('shop.productTitle')}
+      actions={<BasketButton />}
+      onRefresh={productQuery.refetch}
+      footer={productQuery.data && !isUnlisted && <AddToBasketBar product={productQuery.data} />}
+    >
+      {isUnlisted ? (
+        <BrowseShopState
+          title={t('shop.productGoneTitle')}
+          message={t('shop.productGoneMessage')}
+        />
+      ) : (
+        <QueryView query={productQuery} skeleton={<ProductSkeleton />}>
+          {(product) => (
+            <>
+              <ProductGallery product={product} />
+              <ProductFacts product={product} />
+              <RelatedProducts
+                product={product}
+                onSelect={(productId) => navigation.push('Product', { productId })}
+              />
+            </>
+          )}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
+
+function ProductSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={340} borderRadius={radius.hero} />
+      <Card>
+        <Skeleton width="70%" height={22} />
+        <Skeleton width="35%" height={28} />
+        <Skeleton />
+      </Card>
+    </SkeletonGroup>
+  );
+}
