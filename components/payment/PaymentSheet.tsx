@@ -10,7 +10,7 @@ import { Sheet } from '@/components/Sheet';
 import { Column, Row } from '@/components/Stack';
 import { SummaryRow } from '@/components/SummaryRow';
 import { Text } from '@/components/Text';
-import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
+import { ApiError, getErrorMessage } from '@/lib/api/errors';
 import { usePayPurchase } from '@/lib/api/payments';
 import { useFormat } from '@/lib/format/useFormat';
 import type { Purchase } from '@/lib/payments/purchase';
@@ -37,8 +37,8 @@ export function PaymentSheet({ purchase, lines, onClose }: Props) {
   if (!purchase) return null;
 
   const { error, isPending } = payMutation;
-  const isUnpayable =
-    hasErrorCode(error, 'purchase_not_payable') || hasErrorCode(error, 'purchase_already_paid');
+  // A conflict concerns the purchase itself, so pressing Pay again cannot help.
+  const isUnpayable = error instanceof ApiError && error.status === 409;
 
   const closeSheet = () => {
     // Resetting a running payment would drop the callback that shows its result.
