@@ -1,6 +1,7 @@
 import { tz, TZDate } from '@date-fns/tz';
 import { z } from '@hono/zod-openapi';
-import { addDays, format, parseISO, setHours } from 'date-fns';
+import { format, parseISO, setHours } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 import { LOCALES, type Language } from '../i18n/language.ts';
 
 // A "date" is a `YYYY-MM-DD` string in this time zone; an "instant" is a `Date`.
@@ -27,7 +28,8 @@ export function toIstanbulInstant(date: string, hour = 0): Date {
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {
-  return toIstanbulDate(addDays(parseISO(date, { in: tz(BUSINESS_TIME_ZONE) }), dayCount));
+  // A date parses as UTC midnight, where every day is equally long.
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 // Constructing a formatter costs far more than using one.

@@ -5,9 +5,9 @@ export const fees = {
   from: 'From',
   to: 'To',
   calculate: 'Calculate fee',
-  sendParcel: 'Send this parcel',
-  promptTitle: 'See your fee straight away',
-  promptMessage: 'Choose the route, then enter the weight and size.',
+  sendParcel: 'Send this parcel · {{fee}}',
+  prompt: 'Choose the route, then enter the weight and size. The fee appears as you type.',
+  offline: 'The fee will appear as soon as you’re back online.',
   disclaimer:
     'An estimate for handing in today. Weekends and public holidays don’t count as delivery days.',
 

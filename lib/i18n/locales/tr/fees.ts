@@ -7,9 +7,9 @@ export const fees: typeof english = {
   from: 'Nereden',
   to: 'Nereye',
   calculate: 'Ücreti hesapla',
-  sendParcel: 'Hemen gönder',
-  promptTitle: 'Ücreti anında görün',
-  promptMessage: 'Güzergâhı seçin, ağırlığı ve ölçüleri girin.',
+  sendParcel: 'Hemen gönder · {{fee}}',
+  prompt: 'Güzergâhı seçin, ağırlığı ve ölçüleri girin. Ücret siz yazarken hesaplanır.',
+  offline: 'Bağlantı geri geldiğinde ücret hesaplanacak.',
   disclaimer:
     'Bugün teslim edeceğiniz gönderi için tahmindir. Hafta sonları ve resmî tatiller süreye dâhil değildir.',
 

@@ -1,3 +1,16 @@
 import type { postalCodes as english } from '../en/postalCodes';
 
-export const postalCodes: typeof english = {};
+export const postalCodes: typeof english = {
+  title: 'Posta kodları',
+  searchEverywhere: 'Mahalle veya posta kodu',
+  searchIn: '{{place}} içinde ara',
+  clearRegion: 'İl ve ilçe seçimini temizle',
+  promptTitle: 'Posta kodunu bulun',
+  promptMessage:
+    'İl ve ilçe seçin ya da tüm Türkiye’de aramak için en az {{minLength}} karakter yazın. Açtığınız iller çevrim dışıyken de görüntülenir.',
+  resultCount_one: '1 sonuç · kopyalamak için dokunun',
+  resultCount_other: '{{count, number}} sonuç · kopyalamak için dokunun',
+  firstResults: 'İlk {{count}} sonuç · daraltmak için ilçe veya il ekleyin',
+  copyHint: 'Posta kodunu kopyalar',
+  widenSearch: 'Tüm Türkiye’de ara',
+};

@@ -1,13 +1,10 @@
+import { eq, min } from 'drizzle-orm';
 import type { Database } from '../../database/client.ts';
 import { compareTurkish, foldForSearch } from '../../i18n/turkishText.ts';
-import { PROVINCES } from './provinces.ts';
+import { PROVINCES, type Province } from './provinces.ts';
+import { createRevisionCache } from './revisionCache.ts';
 import type { PostalCode } from './schemas.ts';
-import { postalCodeRevision, postalCodes } from './tables.ts';
-
-/** Postal codes by province, then by district, each in Turkish alphabetical order. */
-type Directory = Map<string, Map<string, PostalCode[]>>;
-
-const sortedProvinces = PROVINCES.toSorted((left, right) => compareTurkish(left.name, right.name));
+import { postalCodes } from './tables.ts';
 
 export const postalCodeFields = {
   province: postalCodes.province,
@@ -16,54 +13,45 @@ export const postalCodeFields = {
   code: postalCodes.code,
 };
 
-// A province has up to 4,300 rows and changes only by import, so each process keeps the list.
-let cache: { revisionId?: string; directory: Promise<Directory> } | undefined;
+// The districts take a scan of the whole list, and a province has up to 4,300 rows.
+const getCachedProvinces = createRevisionCache<(Province & { districts: string[] })[]>();
+const getCachedCodes = createRevisionCache<PostalCode[]>();
 
-async function readDirectory(database: Database): Promise<Directory> {
-  const directory: Directory = new Map();
+async function readProvinces(database: Database) {
   const rows = await database
+    .select({ province: postalCodes.province, district: postalCodes.district })
+    .from(postalCodes)
+    .groupBy(postalCodes.province, postalCodes.district)
+    .orderBy(min(postalCodes.sortIndex));
+  return PROVINCES.map((province) => ({
+    ...province,
+    districts: rows.filter((row) => row.province === province.name).map((row) => row.district),
+  })).sort((left, right) => compareTurkish(left.name, right.name));
+}
+
+// `async`, because a Drizzle query that is returned unawaited runs again on every `await`.
+async function readPostalCodes(database: Database, province: string) {
+  return database
     .select(postalCodeFields)
     .from(postalCodes)
+    .where(eq(postalCodes.province, province))
     .orderBy(postalCodes.sortIndex);
-  for (const row of rows) {
-    const districts = directory.get(row.province) ?? new Map<string, PostalCode[]>();
-    const districtRows = districts.get(row.district) ?? [];
-    districtRows.push(row);
-    districts.set(row.district, districtRows);
-    directory.set(row.province, districts);
-  }
-  return directory;
 }
 
-async function getDirectory(database: Database): Promise<Directory> {
-  const [revision] = await database.select().from(postalCodeRevision);
-  if (!cache || cache.revisionId !== revision?.id) {
-    cache = { revisionId: revision?.id, directory: readDirectory(database) };
-  }
-  try {
-    return await cache.directory;
-  } catch (error) {
-    cache = undefined;
-    throw error;
-  }
-}
-
-export async function listProvinces(database: Database) {
-  const directory = await getDirectory(database);
-  return sortedProvinces.map((province) => ({
-    ...province,
-    districts: [...(directory.get(province.name)?.keys() ?? [])],
-  }));
+export function listProvinces(database: Database) {
+  return getCachedProvinces(database, 'all', () => readProvinces(database));
 }
 
 /** `district` ignores case and diacritics; without it, the whole province is listed. */
 export async function listPostalCodes(
   database: Database,
-  province: string,
+  { name }: Province,
   district?: string,
 ): Promise<PostalCode[]> {
-  const directory = await getDirectory(database);
-  return [...(directory.get(province) ?? [])]
-    .filter(([name]) => !district || foldForSearch(name) === foldForSearch(district))
-    .flatMap(([, rows]) => rows);
+  const rows = await getCachedCodes(database, name, () => readPostalCodes(database, name));
+  if (!district) return rows;
+  const districtName = [...new Set(rows.map((row) => row.district))].find(
+    (candidate) => foldForSearch(candidate) === foldForSearch(district),
+  );
+  return rows.filter((row) => row.district === districtName);
 }

@@ -69,7 +69,7 @@ postalCodesRouter.openapi(
     }
     if (query) return c.json(await searchPostalCodes(database, query), 200);
     if (!province) throw createValidationError({ province: validationMessages.required });
-    const items = await listPostalCodes(database, province.name, district);
+    const items = await listPostalCodes(database, province, district);
     return c.json({ items, hasMore: false }, 200);
   },
 );
