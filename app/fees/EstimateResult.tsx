@@ -5,11 +5,10 @@ import { FeeEstimateCard } from '@/components/parcel/FeeEstimateCard';
 import type { QueryState } from '@/components/QueryView';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
-import { getErrorMessage } from '@/lib/api/errors';
 import type { FeeEstimate, FeeQuery } from '@/lib/api/fees';
 import { radius } from '@/theme';
 
-const CARD_HEIGHT = 166;
+const CARD_HEIGHT = 170;
 
 type Props = {
   /** `null` while the form is incomplete or invalid. */
@@ -33,7 +32,8 @@ export function EstimateResult({ feeQuery, estimateQuery }: Props) {
     );
   }
   if (isPaused) return <Notice tone="warning" icon="cloud-offline" message={t('fees.offline')} />;
-  if (error) return <Notice tone="error" message={getErrorMessage(error)} />;
+  // The footer shows the error, beside the button that retries.
+  if (error) return null;
   return (
     <SkeletonGroup>
       <Skeleton height={CARD_HEIGHT} borderRadius={radius.hero} />

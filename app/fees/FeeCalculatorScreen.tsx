@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
 import { ParcelFields } from '@/components/parcel/ParcelFields';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { getErrorMessage } from '@/lib/api/errors';
 import { useFormat } from '@/lib/format/useFormat';
 
 import { EstimateResult } from './EstimateResult';
@@ -27,13 +29,13 @@ export function FeeCalculatorScreen({ navigation }: ScreenProps<'FeeCalculator'>
   });
   const { field: scopeField } = useController({ control, name: 'scope' });
   const { feeQuery, estimateQuery } = useLiveEstimate(control);
-  const estimate = estimateQuery.data;
+  const { data: estimate, error } = estimateQuery;
 
   const sendParcel = handleSubmit((values) =>
     navigation.navigate('SendParcel', { prefill: { ...toRoute(values), parcel: values.parcel } }),
   );
   // A valid form is estimated without a press, so this only reveals errors or retries.
-  const calculateFee = handleSubmit(() => estimateQuery.isError && estimateQuery.refetch());
+  const calculateFee = handleSubmit(() => error && estimateQuery.refetch());
 
   return (
     <Screen
@@ -46,12 +48,15 @@ export function FeeCalculatorScreen({ navigation }: ScreenProps<'FeeCalculator'>
             onPress={sendParcel}
           />
         ) : (
-          <Button
-            label={t(estimateQuery.isError ? 'common.retry' : 'fees.calculate')}
-            isLoading={estimateQuery.isFetching}
-            requiresConnection
-            onPress={calculateFee}
-          />
+          <>
+            {error && <Notice tone="error" message={getErrorMessage(error)} />}
+            <Button
+              label={t(error ? 'common.retry' : 'fees.calculate')}
+              isLoading={estimateQuery.isFetching}
+              requiresConnection
+              onPress={calculateFee}
+            />
+          </>
         )
       }
     >

@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { RegionFields, type Region } from '@/components/address/RegionFields';
-import { Card } from '@/components/Card';
+import { RegionSheets, type Region, type RegionPicker } from '@/components/address/RegionSheets';
+import { Chip, ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/form/SearchField';
-import { IconButton } from '@/components/IconButton';
 import { SearchIllustration } from '@/components/illustrations/SearchIllustration';
 import { List } from '@/components/List';
 import { QueryFallback } from '@/components/QueryView';
@@ -23,10 +21,8 @@ const NO_REGION: Region = { province: '', district: '' };
 export function PostalCodesScreen() {
   const { t } = useTranslation();
   const [region, setRegion] = useState(NO_REGION);
-  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const [openPicker, setOpenPicker] = useState<RegionPicker | null>(null);
   const [searchText, setSearchText] = useState('');
-  // With the keyboard up, the pickers would leave a small phone no room for results.
-  const isTyping = useKeyboardState((state) => state.isVisible) && isSearchFocused;
   const results = usePostalCodeResults(region, searchText);
   const count = results?.items?.length ?? 0;
   const countKey = results?.hasMore ? 'postalCodes.firstResults' : 'postalCodes.resultCount';
@@ -40,6 +36,10 @@ export function PostalCodesScreen() {
           illustration={<PostalCodeIllustration />}
           title={t('postalCodes.promptTitle')}
           message={t('postalCodes.promptMessage', { minLength: limits.minPostalCodeQueryLength })}
+          action={{
+            label: t('postalCodes.chooseProvince'),
+            onPress: () => setOpenPicker('province'),
+          }}
         />
       );
     }
@@ -61,26 +61,27 @@ export function PostalCodesScreen() {
       title={t('postalCodes.title')}
       isScrollable={false}
       updatedAt={results?.query.dataUpdatedAt || undefined}
-      actions={
-        place ? (
-          <IconButton icon="close" label={t('postalCodes.clearRegion')} onPress={clearRegion} />
-        ) : undefined
-      }
       toolbar={
         <>
           <SearchField
             label={place ? t('postalCodes.searchIn', { place }) : t('postalCodes.searchEverywhere')}
             value={searchText}
             onChangeText={setSearchText}
-            onFocus={() => setIsSearchFocused(true)}
-            onBlur={() => setIsSearchFocused(false)}
             maxLength={limits.maxPostalCodeQueryLength}
           />
-          {!isTyping && (
-            <Card>
-              <RegionFields value={region} onChange={setRegion} />
-            </Card>
-          )}
+          <ChipRow>
+            <Chip
+              icon="map-outline"
+              label={region.province || t('address.province')}
+              onPress={() => setOpenPicker('province')}
+            />
+            <Chip
+              icon="business-outline"
+              label={region.district || t('address.district')}
+              onPress={() => setOpenPicker(region.province ? 'district' : 'province')}
+            />
+            {place ? <Chip icon="close" label={t('common.clear')} onPress={clearRegion} /> : null}
+          </ChipRow>
         </>
       }
     >
@@ -104,6 +105,12 @@ export function PostalCodesScreen() {
           ) : undefined
         }
         fallback={renderFallback()}
+      />
+      <RegionSheets
+        value={region}
+        onChange={setRegion}
+        openPicker={openPicker}
+        setOpenPicker={setOpenPicker}
       />
     </Screen>
   );

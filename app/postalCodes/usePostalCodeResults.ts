@@ -1,4 +1,4 @@
-import type { Region } from '@/components/address/RegionFields';
+import type { Region } from '@/components/address/RegionSheets';
 import type { QueryState } from '@/components/QueryView';
 import {
   usePostalCodeSearch,

@@ -9,7 +9,8 @@ import type { FormControlProps } from '../form/FormTextField';
 import { SelectField } from '../form/PickerField';
 import { PickerSheet } from '../form/PickerSheet';
 import { OptionsFallback } from './OptionsFallback';
-import { RegionFields, type Region } from './RegionFields';
+import { RegionFields } from './RegionFields';
+import type { Region } from './RegionSheets';
 
 /** Province, district and neighbourhood: each choice opens the next, and the last sets the code. */
 export function DomesticPlaceFields<Values extends FieldValues, Output>(

@@ -32,7 +32,7 @@ export function FeeEstimateCard({ estimate, weightKg }: Props) {
           <Text variant="caption" color="onHeroSecondary">
             {t('fees.estimatedFee')}
           </Text>
-          <Text variant="title" color="onHero">
+          <Text variant="display" color="onHero">
             {formatMoney(estimate.fee)}
           </Text>
         </Column>

@@ -9,14 +9,14 @@ import {
 } from '@/lib/parcel/parcelForm';
 import { findSizePreset, SIZE_PRESETS } from '@/lib/parcel/sizePresets';
 
+import { Field } from '../form/Field';
 import { getGroupField, useGroupField } from '../form/fieldGroup';
-import { FieldCell, FieldRow } from '../form/FieldRow';
+import { estimateSelectWidth, FieldCell, FieldRow } from '../form/FieldRow';
 import { FormTextField, type FormControlProps } from '../form/FormTextField';
 import { PickerField } from '../form/PickerField';
 import { SegmentedControl } from '../SegmentedControl';
 
-const MIN_TYPE_WIDTH = 150;
-const MIN_MEASUREMENT_WIDTH = 90;
+const MIN_DIMENSION_WIDTH = 90;
 
 const TYPE_OPTIONS = [
   { value: 'parcel', icon: 'cube-outline' },
@@ -33,6 +33,7 @@ export function ParcelFields<Values extends FieldValues, Output>(
   const width = useGroupField(group, 'widthCm');
   const height = useGroupField(group, 'heightCm');
   const selectedType: ParcelType = type.value;
+  const typeWidth = estimateSelectWidth([t(`fees.types.${selectedType}`), t('common.choose')]);
   const presets = SIZE_PRESETS[selectedType];
   const activePreset = findSizePreset(selectedType, {
     lengthCm: length.value,
@@ -49,7 +50,7 @@ export function ParcelFields<Values extends FieldValues, Output>(
   return (
     <>
       <FieldRow>
-        <FieldCell minWidth={MIN_TYPE_WIDTH}>
+        <FieldCell minWidth={typeWidth}>
           <PickerField
             label={t('fees.type')}
             options={TYPE_OPTIONS.map((option) => ({
@@ -67,7 +68,7 @@ export function ParcelFields<Values extends FieldValues, Output>(
             }}
           />
         </FieldCell>
-        <FieldCell minWidth={MIN_MEASUREMENT_WIDTH}>
+        <FieldCell minWidth={typeWidth}>
           <FormTextField
             {...getGroupField(group, 'weightKg')}
             label={t('fees.weight')}
@@ -76,15 +77,17 @@ export function ParcelFields<Values extends FieldValues, Output>(
           />
         </FieldCell>
       </FieldRow>
-      <SegmentedControl
-        label={t('fees.size')}
-        options={presets.map(({ name }) => ({ value: name, label: t(`fees.presets.${name}`) }))}
-        value={activePreset?.name ?? ''}
-        onChange={(chosenName) => setDimensions(presets.find(({ name }) => name === chosenName))}
-      />
+      <Field label={t('fees.size')}>
+        <SegmentedControl
+          label={t('fees.size')}
+          options={presets.map(({ name }) => ({ value: name, label: t(`fees.presets.${name}`) }))}
+          value={activePreset?.name ?? ''}
+          onChange={(chosenName) => setDimensions(presets.find(({ name }) => name === chosenName))}
+        />
+      </Field>
       <FieldRow>
         {DIMENSIONS.map((dimension) => (
-          <FieldCell key={dimension} minWidth={MIN_MEASUREMENT_WIDTH}>
+          <FieldCell key={dimension} minWidth={MIN_DIMENSION_WIDTH}>
             <FormTextField
               {...getGroupField(group, dimension)}
               label={t(`fees.dimensions.${dimension}`)}

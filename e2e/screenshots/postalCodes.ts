@@ -22,17 +22,20 @@ test('postal codes', async ({ app, page, t, capture }) => {
 });
 
 test('postal codes without data', async ({ app, network, page, t, capture }) => {
+  const clearButton = page.getByRole('button', { name: t('common.clear') });
   network.stall('GET /postal-codes');
   await app.openAsGuest({ path: 'postal-codes' });
   await chooseRegion(page, t, 'Kahramanmaraş', 'Onikişubat');
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture('loading');
 
+  await clearButton.click();
   network.fail('GET /postal-codes');
   await chooseRegion(page, t, 'Ankara', 'Çankaya');
   await expect(page.getByText(t('common.loadFailedTitle'))).toBeVisible();
   await capture('error');
 
+  await clearButton.click();
   await network.goOffline();
   await chooseRegion(page, t, 'İzmir', 'Konak');
   await expect(page.getByText(t('common.offlineTitle'))).toBeVisible();

@@ -6,7 +6,7 @@ export const fees = {
   to: 'To',
   calculate: 'Calculate fee',
   sendParcel: 'Send this parcel · {{fee}}',
-  prompt: 'Choose the route, then enter the weight and size. The fee appears as you type.',
+  prompt: 'Choose the route, then enter the weight and size. We work out the fee as you type.',
   offline: 'The fee will appear as soon as you’re back online.',
   disclaimer:
     'An estimate for handing in today. Weekends and public holidays don’t count as delivery days.',
@@ -27,8 +27,8 @@ export const fees = {
   dimensions: { lengthCm: 'Length', widthCm: 'Width', heightCm: 'Height' },
   kg: 'kg',
   cm: 'cm',
-  invalidWeight: 'Enter {{min, number}}–{{max}} kg.',
-  invalidDimension: 'Enter {{min}}–{{max}} cm.',
+  invalidWeight: 'Enter {{min, number}}–{{max}}\u00A0kg.',
+  invalidDimension: 'Enter {{min}}–{{max}}\u00A0cm.',
   invalidAmount: 'Enter an amount above zero, like 1250.50.',
   ambiguousAmount: 'This could be read two ways. Type {{digits}}, or use at most two decimals.',
 
@@ -37,7 +37,7 @@ export const fees = {
   businessDays_one: '{{range}} day',
   businessDays_other: '{{range}} days',
   basedOnVolume:
-    'Based on <strong>{{chargeable}} kg</strong>: its volumetric weight is more than its actual {{actual}} kg.',
+    'Based on <strong>{{chargeable}}\u00A0kg</strong>: its volumetric weight is more than its actual {{actual}}\u00A0kg.',
   basedOnWeight:
-    'Based on its actual weight, <strong>{{chargeable}} kg</strong>. Its size adds nothing.',
+    'Based on its actual weight, <strong>{{chargeable}}\u00A0kg</strong>. Its size adds nothing.',
 };

@@ -29,8 +29,8 @@ export const fees: typeof english = {
   dimensions: { lengthCm: 'Boy', widthCm: 'En', heightCm: 'Yükseklik' },
   kg: 'kg',
   cm: 'cm',
-  invalidWeight: '{{min, number}}–{{max}} kg olmalı.',
-  invalidDimension: '{{min}}–{{max}} cm olmalı.',
+  invalidWeight: '{{min, number}}–{{max}}\u00A0kg olmalı.',
+  invalidDimension: '{{min}}–{{max}}\u00A0cm olmalı.',
   invalidAmount: 'Sıfırdan büyük bir tutar girin. Örnek: 1250,50',
   ambiguousAmount: 'Bu tutar iki türlü okunabilir. {{digits}} yazın veya kuruşu iki haneyle girin.',
 
@@ -39,7 +39,7 @@ export const fees: typeof english = {
   businessDays_one: '{{range}} iş günü',
   businessDays_other: '{{range}} iş günü',
   basedOnVolume:
-    '<strong>{{chargeable}} kg</strong> üzerinden hesaplandı: hacimsel ağırlık (desi), gerçek ağırlıktan ({{actual}} kg) fazla.',
+    '<strong>{{chargeable}}\u00A0kg</strong> üzerinden hesaplandı: hacimsel ağırlık (desi), gerçek ağırlıktan ({{actual}}\u00A0kg) fazla.',
   basedOnWeight:
-    'Gerçek ağırlık olan <strong>{{chargeable}} kg</strong> üzerinden hesaplandı. Boyut ücreti etkilemiyor.',
+    'Gerçek ağırlık olan <strong>{{chargeable}}\u00A0kg</strong> üzerinden hesaplandı. Boyut ücreti etkilemiyor.',
 };

@@ -4,13 +4,13 @@ export const postalCodes: typeof english = {
   title: 'Posta kodları',
   searchEverywhere: 'Mahalle veya posta kodu',
   searchIn: '{{place}} içinde ara',
-  clearRegion: 'İl ve ilçe seçimini temizle',
+  chooseProvince: 'İl seç',
   promptTitle: 'Posta kodunu bulun',
   promptMessage:
     'İl ve ilçe seçin ya da tüm Türkiye’de aramak için en az {{minLength}} karakter yazın. Açtığınız iller çevrim dışıyken de görüntülenir.',
   resultCount_one: '1 sonuç · kopyalamak için dokunun',
   resultCount_other: '{{count, number}} sonuç · kopyalamak için dokunun',
-  firstResults: 'İlk {{count}} sonuç · daraltmak için ilçe veya il ekleyin',
+  firstResults: 'İlk {{count}} sonuç · daraltmak için ilçe adı ekleyin',
   copyHint: 'Posta kodunu kopyalar',
   widenSearch: 'Tüm Türkiye’de ara',
 };

@@ -3,7 +3,6 @@ import { jsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createValidationError } from '../../http/problems.ts';
 import { createRouter } from '../../http/router.ts';
 import { validationMessages } from '../../i18n/validationMessages.ts';
-import { AddressSchema } from './addressSchemas.ts';
 import { COUNTRIES } from './countries.ts';
 import { listPostalCodes, listProvinces } from './directory.ts';
 import {
@@ -15,8 +14,6 @@ import {
 import { MAX_SEARCH_RESULT_COUNT, searchPostalCodes } from './search.ts';
 
 export const postalCodesRouter = createRouter();
-
-postalCodesRouter.openAPIRegistry.register('Address', AddressSchema);
 
 postalCodesRouter.openapi(
   createRoute({
