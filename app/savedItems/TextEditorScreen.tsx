@@ -1,0 +1,41 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/types';
+import { FormTextField } from '@/components/form/FormTextField';
+import { MessageField } from '@/components/savedItems/MessageField';
+import { createSavedTextSchema } from '@/components/savedItems/savedTextSchema';
+import { useSavedTexts, useSaveText } from '@/lib/api/savedItems';
+
+import { SavedItemEditor } from './SavedItemEditor';
+
+export function TextEditorScreen({ route }: ScreenProps<'SavedTextEditor'>) {
+  const { t } = useTranslation();
+  const id = route.params?.id;
+  const savedText = useSavedTexts().data?.find((item) => item.id === id);
+  const { mutateAsync: saveText } = useSaveText();
+  const form = useForm({
+    resolver: zodResolver(createSavedTextSchema(t)),
+    defaultValues: { title: savedText?.title ?? '', body: savedText?.body ?? '' },
+  });
+
+  return (
+    <SavedItemEditor
+      kind="texts"
+      isNew={!id}
+      form={form}
+      onSave={(values) => saveText({ id, ...values })}
+    >
+      <FormTextField
+        control={form.control}
+        name="title"
+        label={t('savedItems.titleLabel')}
+        placeholder={t('savedItems.titlePlaceholder')}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('body')}
+      />
+      <MessageField control={form.control} name="body" label={t('savedItems.bodyLabel')} />
+    </SavedItemEditor>
+  );
+}
