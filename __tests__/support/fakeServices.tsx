@@ -32,6 +32,7 @@ export function createFakeServices(): AppServices {
       getPosition: jest.fn().mockResolvedValue({ lat: 40.9808, lng: 29.0236 }),
     },
     map: { isAvailable: true, View: createFakeView('map') },
+    datePicker: { isDialog: false, View: createFakeView('datePicker') },
     openSystemSettings: jest.fn().mockResolvedValue(undefined),
     paymentBrowser: { openPage: jest.fn().mockResolvedValue(undefined) },
     pushGateway: {

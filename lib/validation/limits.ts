@@ -21,4 +21,8 @@ export const limits = {
   verificationCodeLength: 6,
   servicePointSearchLength: 80,
   productQueryLength: 100,
+  telegramTextLength: 1000,
+  telegramSenderNameLength: 100,
+  telegramReferenceLength: 30,
+  savedTextTitleLength: 60,
 } as const;
