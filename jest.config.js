@@ -5,7 +5,7 @@ const androidPreset = require('jest-expo/android/jest-preset');
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 process.env.TZ = 'Europe/Istanbul';
 
-const ES_MODULE_PACKAGES = ['@shopify/flash-list'];
+const ES_MODULE_PACKAGES = ['@iconify-icons', '@shopify/flash-list'];
 
 function createProject({ watchPlugins: _watchPlugins, ...preset }) {
   return {
