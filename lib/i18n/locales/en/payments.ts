@@ -54,7 +54,7 @@ export const payments = {
       paidTitle: 'Your telegram is booked',
       referenceLabel: 'Telegram reference',
       firstStep: 'Follow its delivery with this reference and your phone number.',
-      secondStep: 'You can cancel for a full refund until 2 hours before delivery.',
+      secondStep: 'You can cancel for free while delivery is more than 2 hours away.',
       openDetail: 'Follow telegram',
       keptMessage: 'Everything you wrote is still here.',
     },

@@ -56,9 +56,9 @@ export const payments: typeof english = {
       paidTitle: 'Telgrafınız alındı',
       referenceLabel: 'Telgraf referans numarası',
       firstStep: 'Teslimatı bu referans ve telefon numaranızla takip edebilirsiniz.',
-      secondStep: 'Teslimata 2 saat kalana kadar ücretsiz iptal edebilirsiniz.',
+      secondStep: 'Teslimata 2 saatten fazla varsa ücretsiz iptal edebilirsiniz.',
       openDetail: 'Telgrafı takip et',
-      keptMessage: 'Yazdıklarınızın hepsi duruyor.',
+      keptMessage: 'Telgraf taslağınız saklandı.',
     },
     consignment: {
       name: 'Adresten alım',
