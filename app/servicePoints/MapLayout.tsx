@@ -28,7 +28,7 @@ export function MapLayout({ toolbar, action, panelHeight, children, ...mapProps 
   return (
     <View style={styles.screen}>
       <map.View insets={{ top: top + TOOLBAR_HEIGHT, bottom: panelHeight }} {...mapProps} />
-      <View pointerEvents="box-none" style={[styles.top, { top, paddingHorizontal: gutter }]}>
+      <View style={[styles.top, { top, paddingHorizontal: gutter }]}>
         {toolbar}
         <OfflineBanner />
       </View>
@@ -42,6 +42,13 @@ export function MapLayout({ toolbar, action, panelHeight, children, ...mapProps 
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.field },
-  top: { position: 'absolute', left: 0, right: 0, gap: space.sm, paddingTop: space.md },
+  top: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    gap: space.sm,
+    paddingTop: space.md,
+    pointerEvents: 'box-none',
+  },
   action: { position: 'absolute' },
 }));

@@ -129,6 +129,7 @@ export function NearbyMap() {
         <ProvinceSheet
           selectedName={origin.provinceName}
           onChange={(province) => {
+            closePoint();
             origin.chooseProvince(province);
             camera.centreOn(province, CITY_SPAN);
           }}

@@ -1,24 +1,22 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { EmptyState } from '@/components/EmptyState';
 import { SearchIllustration } from '@/components/illustrations/SearchIllustration';
-import { QueryFallback } from '@/components/QueryView';
 import { Separator } from '@/components/Separator';
-import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
-import { Column, Row } from '@/components/Stack';
 import { useDebouncedValue } from '@/components/useDebouncedValue';
 import {
   useNearestPoints,
+  type NearestPoint,
   type ServicePoint,
   type ServicePointType,
 } from '@/lib/api/servicePoints';
 import type { Coordinates } from '@/lib/services/mapServices';
-import { radius, sizes, space, useGutter } from '@/theme';
+import { space, useGutter } from '@/theme';
 
+import { PointListFallback } from './PointListFallback';
 import { PointRow } from './PointRow';
 
 type Props = Pick<FlashListProps<unknown>, 'renderScrollComponent'> & {
@@ -37,9 +35,14 @@ export function PointList({ origin, types, searchText, header, onSelect, ...list
   const query = useNearestPoints(origin, types, useDebouncedValue(searchText));
   // Offline, the previous results would pass for the answer to the new search.
   const items = query.isPaused && query.isPlaceholderData ? undefined : query.data;
+  const listRef = useRef<FlashListRef<NearestPoint>>(null);
+  const firstPointId = items?.[0]?.point.id;
+
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [firstPointId]);
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={({ point }) => point.id}
       renderItem={({ item }) => <PointRow {...item} onPress={() => onSelect(item.point)} />}
@@ -53,7 +56,7 @@ export function PointList({ origin, types, searchText, header, onSelect, ...list
             message={t('servicePoints.emptyMessage')}
           />
         ) : (
-          <QueryFallback query={query} skeleton={<PointListSkeleton />} />
+          <PointListFallback query={query} />
         )
       }
       keyboardShouldPersistTaps="handled"
@@ -71,27 +74,3 @@ export function PointList({ origin, types, searchText, header, onSelect, ...list
 function RowSeparator() {
   return <Separator />;
 }
-
-function PointListSkeleton() {
-  return (
-    <SkeletonGroup>
-      {Array.from({ length: 5 }, (_, index) => (
-        <Row key={index} gap="md" style={styles.skeletonRow}>
-          <Skeleton
-            width={sizes.touchTarget}
-            height={sizes.touchTarget}
-            borderRadius={radius.icon}
-          />
-          <Column fill gap="sm">
-            <Skeleton width="50%" />
-            <Skeleton width="85%" height={10} />
-          </Column>
-        </Row>
-      ))}
-    </SkeletonGroup>
-  );
-}
-
-const styles = StyleSheet.create({
-  skeletonRow: { paddingTop: space.md },
-});

@@ -5,14 +5,14 @@ import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import type { ServicePoint } from '@/lib/api/servicePoints';
+import type { NearestPoint } from '@/lib/api/servicePoints';
 import { space } from '@/theme';
 
 import { iconByPointType } from './pointTypes';
 import { useDistanceFormat } from './useDistanceFormat';
 import { useOpeningLabel } from './useOpeningLabel';
 
-type Props = { point: ServicePoint; metres: number; onPress: () => void };
+type Props = NearestPoint & { onPress: () => void };
 
 export function PointRow({ point, metres, onPress }: Props) {
   const { t } = useTranslation();

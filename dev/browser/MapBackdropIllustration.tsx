@@ -5,7 +5,7 @@ import { useActiveColorScheme } from '@/theme';
 const PATTERN_SIZE = 640;
 const colorsByScheme = {
   light: { land: '#ECEFEE', road: '#FFFFFF', park: '#D2E8CF', water: '#BFE0F5' },
-  dark: { land: '#111C26', road: '#1F2F3E', park: '#15302A', water: '#0F2F47' },
+  dark: { land: '#080F16', road: '#15212C', park: '#0E231F', water: '#0B2335' },
 };
 
 /** An endless imaginary town that moves with the map. */

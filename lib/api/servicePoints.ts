@@ -15,6 +15,7 @@ const STALE_TIME_MS = 10 * 60_000;
 export type ServicePoint = Schemas['ServicePoint'];
 export type ServicePointType = Schemas['ServicePointType'];
 export type ServicePointCluster = Schemas['ServicePointCluster'];
+export type NearestPoint = { point: ServicePoint; metres: number };
 
 /** About 100 m: the server never learns the user's exact position. */
 const roundDegrees = (degrees: number) => Number(degrees.toFixed(3));
@@ -30,7 +31,7 @@ export function useNearestPoints(origin: Coordinates, types: ServicePointType[],
   return useQuery({
     queryKey: ['servicePoints', 'nearest', parameters],
     queryFn: () => readBody(api.GET('/service-points', { params: { query: parameters } })),
-    select: ({ items }) =>
+    select: ({ items }): NearestPoint[] =>
       items
         .map((point) => ({ point, metres: getDistance(origin, point) }))
         .sort((first, second) => first.metres - second.metres),

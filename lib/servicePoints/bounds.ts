@@ -3,19 +3,23 @@ import type { Bounds, Coordinates } from '@/lib/services/mapServices';
 const TILE_SIZE = 256;
 const MAX_ZOOM = 22;
 /** The longitude span of a few streets, and of a city centre. */
-export const STREET_SPAN = 0.02;
+export const STREET_SPAN = 0.025;
 export const CITY_SPAN = 0.09;
 const MIN_ROUTE_MARGIN = 0.001;
 
 const clamp = (value: number, limit: number) => Math.max(-limit, Math.min(limit, value));
 
-/** Wider than tall, so that `longitudeSpan` alone decides the zoom level on a phone. */
-export function createBounds({ lat, lng }: Coordinates, longitudeSpan: number): Bounds {
+/** By default a thin strip, so that `longitudeSpan` alone decides the zoom level on a phone. */
+export function createBounds(
+  { lat, lng }: Coordinates,
+  longitudeSpan: number,
+  latitudeSpan = longitudeSpan / 16,
+): Bounds {
   return {
     west: lng - longitudeSpan / 2,
     east: lng + longitudeSpan / 2,
-    south: lat - longitudeSpan / 8,
-    north: lat + longitudeSpan / 8,
+    south: lat - latitudeSpan / 2,
+    north: lat + latitudeSpan / 2,
   };
 }
 

@@ -1,8 +1,10 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import type { Permission } from '@/lib/services/AppServices';
 import type { Coordinates, LocationProvider } from '@/lib/services/mapServices';
 import { useServices } from '@/lib/services/servicesContext';
 
+const QUERY_KEY = ['userLocation'];
 const POSITION_TIMEOUT_MS = 10_000;
 
 export type LocationFailure = 'denied' | 'unavailable';
@@ -20,8 +22,10 @@ function readPosition(locationProvider: LocationProvider): Promise<Reading> {
   });
 }
 
-async function readLocation(locationProvider: LocationProvider): Promise<Reading> {
-  const permission = await locationProvider.getPermission();
+async function readLocation(
+  locationProvider: LocationProvider,
+  permission: Permission,
+): Promise<Reading> {
   if (permission === 'granted') return readPosition(locationProvider);
   return permission === 'denied' ? { failure: 'denied' } : {};
 }
@@ -32,19 +36,20 @@ async function readLocation(locationProvider: LocationProvider): Promise<Reading
  */
 export function useUserLocation() {
   const { locationProvider } = useServices();
+  const queryClient = useQueryClient();
   const query = useQuery({
-    queryKey: ['userLocation'],
-    queryFn: () => readLocation(locationProvider),
+    queryKey: QUERY_KEY,
+    queryFn: async () => readLocation(locationProvider, await locationProvider.getPermission()),
     networkMode: 'always',
     staleTime: 0,
   });
   const request = useMutation({
-    async mutationFn(): Promise<Reading> {
-      if ((await locationProvider.requestPermission()) !== 'granted') {
-        void query.refetch();
-        return { failure: 'denied' };
-      }
-      return (await query.refetch()).data ?? { failure: 'unavailable' };
+    mutationFn: async () =>
+      readLocation(locationProvider, await locationProvider.requestPermission()),
+    async onSuccess(reading) {
+      // A read that began before the prompt would overwrite the answer.
+      await queryClient.cancelQueries({ queryKey: QUERY_KEY });
+      queryClient.setQueryData(QUERY_KEY, reading);
     },
   });
 

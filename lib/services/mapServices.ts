@@ -24,7 +24,7 @@ export type MapViewProps = {
   insets: { top: number; bottom: number };
   markers: MapMarker[];
   route?: Coordinates[];
-  /** Called with the uncovered area, at first and whenever the camera comes to rest. */
+  /** Called with the uncovered area whenever the camera comes to rest. */
   onBoundsChange?: (bounds: Bounds) => void;
   onPress?: (position: Coordinates) => void;
 };

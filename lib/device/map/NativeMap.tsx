@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, UrlTile, type LatLng, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -55,12 +55,6 @@ function ThemedMap({ focus, insets, markers, route, onBoundsChange, onPress, map
     mapRef.current?.animateToRegion(toRegion(focus), isMotionReduced ? 0 : CAMERA_ANIMATION_MS);
   }, [focus, insets.top, insets.bottom, isReady, isMotionReduced]);
 
-  const handleReady = () => {
-    setIsReady(true);
-    // iOS does not report the initial region.
-    onBoundsChange?.(focus);
-  };
-
   return (
     <>
       <MapView
@@ -74,7 +68,7 @@ function ThemedMap({ focus, insets, markers, route, onBoundsChange, onPress, map
         pitchEnabled={false}
         rotateEnabled={false}
         toolbarEnabled={false}
-        onMapReady={handleReady}
+        onMapReady={() => setIsReady(true)}
         onRegionChangeComplete={(region) => onBoundsChange?.(toBounds(region))}
         onPress={({ nativeEvent: { action, coordinate } }) => {
           if (action === 'marker-press') return;
@@ -105,11 +99,13 @@ function ThemedMap({ focus, insets, markers, route, onBoundsChange, onPress, map
             coordinate={toLatLng(marker.position)}
             anchor={CENTRE_ANCHOR}
             zIndex={marker.zIndex}
-            accessibilityLabel={marker.label}
             stopPropagation
             onPress={() => marker.onPress?.()}
           >
-            {marker.content}
+            {/* A flattened view would give the native marker the wrong size. */}
+            <View accessible aria-label={marker.label} collapsable={false}>
+              {marker.content}
+            </View>
           </Marker>
         ))}
       </MapView>

@@ -8,6 +8,7 @@ export const servicePoints = {
   showMap: 'Show map',
   emptyTitle: 'No points found',
   emptyMessage: 'Try a district or street name, or show all types.',
+  listOffline: 'The list will load when you’re back online.',
 
   nearYou: 'Near you',
   nearProvince: 'Central {{province}}',

@@ -10,6 +10,7 @@ export const servicePoints: typeof english = {
   showMap: 'Haritayı göster',
   emptyTitle: 'Nokta bulunamadı',
   emptyMessage: 'İlçe veya sokak adıyla arayın ya da tüm türleri gösterin.',
+  listOffline: 'Bağlantınız geldiğinde liste yüklenecek.',
 
   nearYou: 'Yakınınızda',
   nearProvince: '{{province}} merkezi',
@@ -33,7 +34,7 @@ export const servicePoints: typeof english = {
   opensOn: 'Açılış {{date}} {{time}}',
 
   route: 'Yol tarifi',
-  openInMaps: 'Haritalar’da aç',
+  openInMaps: 'Navigasyon',
   hours: '{{hours}} sa',
   minutes: '{{minutes}} dk',
   estimates: {
