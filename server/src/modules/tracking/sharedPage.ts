@@ -33,7 +33,7 @@ const texts = {
 function renderEstimate({ status, estimatedDeliveryDate }: Shipment, language: Language) {
   if (!estimatedDeliveryDate || ['in_locker', 'delivered', 'returned'].includes(status)) return '';
   const date = formatDate(estimatedDeliveryDate, language);
-  return html`<p class="notice">${texts.estimatedDelivery[language]}: ${date}</p>`;
+  return html`<p class="notice">${texts.estimatedDelivery[language]}<br />${date}</p>`;
 }
 
 function renderHistory({ events }: Shipment, language: Language) {
@@ -42,7 +42,7 @@ function renderHistory({ events }: Shipment, language: Language) {
     ({ description, place, time }) =>
       html`<li>
         <strong>${description}</strong>
-        <span class="secondary">${place} · ${formatInstant(new Date(time), language)}</span>
+        <span class="secondary">${place}<br />${formatInstant(new Date(time), language)}</span>
       </li>`,
   );
   return html`<h2>${texts.history[language]}</h2>
