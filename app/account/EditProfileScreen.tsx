@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { DiscardChangesSheet } from '@/components/form/DiscardChangesSheet';
 import { FormPhoneField } from '@/components/form/FormPhoneField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useSubmitHandler } from '@/components/form/useSubmitHandler';
@@ -73,6 +74,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
           onPress={() => navigation.navigate('ChangePassword')}
         />
       </MenuGroup>
+      <DiscardChangesSheet control={form.control} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FormCheckbox } from '@/components/form/Checkbox';
+import { DiscardChangesSheet } from '@/components/form/DiscardChangesSheet';
 import { FormPasswordField } from '@/components/form/FormPasswordField';
 import { FormPhoneField } from '@/components/form/FormPhoneField';
 import { FormTextField } from '@/components/form/FormTextField';
@@ -90,6 +91,7 @@ export function RegisterScreen() {
         <FormCheckbox control={control} name="termsAccepted" label={t('auth.acceptTerms')} />
       </Card>
       <LegalLinks />
+      <DiscardChangesSheet control={control} />
     </Screen>
   );
 }

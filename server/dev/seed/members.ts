@@ -18,10 +18,20 @@ export const EMPTY_MEMBER = {
 
 export const LEGACY_PASSWORD = 'eski-sifre';
 
-const legacyOwner = { email: 'kemal@example.com', name: 'Kemal Aydın', phone: '+905331234567' };
-
-/** One person's two old accounts: linking the second asks for the member's password. */
+/** The first creates a member. The second has the main member's e-mail, so it asks to be linked. */
 export const LEGACY_ACCOUNTS = [
-  { source: 'telegram', username: 'kemal.aydin', ...legacyOwner },
-  { source: 'philately', username: 'pulcukemal', ...legacyOwner },
+  {
+    source: 'telegram',
+    username: 'kemal.aydin',
+    email: 'kemal@example.com',
+    name: 'Kemal Aydın',
+    phone: '+905331234567',
+  },
+  {
+    source: 'philately',
+    username: 'elifpul',
+    email: MAIN_MEMBER.email,
+    name: MAIN_MEMBER.name,
+    phone: MAIN_MEMBER.phone,
+  },
 ] as const;

@@ -16,6 +16,12 @@ export const account = {
   verified: 'Verified',
   unverified: 'Not verified',
   emailIsFixed: 'Your locker parcels are tied to this address, so it can’t be changed.',
+  discard: {
+    title: 'Discard what you typed?',
+    message: 'It hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
 
   changePassword: 'Change password',
   currentPassword: 'Current password',

@@ -19,6 +19,12 @@ export const account: typeof english = {
   verified: 'Doğrulandı',
   unverified: 'Doğrulanmadı',
   emailIsFixed: 'Kargo dolabı gönderileriniz bu adrese bağlı olduğu için adres değiştirilemez.',
+  discard: {
+    title: 'Yazdıklarınız silinsin mi?',
+    message: 'Değişiklikler henüz kaydedilmedi.',
+    confirm: 'Kaydetmeden çık',
+    cancel: 'Düzenlemeye devam et',
+  },
 
   changePassword: 'Şifre değiştir',
   currentPassword: 'Mevcut şifre',
