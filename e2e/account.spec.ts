@@ -72,8 +72,9 @@ test('changing the password keeps this phone signed in', async ({ app, page, api
 });
 
 test('signing out revokes the token and leaves no account data', async ({ app, page, api }) => {
-  const { token, user } = await app.openAsMember({ path: 'account' });
+  const { token, user } = await app.openAsMember();
   await expect.poll(() => app.readStorage('queryCache')).toContain(user.id);
+  await page.getByRole('tab', { name: 'Account' }).click();
   await getButton(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 

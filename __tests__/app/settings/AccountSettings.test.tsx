@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { API_URL, renderScreen, testMember } from '@/__tests__/support';
+import { pressButton } from '@/__tests__/support/forms';
+import { SettingsScreen } from '@/app/settings/SettingsScreen';
+
+jest.mock('expo-web-browser');
+
+it('leads a member to account deletion', async () => {
+  const { getCurrentRoute } = await renderScreen(SettingsScreen, { member: testMember });
+
+  await pressButton('Delete account');
+
+  expect(getCurrentRoute().name).toBe('DeleteAccount');
+});
+
+it('shows a guest no account actions', async () => {
+  await renderScreen(SettingsScreen);
+
+  expect(screen.queryByText(/Sign out|Delete account/)).toBeNull();
+});
+
+it('opens a legal document in the chosen language', async () => {
+  await renderScreen(SettingsScreen, { language: 'tr' });
+
+  await pressButton('Aydınlatma metni');
+
+  expect(openBrowserAsync).toHaveBeenCalledWith(`${API_URL}/legal/privacy?lang=tr`);
+});
