@@ -1,0 +1,88 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { api, createProblem, renderScreen, setOffline, testMember } from '@/__tests__/support';
+import { createBasket, createPage, createProduct, emptyBasket } from '@/__tests__/support/shop';
+import { ProductImageScreen } from '@/app/shop/product/ProductImageScreen';
+import { ProductScreen } from '@/app/shop/product/ProductScreen';
+
+const params = { productId: 'tulip' };
+const findButton = (name: string) => screen.findByRole('button', { name });
+
+beforeEach(() => {
+  api.on('GET /products/{id}', createProduct());
+  api.on('GET /products', createPage([createProduct()]));
+  api.on('GET /basket', emptyBasket);
+});
+
+it('adds the chosen quantity to the basket', async () => {
+  api.on('POST /basket/lines', createBasket(2));
+  await renderScreen(ProductScreen, { params, member: testMember });
+
+  await userEvent.press(await findButton('Increase quantity'));
+  await userEvent.press(await findButton('Add to basket'));
+
+  expect(await screen.findByText('You have 2 in your basket.')).toBeOnTheScreen();
+  expect(api.getRequests('POST /basket/lines')).toMatchObject([
+    { body: { productId: 'tulip', qty: 2 } },
+  ]);
+});
+
+it('stops the stepper at the stock that is not in the basket yet', async () => {
+  api.on('GET /basket', createBasket(2));
+
+  await renderScreen(ProductScreen, { params, member: testMember });
+
+  await screen.findByText('You have 2 in your basket.');
+  expect(await findButton('Increase quantity')).toBeDisabled();
+});
+
+it('sends a guest to Sign-in', async () => {
+  const { getCurrentRoute } = await renderScreen(ProductScreen, { params });
+
+  await userEvent.press(await findButton('Add to basket'));
+
+  expect(getCurrentRoute().name).toBe('SignIn');
+});
+
+it('does not offer a sold-out product', async () => {
+  api.on('GET /products/{id}', createProduct({ stock: 0, maxQty: 0 }));
+
+  await renderScreen(ProductScreen, { params });
+
+  expect(await findButton('Sold out')).toBeDisabled();
+});
+
+it('disables adding while offline', async () => {
+  await renderScreen(ProductScreen, { params, member: testMember });
+  await findButton('Add to basket');
+
+  await setOffline(true);
+
+  expect(await findButton('Add to basket')).toBeDisabled();
+});
+
+it('explains that an unlisted product has left the shop', async () => {
+  api.on('GET /products/{id}', createProblem(404, 'not_found'));
+
+  await renderScreen(ProductScreen, { params });
+
+  expect(await screen.findByText('No longer on sale')).toBeOnTheScreen();
+});
+
+it('opens the pressed image at full size', async () => {
+  await renderScreen(ProductScreen, { params, otherScreens: { ProductImage: ProductImageScreen } });
+
+  await userEvent.press(await findButton('Enlarge image 2'));
+
+  expect(
+    await screen.findByRole('radio', { name: 'Image 2 of 2', checked: true }),
+  ).toBeOnTheScreen();
+});
+
+it('zooms without a gesture', async () => {
+  await renderScreen(ProductImageScreen, { params: { ...params, imageIndex: 0 } });
+
+  await userEvent.press(await findButton('Zoom in'));
+
+  expect(await findButton('Zoom out')).toBeOnTheScreen();
+});
