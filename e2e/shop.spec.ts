@@ -4,24 +4,25 @@ import type { TFunction } from 'i18next';
 import type { Schemas } from '@/lib/api/types';
 
 import { fillAddress } from './support/address';
-import { generateTrackingNo, type ApiClient } from './support/api';
-import { expect, test } from './support/fixtures';
+import { generateTrackingNo } from './support/api';
+import { expect, test as baseTest } from './support/fixtures';
 import { declineWithTestCard, payWithTestCard } from './support/payments';
 import { findProduct, registerBuyer } from './support/shop';
 
-/** A product of ₺100 with 4 units that no other test buys. */
-async function createProduct(operator: ApiClient) {
-  const { categoryId } = await findProduct(operator, 'Rize tea card');
-  const title = { en: 'Test card', tr: 'Deneme kartı' };
-  return operator.post<Schemas['OperatorProduct']>('/operator/products', {
-    categoryId,
-    title,
-    description: title,
-    price: '100.00',
-    stock: 4,
-    isListed: true,
-  });
-}
+const test = baseTest.extend<{ product: Schemas['OperatorProduct'] }>({
+  /** A product of ₺100 with 4 units that no other test buys. It leaves the shop after the test. */
+  product: async ({ operator }, use) => {
+    const { categoryId } = await findProduct(operator, 'Rize tea card');
+    const title = { en: 'Test card', tr: 'Deneme kartı' };
+    const fields = { categoryId, title, description: title, price: '100.00', isListed: true };
+    const product = await operator.post<Schemas['OperatorProduct']>('/operator/products', {
+      ...fields,
+      stock: 4,
+    });
+    await use(product);
+    await operator.send('PUT', `/operator/products/${product.id}`, { ...fields, isListed: false });
+  },
+});
 
 const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -103,9 +104,9 @@ test('a member buys, gets a receipt and follows the order', async ({
   page,
   api,
   operator,
+  product,
   t,
 }) => {
-  const product = await createProduct(operator);
   const member = await registerBuyer(api, [{ productId: product.id, qty: 2 }]);
   await app.openAsMember({ member, path: 'basket' });
 
@@ -131,10 +132,9 @@ test('a decline keeps the basket, and the next attempt succeeds', async ({
   app,
   page,
   api,
-  operator,
+  product,
   t,
 }) => {
-  const product = await createProduct(operator);
   const member = await registerBuyer(api, [{ productId: product.id, qty: 2 }]);
   const memberApi = api.withToken(member.token);
   await app.openAsMember({ member, path: 'basket' });

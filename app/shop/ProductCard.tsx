@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Product } from '@/lib/api/catalogue';
 import { useFormat } from '@/lib/format/useFormat';
-import { radius, space } from '@/theme';
+import { radius, space, tones } from '@/theme';
 
 import { ProductThumbnail } from './ProductThumbnail';
 import { useStockStatus } from './useStockStatus';
@@ -25,16 +24,18 @@ export function ProductCard({ product, onPress }: Props) {
       <View style={product.stock === 0 && styles.soldOutImage}>
         <ProductThumbnail url={product.thumbnailUrl} borderRadius={radius.field} />
       </View>
-      {stockStatus.tone !== 'success' && (
-        <View style={styles.badge}>
-          <Badge {...stockStatus} />
-        </View>
-      )}
       <Column gap="xxs" justify="space-between" style={styles.caption}>
         <Text variant="smallStrong" numberOfLines={2}>
           {product.title}
         </Text>
-        <Text variant="heading">{price}</Text>
+        <Column>
+          {stockStatus.tone !== 'success' && (
+            <Text variant="captionStrong" color={tones[stockStatus.tone].foreground}>
+              {stockStatus.label}
+            </Text>
+          )}
+          <Text variant="heading">{price}</Text>
+        </Column>
       </Column>
     </Card>
   );
@@ -43,12 +44,5 @@ export function ProductCard({ product, onPress }: Props) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: space.sm, padding: space.sm },
   soldOutImage: { opacity: 0.55 },
-  badge: {
-    position: 'absolute',
-    top: space.lg,
-    left: space.lg,
-    right: space.lg,
-    alignItems: 'flex-start',
-  },
   caption: { flexGrow: 1, paddingHorizontal: space.sm, paddingBottom: space.xs },
 });

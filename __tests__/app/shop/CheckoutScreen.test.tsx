@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { api, createProblem, renderScreen, testMember } from '@/__tests__/support';
+import { stubPostalCodeApi, testAddress } from '@/__tests__/support/postalCodes';
 import { createBasket, createOrder, createPage } from '@/__tests__/support/shop';
 import { CheckoutScreen } from '@/app/shop/checkout/CheckoutScreen';
 
@@ -20,7 +21,8 @@ beforeEach(() => {
   api.on('GET /shop-orders', createPage([createOrder({ id: 'earlier', status: 'delivered' })]));
   api.on('POST /shop-orders', order);
   api.on('GET /shop-orders/{id}', order);
-  api.on('GET /provinces', { items: [] });
+  api.on('GET /saved-recipients', { items: [] });
+  stubPostalCodeApi();
 });
 
 it('orders the basket to the previous address and opens the payment sheet', async () => {
@@ -44,6 +46,16 @@ it('starts a first order with the member’s name', async () => {
   await renderScreen(CheckoutScreen, { member: testMember });
 
   expect(await screen.findByDisplayValue(testMember.name)).toBeOnTheScreen();
+});
+
+it('fills in a saved recipient', async () => {
+  api.on('GET /shop-orders', createPage([]));
+  api.on('GET /saved-recipients', { items: [{ id: 'recipient-1', address: testAddress }] });
+  await renderScreen(CheckoutScreen, { member: testMember });
+
+  await userEvent.press(await findButton(testAddress.name));
+
+  expect(await screen.findByDisplayValue(testAddress.line)).toBeOnTheScreen();
 });
 
 it('orders nothing until the terms are accepted', async () => {

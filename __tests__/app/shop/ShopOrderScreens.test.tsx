@@ -1,12 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { api, renderScreen, testMember } from '@/__tests__/support';
+import { stubPostalCodeApi } from '@/__tests__/support/postalCodes';
 import { createOrder, createPage } from '@/__tests__/support/shop';
 import { ShopOrderScreen } from '@/app/shop/orders/ShopOrderScreen';
 import { ShopOrdersScreen } from '@/app/shop/orders/ShopOrdersScreen';
 import type { ShopOrder } from '@/lib/api/shopOrders';
 
 function renderOrder(overrides: Partial<ShopOrder>) {
+  stubPostalCodeApi();
   api.on('GET /shop-orders/{id}', createOrder(overrides));
   return renderScreen(ShopOrderScreen, { member: testMember, params: { orderId: 'order-1' } });
 }

@@ -51,7 +51,7 @@ export function CheckoutForm({ basket, previousAddress }: Props) {
         />
       }
     >
-      <DeliveryAddressSection control={form.control} />
+      <DeliveryAddressSection form={form} />
       <Section title={t('shop.orderSummary')}>
         <PriceSummary lines={basket.lines} totals={basket} />
       </Section>

@@ -5,13 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { AddressFields } from '@/components/address/AddressFields';
 import { AddressSummary } from '@/components/address/AddressSummary';
 import { Card } from '@/components/Card';
+import { SavedRecipientPicker } from '@/components/savedItems/SavedRecipientPicker';
 import { Section } from '@/components/Section';
-import { createAddressSchema, toAddress } from '@/lib/address/addressForm';
+import { createAddressSchema, toAddress, toAddressValues } from '@/lib/address/addressForm';
 
-import type { CheckoutFormControl } from './useCheckoutForm';
+import type { CheckoutFormState } from './useCheckoutForm';
 
 /** A complete address shows as a summary until the buyer changes it or the server refuses it. */
-export function DeliveryAddressSection({ control }: { control: CheckoutFormControl }) {
+export function DeliveryAddressSection({ form }: { form: CheckoutFormState }) {
+  const { control } = form;
   const { t } = useTranslation();
   const address = useWatch({ control, name: 'address' });
   const { errors } = useFormState({ control, name: 'address' });
@@ -21,21 +23,31 @@ export function DeliveryAddressSection({ control }: { control: CheckoutFormContr
   if (errors.address && !isEditing) setIsEditing(true);
 
   return (
-    <Section
-      title={t('shop.deliveryAddress')}
-      action={
-        isEditing
-          ? undefined
-          : { label: t('shop.changeAddress'), onPress: () => setIsEditing(true) }
-      }
-    >
-      <Card>
-        {isEditing ? (
-          <AddressFields control={control} name="address" scope="domestic" />
-        ) : (
-          <AddressSummary address={toAddress(address)} />
-        )}
-      </Card>
-    </Section>
+    <>
+      {isEditing && (
+        <SavedRecipientPicker
+          scope="domestic"
+          onPick={(recipient) =>
+            form.setValue('address', toAddressValues(recipient), { shouldValidate: true })
+          }
+        />
+      )}
+      <Section
+        title={t('shop.deliveryAddress')}
+        action={
+          isEditing
+            ? undefined
+            : { label: t('shop.changeAddress'), onPress: () => setIsEditing(true) }
+        }
+      >
+        <Card>
+          {isEditing ? (
+            <AddressFields control={control} name="address" scope="domestic" />
+          ) : (
+            <AddressSummary address={toAddress(address)} />
+          )}
+        </Card>
+      </Section>
+    </>
   );
 }

@@ -31,4 +31,4 @@ export function useCheckoutForm(previousAddress: Schemas['Address'] | undefined)
   });
 }
 
-export type CheckoutFormControl = ReturnType<typeof useCheckoutForm>['control'];
+export type CheckoutFormState = ReturnType<typeof useCheckoutForm>;

@@ -12,8 +12,6 @@ import { sizes } from '@/theme';
 import { ProductThumbnail } from '../ProductThumbnail';
 import { toneByStatus } from './statusTones';
 
-const MAX_THUMBNAIL_COUNT = 3;
-
 export function OrderCard({ order }: { order: ShopOrder }) {
   const { t } = useTranslation();
   const { formatMoney, formatDateTime } = useFormat();
@@ -31,17 +29,18 @@ export function OrderCard({ order }: { order: ShopOrder }) {
         </Column>
         <Badge label={t(`shop.status.${order.status}`)} tone={toneByStatus[order.status]} />
       </Row>
-      <Row wrap gap="sm" justify="space-between">
-        <Row gap="xs">
-          {order.lines.slice(0, MAX_THUMBNAIL_COUNT).map((line) => (
-            <ProductThumbnail key={line.productId} url={line.thumbnailUrl} size={sizes.control} />
-          ))}
-        </Row>
-        <Column align="flex-end">
-          <Text variant="heading">{formatMoney(order.total)}</Text>
-          <Text variant="caption" color="textSecondary">
-            {t('shop.itemCount', { count: itemCount })}
+      <Row gap="md">
+        <ProductThumbnail url={order.lines[0]?.thumbnailUrl ?? null} size={sizes.control} />
+        <Column fill gap="xxs">
+          <Text variant="small" numberOfLines={2}>
+            {order.lines.map((line) => line.title).join(', ')}
           </Text>
+          <Row wrap justify="space-between">
+            <Text variant="caption" color="textSecondary">
+              {t('shop.itemCount', { count: itemCount })}
+            </Text>
+            <Text variant="heading">{formatMoney(order.total)}</Text>
+          </Row>
         </Column>
       </Row>
     </Card>

@@ -20,15 +20,17 @@ export function ProductGallery({ product: { id, images, thumbnailUrl } }: { prod
   const styles = useStyles();
   const navigation = useNavigation();
   const screenSize = useWindowDimensions();
-  const width = screenSize.width - 2 * useGutter();
-  const height = Math.min(width, screenSize.height * MAX_SCREEN_HEIGHT_SHARE);
+  const side = Math.min(
+    screenSize.width - 2 * useGutter(),
+    screenSize.height * MAX_SCREEN_HEIGHT_SHARE,
+  );
   const pagerRef = useRef<ScrollView>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
   if (images.length === 0) return null;
 
   return (
     <Column gap="sm">
-      <View style={styles.frame}>
+      <View style={[styles.frame, { width: side }]}>
         <ScrollView
           ref={pagerRef}
           horizontal
@@ -36,7 +38,7 @@ export function ProductGallery({ product: { id, images, thumbnailUrl } }: { prod
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={32}
           onScroll={(event) =>
-            setSelectedIndex(Math.round(event.nativeEvent.contentOffset.x / width))
+            setSelectedIndex(Math.round(event.nativeEvent.contentOffset.x / side))
           }
         >
           {images.map((url, imageIndex) => (
@@ -51,7 +53,7 @@ export function ProductGallery({ product: { id, images, thumbnailUrl } }: { prod
                 placeholderContentFit="contain"
                 contentFit="contain"
                 accessibilityLabel=""
-                style={{ width, height }}
+                style={{ width: side, height: side }}
               />
             </Touchable>
           ))}
@@ -63,14 +65,19 @@ export function ProductGallery({ product: { id, images, thumbnailUrl } }: { prod
       <ImageSelector
         images={images}
         selectedIndex={selectedIndex}
-        onSelect={(index) => pagerRef.current?.scrollTo({ x: index * width })}
+        onSelect={(index) => pagerRef.current?.scrollTo({ x: index * side })}
       />
     </Column>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: { overflow: 'hidden', borderRadius: radius.hero, backgroundColor: colors.field },
+  frame: {
+    alignSelf: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.hero,
+    backgroundColor: colors.field,
+  },
   zoomHint: {
     position: 'absolute',
     right: space.md,

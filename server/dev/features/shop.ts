@@ -19,6 +19,16 @@ async function listNewOrders(callOperatorApi: OperatorClient, status: ShopOrderS
   return page.items.filter((order) => order.createdAt > startTime);
 }
 
+function reportScan(
+  callOperatorApi: OperatorClient,
+  trackingNo: string | null,
+  code: string,
+  place?: string,
+) {
+  const events = [{ time: new Date().toISOString(), code, place }];
+  return callOperatorApi('POST', '/operator/shipments', { shipments: [{ trackingNo, events }] });
+}
+
 export const shopFeature: DevFeature = {
   async seed({ database, clock }) {
     if ((await database.$count(categories)) > 0) return;
@@ -30,13 +40,14 @@ export const shopFeature: DevFeature = {
 
   async simulate(callOperatorApi, stepIndex) {
     if (stepIndex % STEPS_PER_STATUS !== 0) return;
-    for (const { id } of await listNewOrders(callOperatorApi, 'shipped')) {
+    for (const { id, trackingNo, address } of await listNewOrders(callOperatorApi, 'shipped')) {
       await callOperatorApi('POST', `/operator/shop-orders/${id}/deliver`);
+      await reportScan(callOperatorApi, trackingNo, 'EMI', address?.province);
     }
     for (const { id } of await listNewOrders(callOperatorApi, 'paid')) {
-      await callOperatorApi('POST', `/operator/shop-orders/${id}/ship`, {
-        trackingNo: `KP${generateDigits(11)}`,
-      });
+      const trackingNo = `KP${generateDigits(11)}`;
+      await callOperatorApi('POST', `/operator/shop-orders/${id}/ship`, { trackingNo });
+      await reportScan(callOperatorApi, trackingNo, 'EMA', 'Altındağ, Ankara');
     }
   },
 };

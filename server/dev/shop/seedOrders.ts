@@ -118,7 +118,7 @@ async function seedOrder(transaction: Transaction, userId: string, sample: Sampl
     reference,
     userId,
     status,
-    address: ISTANBUL_ADDRESS,
+    address: { ...ISTANBUL_ADDRESS, name: MAIN_MEMBER.name, phone: MAIN_MEMBER.phone },
     ...totals,
     termsVersion: LEGAL_VERSIONS['distance-sales'],
     paymentRef: payment?.paymentRef,
