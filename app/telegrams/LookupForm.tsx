@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { z } from 'zod';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FormPhoneField } from '@/components/form/FormPhoneField';
+import { FormTextField } from '@/components/form/FormTextField';
+import { showSubmitError } from '@/components/form/showSubmitError';
+import { Notice } from '@/components/Notice';
+import { hasErrorCode } from '@/lib/api/errors';
+import { useLookUpTelegram } from '@/lib/api/telegrams';
+import { createPhoneSchema, createTextSchema } from '@/lib/validation/fields';
+import { limits } from '@/lib/validation/limits';
+
+function createLookupSchema(t: TFunction) {
+  return z.object({
+    reference: createTextSchema(t, limits.telegramReferenceLength),
+    senderPhone: createPhoneSchema(t),
+  });
+}
+
+export function LookupForm() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const lookupMutation = useLookUpTelegram();
+  const form = useForm({
+    resolver: zodResolver(createLookupSchema(t)),
+    defaultValues: { reference: '', senderPhone: '' },
+  });
+
+  const submit = form.handleSubmit((proof) =>
+    lookupMutation.mutate(proof, {
+      onSuccess: ({ id }) => {
+        Keyboard.dismiss();
+        navigation.navigate('TelegramDetail', { telegramId: id });
+      },
+      onError: (error) => {
+        if (!hasErrorCode(error, 'telegram_not_found')) showSubmitError(form, error);
+      },
+    }),
+  );
+
+  return (
+    <Card>
+      <FormTextField
+        control={form.control}
+        name="reference"
+        label={t('telegrams.reference')}
+        hint={t('telegrams.lookup.referenceHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('senderPhone')}
+      />
+      <FormPhoneField
+        control={form.control}
+        name="senderPhone"
+        label={t('telegrams.lookup.senderPhone')}
+        returnKeyType="search"
+        onSubmitEditing={() => void submit()}
+      />
+      {hasErrorCode(lookupMutation.error, 'telegram_not_found') && (
+        <Notice tone="error" message={lookupMutation.error.message} />
+      )}
+      <Button
+        requiresConnection
+        icon="search"
+        label={t('telegrams.lookup.submit')}
+        isLoading={lookupMutation.isPending}
+        onPress={() => void submit()}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { useRememberedTelegramsStore } from '@/lib/telegrams/rememberedTelegramsStore';
+
+import { LookupForm } from './LookupForm';
+import { RememberedTelegramCard } from './RememberedTelegramCard';
+
+/** Each visible card keeps its status current with a lookup of its own. */
+const CARDS_PER_PAGE = 5;
+
+export function LookupScreen() {
+  const { t } = useTranslation();
+  const telegrams = useRememberedTelegramsStore((state) => state.telegrams);
+  const [visibleCount, setVisibleCount] = useState(CARDS_PER_PAGE);
+
+  return (
+    <Screen title={t('telegrams.lookup.title')}>
+      <LookupForm />
+      {telegrams.length > 0 && (
+        <Section title={t('telegrams.lookup.remembered')}>
+          {telegrams.slice(0, visibleCount).map((telegram) => (
+            <RememberedTelegramCard key={telegram.id} {...telegram} />
+          ))}
+          {telegrams.length > visibleCount && (
+            <Button
+              variant="text"
+              label={t('telegrams.lookup.showMore')}
+              onPress={() => setVisibleCount(visibleCount + CARDS_PER_PAGE)}
+            />
+          )}
+        </Section>
+      )}
+    </Screen>
+  );
+}

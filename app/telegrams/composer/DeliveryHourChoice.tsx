@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Field } from '@/components/form/Field';
+import { Row } from '@/components/Stack';
+import type { DeliveryOptions } from '@/lib/api/telegrams';
+
+import { formatHour, useTelegramTime } from '../useTelegramTime';
+import { ChoiceTile } from './ChoiceTile';
+
+type HourChoice = number | 'asap';
+
+export function listHourChoices(options: DeliveryOptions, deliverOn: string): HourChoice[] {
+  return deliverOn === options.today ? ['asap', ...options.hoursToday] : options.hours;
+}
+
+type Props = {
+  options: DeliveryOptions;
+  deliverOn: string;
+  value: HourChoice | undefined;
+  error: string | undefined;
+  onChange: (choice: HourChoice) => void;
+};
+
+export function DeliveryHourChoice({ options, deliverOn, value, error, onChange }: Props) {
+  const { t } = useTranslation();
+  const { formatTime } = useTelegramTime();
+  const asapProps = {
+    label: t('telegrams.composer.asap'),
+    detail: t('telegrams.composer.asapTime', { time: formatTime(options.asapDeliverAt) }),
+    style: styles.asap,
+  };
+
+  return (
+    <Field
+      label={t('telegrams.composer.hour')}
+      hint={t('telegrams.composer.hourHint')}
+      error={error}
+    >
+      <Row role="radiogroup" aria-label={t('telegrams.composer.hour')} wrap gap="sm">
+        {listHourChoices(options, deliverOn).map((choice) => (
+          <ChoiceTile
+            key={choice}
+            {...(choice === 'asap' ? asapProps : { label: formatHour(choice), style: styles.hour })}
+            isSelected={choice === value}
+            onPress={() => onChange(choice)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  asap: { width: '100%' },
+  // Four to a row, and fewer when large text needs the width.
+  hour: { minWidth: '22.5%' },
+});

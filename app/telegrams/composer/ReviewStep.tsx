@@ -1,0 +1,82 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { Separator } from '@/components/Separator';
+import { ReviewSection } from '@/components/steps/ReviewSection';
+import { formatAddressLines } from '@/lib/address/address';
+import type { TelegramQuote } from '@/lib/api/telegrams';
+import { useFormat } from '@/lib/format/useFormat';
+
+import { TelegramPreview } from '../TelegramPreview';
+import { formatHour } from '../useTelegramTime';
+import type { ComposerValues, StepName, StepProps } from './composerForm';
+import { QuoteSummary } from './QuoteSummary';
+
+type Props = StepProps & {
+  quoteQuery: UseQueryResult<TelegramQuote>;
+  onEdit: (stepName: StepName) => void;
+};
+
+export function ReviewStep({ form, quoteQuery, onEdit }: Props) {
+  const { t } = useTranslation();
+  const { formatWeekdayDate, formatNumber } = useFormat();
+  const values = useWatch({ control: form.control, compute: (current: ComposerValues) => current });
+  const { occasion, recipient, senderName, senderPhone, deliverOn, deliveryHour } = values;
+  const text = values.text.trim();
+
+  return (
+    <>
+      <TelegramPreview
+        occasion={occasion}
+        recipientName={recipient.name}
+        text={text}
+        senderName={senderName}
+      />
+      <Card>
+        <QuoteSummary query={quoteQuery} onEditDelivery={() => onEdit('delivery')} />
+      </Card>
+      <Card>
+        <ReviewSection
+          title={t('telegrams.occasion')}
+          value={t(`telegrams.occasions.${occasion}.name`)}
+          onEdit={() => onEdit('occasion')}
+        />
+        <Separator />
+        <ReviewSection
+          title={t('telegrams.message')}
+          value={t('telegrams.composer.characterCount', {
+            characterCount: formatNumber([...text].length),
+          })}
+          onEdit={() => onEdit('text')}
+        />
+        <Separator />
+        <ReviewSection
+          title={t('telegrams.recipient')}
+          value={recipient.name}
+          detail={[...formatAddressLines(recipient), recipient.phone].join('\n')}
+          onEdit={() => onEdit('recipient')}
+        />
+        <Separator />
+        <ReviewSection
+          title={t('telegrams.sender')}
+          value={senderName}
+          detail={senderPhone}
+          onEdit={() => onEdit('sender')}
+        />
+        <Separator />
+        <ReviewSection
+          title={t('telegrams.delivery')}
+          value={formatWeekdayDate(deliverOn)}
+          detail={
+            typeof deliveryHour === 'number'
+              ? formatHour(deliveryHour)
+              : t('telegrams.composer.asap')
+          }
+          onEdit={() => onEdit('delivery')}
+        />
+      </Card>
+    </>
+  );
+}

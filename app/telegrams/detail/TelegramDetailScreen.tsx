@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/types';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { SearchIllustration } from '@/components/illustrations/SearchIllustration';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { DetailSkeleton } from '@/components/Skeleton';
+import { showErrorToast, showToast } from '@/components/Toast';
+import { ApiError } from '@/lib/api/errors';
+import { useTelegram, type Telegram } from '@/lib/api/telegrams';
+import { useMember } from '@/lib/auth/authStore';
+import { useServices } from '@/lib/services/servicesContext';
+import {
+  forgetTelegram,
+  rememberTelegram,
+  useRememberedTelegram,
+  type RememberedTelegram,
+} from '@/lib/telegrams/rememberedTelegramsStore';
+
+import { CancelAction } from './CancelAction';
+import { PayAction } from './PayAction';
+import { TelegramDetails } from './TelegramDetails';
+
+function renderAction(telegram: Telegram) {
+  if (telegram.status === 'pending_payment') return <PayAction telegram={telegram} />;
+  if (telegram.status === 'paid') return <CancelAction telegram={telegram} />;
+  return null;
+}
+
+export function TelegramDetailScreen({ route, navigation }: ScreenProps<'TelegramDetail'>) {
+  const { t } = useTranslation();
+  const { shareSheet } = useServices();
+  const { telegramId } = route.params;
+  const member = useMember();
+  const remembered = useRememberedTelegram(telegramId);
+  const telegramQuery = useTelegram(telegramId);
+  const { data: telegram, error } = telegramQuery;
+  // A 400 means that the link holds no valid id.
+  const isRefused = error instanceof ApiError && [400, 404].includes(error.status);
+  const isNotFound = !telegram && (isRefused || (!member && !remembered));
+
+  const shareReference = (reference: string) =>
+    void shareSheet.shareText(t('payments.shareTelegram', { reference })).catch(showErrorToast);
+
+  const removeFromPhone = (entry: RememberedTelegram) => {
+    navigation.goBack();
+    forgetTelegram(entry.id);
+    showToast({
+      message: t('telegrams.detail.removed'),
+      action: { label: t('common.undo'), onPress: () => rememberTelegram(entry) },
+    });
+  };
+
+  return (
+    <Screen
+      title={t('telegrams.title')}
+      updatedAt={telegramQuery.dataUpdatedAt}
+      onRefresh={isNotFound ? undefined : telegramQuery.refetch}
+      actions={
+        telegram && (
+          <IconButton
+            icon="share-outline"
+            label={t('common.share')}
+            onPress={() => shareReference(telegram.reference)}
+          />
+        )
+      }
+      footer={telegram && renderAction(telegram)}
+    >
+      {isNotFound ? (
+        <EmptyState
+          illustration={<SearchIllustration />}
+          title={t('telegrams.detail.notFoundTitle')}
+          message={t('telegrams.detail.notFoundMessage')}
+          action={{
+            label: t('telegrams.lookup.title'),
+            onPress: () => navigation.popTo('TelegramLookup'),
+          }}
+        />
+      ) : (
+        <QueryView query={telegramQuery} skeleton={<DetailSkeleton />}>
+          {(loadedTelegram) => <TelegramDetails telegram={loadedTelegram} />}
+        </QueryView>
+      )}
+      {remembered && (
+        <Button
+          variant="text"
+          size="small"
+          label={t('telegrams.detail.removeFromPhone')}
+          onPress={() => removeFromPhone(remembered)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { Schemas } from '@/lib/api/types';
+
+const MAX_REMEMBERED_COUNT = 50;
+
+/** What opens a telegram without an account. */
+export type RememberedTelegram = Pick<Schemas['Telegram'], 'id' | 'reference' | 'senderPhone'>;
+
+type RememberedState = { telegrams: RememberedTelegram[] };
+
+/** The telegrams that a guest sent or that were looked up on this phone, newest first. */
+export const useRememberedTelegramsStore = create<RememberedState>()(
+  persist((): RememberedState => ({ telegrams: [] }), {
+    name: 'rememberedTelegrams',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export function rememberTelegram({ id, reference, senderPhone }: RememberedTelegram): void {
+  useRememberedTelegramsStore.setState(({ telegrams }) => ({
+    telegrams: [
+      { id, reference, senderPhone },
+      ...telegrams.filter((telegram) => telegram.id !== id),
+    ].slice(0, MAX_REMEMBERED_COUNT),
+  }));
+}
+
+export function forgetTelegram(id: string): void {
+  useRememberedTelegramsStore.setState(({ telegrams }) => ({
+    telegrams: telegrams.filter((telegram) => telegram.id !== id),
+  }));
+}
+
+export function useRememberedTelegram(id: string): RememberedTelegram | undefined {
+  return useRememberedTelegramsStore(({ telegrams }) =>
+    telegrams.find((telegram) => telegram.id === id),
+  );
+}
