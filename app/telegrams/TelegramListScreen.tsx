@@ -25,11 +25,6 @@ function MemberTelegrams() {
   const navigation = useNavigation();
   const telegramsQuery = useMemberTelegrams();
 
-  const fetchNextPage = () => {
-    if (telegramsQuery.hasNextPage && !telegramsQuery.isFetchingNextPage)
-      void telegramsQuery.fetchNextPage();
-  };
-
   return (
     <Screen
       title={t('telegrams.list.title')}
@@ -57,7 +52,7 @@ function MemberTelegrams() {
         keyExtractor={(telegram) => telegram.id}
         renderItem={({ item }) => <TelegramCard telegram={item} />}
         onRefresh={telegramsQuery.refetch}
-        onEndReached={fetchNextPage}
+        nextPageQuery={telegramsQuery}
         fallback={
           <QueryView query={telegramsQuery} skeleton={<CardListSkeleton />}>
             {() => (

@@ -17,7 +17,7 @@ export function listHourChoices(options: DeliveryOptions, deliverOn: string): Ho
 type Props = {
   options: DeliveryOptions;
   deliverOn: string;
-  value: HourChoice | undefined;
+  value: HourChoice;
   error: string | undefined;
   onChange: (choice: HourChoice) => void;
 };

@@ -30,8 +30,8 @@ function DeliveryFields({ form, options }: StepProps & { options: DeliveryOption
 
   const selectDate = (deliverOn: string) => {
     const choices = listHourChoices(options, deliverOn);
-    const offeredHour = [hour.field.value, options.defaultHour].find(
-      (choice) => choice && choices.includes(choice),
+    const offeredHour = [hour.field.value, options.defaultHour].find((choice) =>
+      choices.includes(choice),
     );
     date.field.onChange(deliverOn);
     hour.field.onChange(offeredHour ?? 'asap');

@@ -16,8 +16,7 @@ export function createComposerSchema(t: TFunction) {
     senderName: createTextSchema(t, limits.telegramSenderNameLength),
     senderPhone: createPhoneSchema(t),
     deliverOn: z.string().min(1, t('telegrams.composer.dateRequired')),
-    // Undefined until a date is chosen.
-    deliveryHour: z.union([z.number(), z.literal('asap')]).optional(),
+    deliveryHour: z.union([z.number(), z.literal('asap')]),
   });
 }
 
@@ -32,4 +31,5 @@ export const EMPTY_TELEGRAM: ComposerValues = {
   senderName: '',
   senderPhone: '',
   deliverOn: '',
+  deliveryHour: 17,
 };

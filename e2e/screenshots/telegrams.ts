@@ -1,0 +1,100 @@
+import { getSelectField } from '../support/address';
+import { expect, test } from '../support/screenshots';
+import { createPaidTelegram, lookUpTelegram, pressButton } from '../support/telegrams';
+
+const SEEDED_MEMBER = { email: 'elif@example.com', password: 'turna-dev-1' };
+
+test('composer', async ({ api, app, capture, page, t }) => {
+  const goForward = () => pressButton(page, t('common.continue'));
+  await app.openAsMember({ member: await api.signIn(SEEDED_MEMBER), path: 'telegram' });
+  await expect(page.getByText('₺145')).toBeVisible();
+  await capture('entry');
+
+  await pressButton(page, t('telegrams.send'));
+  await page.getByRole('radio', { name: t('telegrams.occasions.congratulation.name') }).click();
+  await capture('step-1-occasion');
+
+  await goForward();
+  await page.getByText(t('telegrams.occasions.congratulation.templates.0.body')).last().click();
+  await capture('step-2-text', { fullHeight: 1150 });
+
+  await goForward();
+  await pressButton(page, 'Can Öztürk');
+  await capture('step-3-recipient');
+
+  await goForward();
+  await capture('step-4-sender');
+
+  await goForward();
+  await page.getByRole('radio', { name: t('common.today') }).click();
+  await capture('step-5-delivery');
+  await getSelectField(page, t('telegrams.composer.date')).click();
+  await capture('step-5-calendar');
+  await pressButton(page, t('common.done'));
+  await page.getByRole('radio', { name: t('common.tomorrow') }).click();
+
+  await goForward();
+  await expect(page.getByText(t('common.total'))).toBeVisible();
+  await capture('step-6-review', { fullHeight: 1300 });
+});
+
+test('list and detail', async ({ api, app, capture, page, t }) => {
+  await app.openAsMember({ member: await api.signIn(SEEDED_MEMBER), path: 'telegrams' });
+  await expect(page.getByText('TG7K4M9XQ3AD')).toBeVisible();
+  await capture('list');
+
+  const referencesByName = {
+    paid: 'TG7K4M9XQ3AD',
+    'too-late': 'TG3HW6PC9RNE',
+    unpaid: 'TG9FJ4TY7DKM',
+    delivered: 'TG4RD7EK6YPF',
+    cancelled: 'TG7CM9GW3JTA',
+    failed: 'TG3XE6HN9QMR',
+  };
+  for (const [name, reference] of Object.entries(referencesByName)) {
+    await page.getByRole('button', { name: reference }).click();
+    await expect(page.getByText(t('telegrams.milestones.created'))).toBeVisible();
+    await capture(`detail-${name}`, name === 'paid' ? { fullHeight: 1300 } : {});
+    await pressButton(page, t('common.back'));
+  }
+});
+
+test('guest lookup', async ({ api, app, capture, page, t }) => {
+  const { reference } = await createPaidTelegram(api, 'tomorrow');
+  await app.openAsGuest({ path: 'telegram/lookup' });
+  await lookUpTelegram(page, t, reference);
+  await pressButton(page, t('telegrams.cancel.action'));
+  await capture('cancel-confirmation');
+
+  await app.restart('telegram/lookup');
+  await lookUpTelegram(page, t, 'TGAAAAAAAAAA');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture('lookup');
+});
+
+test('empty list', async ({ app, capture, page, t }) => {
+  await app.openAsMember({ path: 'telegrams' });
+  await expect(page.getByText(t('telegrams.list.emptyTitle'))).toBeVisible();
+  await capture('list-empty');
+});
+
+test('saved items', async ({ api, app, capture, page, t }) => {
+  await app.openAsMember({ member: await api.signIn(SEEDED_MEMBER), path: 'saved-texts' });
+  await expect(page.getByText('Wedding wishes')).toBeVisible();
+  await capture('saved-texts');
+  await page.getByText('Wedding wishes').click();
+  await capture('saved-text-editor');
+
+  await app.restart('saved-recipients');
+  await expect(page.getByText('Deniz Şahin')).toBeVisible();
+  await capture('saved-recipients');
+  await page.getByText('Deniz Şahin').click();
+  await capture('saved-recipient-editor');
+
+  await app.openAsMember({ path: 'saved-texts' });
+  await expect(page.getByText(t('savedItems.texts.emptyTitle'))).toBeVisible();
+  await capture('saved-texts-empty');
+  await app.restart('saved-recipients');
+  await expect(page.getByText(t('savedItems.recipients.emptyTitle'))).toBeVisible();
+  await capture('saved-recipients-empty');
+});

@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import type { Schemas } from '@/lib/api/types';
+
+import { payOnBankPage } from '../../server/dev/fakeBank/payer';
+import { fillAddress, KADIKOY_ADDRESS } from './address';
+import type { ApiClient } from './api';
+
+type Telegram = Schemas['Telegram'];
+
+export const SENDER = { senderName: 'Elif Yılmaz', senderPhone: '+905321234567' };
+export const TELEGRAM_TEXT = 'Wishing you a lifetime of happiness together.';
+
+/** Creates a telegram for `api`'s member or a guest, and pays for it at the fake bank. */
+export async function createPaidTelegram(api: ApiClient, due: 'tomorrow' | 'inOneHour') {
+  const { today } = await api.get<Schemas['TelegramDeliveryOptions']>(
+    '/telegrams/delivery-options',
+  );
+  const tomorrow = new Date(Date.parse(today) + 86_400_000).toISOString().slice(0, 10);
+  const delivery =
+    due === 'tomorrow' ? { deliverOn: tomorrow } : { deliverOn: today, deliveryHour: 'asap' };
+  const { fee } = await api.post<Schemas['TelegramQuote']>('/telegrams/quote', delivery);
+  const telegram = await api.post<Telegram>('/telegrams', {
+    occasion: 'congratulation',
+    text: TELEGRAM_TEXT,
+    recipient: KADIKOY_ADDRESS,
+    confirmedFee: fee,
+    ...SENDER,
+    ...delivery,
+  });
+  const { pageUrl } = await api.post<{ pageUrl: string }>('/payments', {
+    purchaseKind: 'telegram',
+    purchaseId: telegram.id,
+    guestProof: { reference: telegram.reference, senderPhone: telegram.senderPhone },
+  });
+  await payOnBankPage(pageUrl, 'approved');
+  return telegram;
+}
+
+export function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function getTextbox(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+/** Fills in the composer from its first step to the review, for delivery tomorrow. */
+export async function composeTelegram(page: Page, t: TFunction) {
+  const goForward = () => pressButton(page, t('common.continue'));
+  await page.getByRole('radio', { name: t('telegrams.occasions.congratulation.name') }).click();
+  await goForward();
+  await getTextbox(page, t('telegrams.message')).fill(TELEGRAM_TEXT);
+  await goForward();
+  await fillAddress(page, t);
+  await goForward();
+  await getTextbox(page, t('telegrams.composer.senderName')).fill(SENDER.senderName);
+  await getTextbox(page, t('telegrams.composer.senderPhone')).fill(SENDER.senderPhone);
+  await goForward();
+  await page.getByRole('radio', { name: t('common.tomorrow') }).click();
+  await goForward();
+}
+
+export async function lookUpTelegram(
+  page: Page,
+  t: TFunction,
+  reference: string,
+  phone = SENDER.senderPhone,
+) {
+  await getTextbox(page, t('telegrams.reference')).fill(reference);
+  await getTextbox(page, t('telegrams.lookup.senderPhone')).fill(phone);
+  await pressButton(page, t('telegrams.lookup.submit'));
+}
