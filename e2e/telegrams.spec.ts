@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { getField, submitSignIn } from './support/accounts';
 import { fillAddress, KADIKOY_ADDRESS } from './support/address';
 import { expect, test } from './support/fixtures';
 import { declineWithTestCard, payWithTestCard } from './support/payments';
 import {
   composeTelegram,
   createPaidTelegram,
-  getTextbox,
   lookUpTelegram,
   pressButton,
   TELEGRAM_TEXT,
@@ -46,8 +46,8 @@ test.describe('8. Telegram cancel', () => {
 test('9. Saved text', async ({ app, page }) => {
   await app.openAsMember({ path: 'saved-texts' });
   await pressButton(page, 'Add a text');
-  await getTextbox(page, 'Title').fill('Bayram wishes');
-  await getTextbox(page, 'Text').fill('Bayramınız kutlu olsun.');
+  await getField(page, 'Title').fill('Bayram wishes');
+  await getField(page, 'Text').fill('Bayramınız kutlu olsun.');
   await pressButton(page, 'Save');
   await expect(page.getByRole('button', { name: 'Delete Bayram wishes' })).toBeVisible();
 
@@ -57,7 +57,7 @@ test('9. Saved text', async ({ app, page }) => {
   await pressButton(page, 'Continue');
   await pressButton(page, 'Bayram wishes');
 
-  await expect(getTextbox(page, 'Message')).toHaveValue('Bayramınız kutlu olsun.');
+  await expect(getField(page, 'Message')).toHaveValue('Bayramınız kutlu olsun.');
 });
 
 test('a guest’s telegram, from composing to refund', async ({ app, page, t }) => {
@@ -96,24 +96,22 @@ test('a declined card keeps the draft, which can be paid again', async ({ app, p
 test('a draft survives a restart', async ({ app, page }) => {
   await app.openAsGuest({ path: 'telegram/new' });
   await pressButton(page, 'Continue');
-  await getTextbox(page, 'Message').fill(TELEGRAM_TEXT);
+  await getField(page, 'Message').fill(TELEGRAM_TEXT);
 
   await app.restart('telegram');
   await pressButton(page, 'Continue your draft');
 
-  await expect(getTextbox(page, 'Message')).toHaveValue(TELEGRAM_TEXT);
+  await expect(getField(page, 'Message')).toHaveValue(TELEGRAM_TEXT);
 });
 
 test('a draft survives a sign-in', async ({ api, app, page, t }) => {
-  const { email, password } = await api.registerMember();
+  const member = await api.registerMember();
   await app.openAsGuest({ path: 'telegram/new' });
   await composeTelegram(page, t);
   await pressButton(page, 'Edit: Sender');
 
   await page.getByRole('button', { name: 'Have an account? Sign in' }).click();
-  await getTextbox(page, 'E-mail').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await pressButton(page, 'Sign in');
+  await submitSignIn(page, t, member);
   await pressButton(page, 'Back to review');
 
   await expect(page.getByText(TELEGRAM_TEXT)).toBeVisible();
@@ -133,7 +131,7 @@ test('a looked-up telegram follows the desk’s reports', async ({ api, app, ope
 test('a recipient saved in the composer is readable offline', async ({ app, network, page, t }) => {
   await app.openAsMember({ path: 'telegram/new' });
   await pressButton(page, 'Continue');
-  await getTextbox(page, 'Message').fill(TELEGRAM_TEXT);
+  await getField(page, 'Message').fill(TELEGRAM_TEXT);
   await pressButton(page, 'Continue');
   await fillAddress(page, t);
   await pressButton(page, 'Save this recipient');

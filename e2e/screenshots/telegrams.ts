@@ -1,12 +1,11 @@
+import { MAIN_MEMBER } from '../support/accounts';
 import { getSelectField } from '../support/address';
 import { expect, test } from '../support/screenshots';
 import { createPaidTelegram, lookUpTelegram, pressButton } from '../support/telegrams';
 
-const SEEDED_MEMBER = { email: 'elif@example.com', password: 'turna-dev-1' };
-
 test('composer', async ({ api, app, capture, page, t }) => {
   const goForward = () => pressButton(page, t('common.continue'));
-  await app.openAsMember({ member: await api.signIn(SEEDED_MEMBER), path: 'telegram' });
+  await app.openAsMember({ member: await api.signIn(MAIN_MEMBER), path: 'telegram' });
   await expect(page.getByText('₺145')).toBeVisible();
   await capture('entry');
 
@@ -39,7 +38,7 @@ test('composer', async ({ api, app, capture, page, t }) => {
 });
 
 test('list and detail', async ({ api, app, capture, page, t }) => {
-  await app.openAsMember({ member: await api.signIn(SEEDED_MEMBER), path: 'telegrams' });
+  await app.openAsMember({ member: await api.signIn(MAIN_MEMBER), path: 'telegrams' });
   await expect(page.getByText('TG7K4M9XQ3AD')).toBeVisible();
   await capture('list');
 
@@ -79,7 +78,7 @@ test('empty list', async ({ app, capture, page, t }) => {
 });
 
 test('saved items', async ({ api, app, capture, page, t }) => {
-  await app.openAsMember({ member: await api.signIn(SEEDED_MEMBER), path: 'saved-texts' });
+  await app.openAsMember({ member: await api.signIn(MAIN_MEMBER), path: 'saved-texts' });
   await expect(page.getByText('Wedding wishes')).toBeVisible();
   await capture('saved-texts');
   await page.getByText('Wedding wishes').click();

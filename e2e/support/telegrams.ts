@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import type { Schemas } from '@/lib/api/types';
 
 import { payOnBankPage } from '../../server/dev/fakeBank/payer';
+import { getButton, getField } from './accounts';
 import { fillAddress, KADIKOY_ADDRESS } from './address';
 import type { ApiClient } from './api';
 
@@ -39,11 +40,7 @@ export async function createPaidTelegram(api: ApiClient, due: 'tomorrow' | 'inOn
 }
 
 export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function getTextbox(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
+  return getButton(page, name).click();
 }
 
 /** Fills in the composer from its first step to the review, for delivery tomorrow. */
@@ -51,12 +48,12 @@ export async function composeTelegram(page: Page, t: TFunction) {
   const goForward = () => pressButton(page, t('common.continue'));
   await page.getByRole('radio', { name: t('telegrams.occasions.congratulation.name') }).click();
   await goForward();
-  await getTextbox(page, t('telegrams.message')).fill(TELEGRAM_TEXT);
+  await getField(page, t('telegrams.message')).fill(TELEGRAM_TEXT);
   await goForward();
   await fillAddress(page, t);
   await goForward();
-  await getTextbox(page, t('telegrams.composer.senderName')).fill(SENDER.senderName);
-  await getTextbox(page, t('telegrams.composer.senderPhone')).fill(SENDER.senderPhone);
+  await getField(page, t('telegrams.composer.senderName')).fill(SENDER.senderName);
+  await getField(page, t('telegrams.composer.senderPhone')).fill(SENDER.senderPhone);
   await goForward();
   await page.getByRole('radio', { name: t('common.tomorrow') }).click();
   await goForward();
@@ -68,7 +65,7 @@ export async function lookUpTelegram(
   reference: string,
   phone = SENDER.senderPhone,
 ) {
-  await getTextbox(page, t('telegrams.reference')).fill(reference);
-  await getTextbox(page, t('telegrams.lookup.senderPhone')).fill(phone);
+  await getField(page, t('telegrams.reference')).fill(reference);
+  await getField(page, t('telegrams.lookup.senderPhone')).fill(phone);
   await pressButton(page, t('telegrams.lookup.submit'));
 }
