@@ -2,6 +2,7 @@ CREATE TYPE "public"."language" AS ENUM('en', 'tr');--> statement-breakpoint
 CREATE TYPE "public"."legacy_source" AS ENUM('none', 'telegram', 'philately');--> statement-breakpoint
 CREATE TYPE "public"."theme" AS ENUM('light', 'dark', 'system');--> statement-breakpoint
 CREATE TYPE "public"."priced_service" AS ENUM('telegram', 'shop_shipping', 'parcel_pickup');--> statement-breakpoint
+CREATE TYPE "public"."locker_parcel_status" AS ENUM('on_way', 'ready', 'collected', 'expired_returned');--> statement-breakpoint
 CREATE TYPE "public"."operator_scope" AS ENUM('tracking', 'lockers', 'shop', 'telegrams', 'consignments', 'payments', 'metrics');--> statement-breakpoint
 CREATE TYPE "public"."payment_status" AS ENUM('pending', 'paid', 'declined', 'abandoned', 'timed_out', 'reversed');--> statement-breakpoint
 CREATE TYPE "public"."purchase_kind" AS ENUM('shop_order', 'telegram', 'consignment');--> statement-breakpoint
@@ -101,6 +102,21 @@ CREATE TABLE "tariff_zones" (
 	CONSTRAINT "tariff_zones_maxDistanceKm_unique" UNIQUE("max_distance_km"),
 	CONSTRAINT "tariff_zones_coverage_check" CHECK (num_nonnulls("tariff_zones"."max_distance_km", "tariff_zones"."countries") = 1),
 	CONSTRAINT "tariff_zones_eta_check" CHECK ("tariff_zones"."eta_days_min" between 1 and "tariff_zones"."eta_days_max")
+);
+--> statement-breakpoint
+CREATE TABLE "locker_parcels" (
+	"tracking_no" text PRIMARY KEY NOT NULL,
+	"locker_id" text NOT NULL,
+	"recipient_email" text,
+	"status" "locker_parcel_status" NOT NULL,
+	"pickup_code_hash" text,
+	"pickup_barcode_hash" text,
+	"encrypted_pickup" text,
+	"ready_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "locker_parcels_pickup_only_while_ready" CHECK (num_nonnulls("locker_parcels"."pickup_code_hash", "locker_parcels"."pickup_barcode_hash", "locker_parcels"."encrypted_pickup")
+        = case when "locker_parcels"."status" = 'ready' then 3 else 0 end)
 );
 --> statement-breakpoint
 CREATE TABLE "operator_keys" (
@@ -306,6 +322,7 @@ ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREI
 ALTER TABLE "legacy_accounts" ADD CONSTRAINT "legacy_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_reset_tokens" ADD CONSTRAINT "password_reset_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verification_codes" ADD CONSTRAINT "verification_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "locker_parcels" ADD CONSTRAINT "locker_parcels_locker_id_service_points_id_fk" FOREIGN KEY ("locker_id") REFERENCES "public"."service_points"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_recipients" ADD CONSTRAINT "saved_recipients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -329,6 +346,9 @@ CREATE INDEX "legacy_accounts_user_id_index" ON "legacy_accounts" USING btree ("
 CREATE INDEX "password_reset_tokens_user_id_index" ON "password_reset_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "password_reset_tokens_expires_at_index" ON "password_reset_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "verification_codes_expires_at_index" ON "verification_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "locker_parcels_recipient_email_updated_at_index" ON "locker_parcels" USING btree ("recipient_email","updated_at");--> statement-breakpoint
+CREATE INDEX "locker_parcels_expires_at_index" ON "locker_parcels" USING btree ("expires_at") WHERE "locker_parcels"."status" = 'ready';--> statement-breakpoint
+CREATE UNIQUE INDEX "locker_parcels_locker_id_pickup_code_hash_index" ON "locker_parcels" USING btree ("locker_id","pickup_code_hash") WHERE "locker_parcels"."status" = 'ready';--> statement-breakpoint
 CREATE INDEX "payments_purchase_id_index" ON "payments" USING btree ("purchase_id");--> statement-breakpoint
 CREATE INDEX "payments_user_id_index" ON "payments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "payments_next_check_at_index" ON "payments" USING btree ("next_check_at") WHERE "payments"."next_check_at" is not null;--> statement-breakpoint

@@ -20,8 +20,6 @@ export const lockerShipment: SampleShipment = {
     [37.6, 'EDE', 'Bursa'],
     [26.2, 'EDD', 'İstanbul'],
     [9.4, 'EMG', 'Kadıköy, İstanbul'],
-    [5.1, 'LOCKER_DEPOSITED', 'Kadıköy, İstanbul'],
-    [5, 'RECIPIENT_NOTIFIED', 'Kadıköy, İstanbul'],
   ],
 };
 

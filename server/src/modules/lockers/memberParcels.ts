@@ -1,0 +1,72 @@
+import { and, desc, eq, gt, inArray, isNotNull } from 'drizzle-orm';
+import type { Transaction } from '../../database/client.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError } from '../../http/problems.ts';
+import type { Language } from '../../i18n/language.ts';
+import type { Member } from '../auth/authTokens.ts';
+import { users } from '../auth/tables.ts';
+import { toServicePoint } from '../servicePoints/servicePoints.ts';
+import { servicePoints } from '../servicePoints/tables.ts';
+import { readPickup } from './pickup.ts';
+import { lockerProblems } from './problems.ts';
+import type { LockerParcel } from './schemas.ts';
+import { lockerParcels } from './tables.ts';
+
+const MAX_LIST_LENGTH = 100;
+
+const isFinished = inArray(lockerParcels.status, ['collected', 'expired_returned']);
+
+/** The parcels sent to the member's verified address: the awaited ones first, then the newest. */
+export async function listMemberParcels(
+  { database, clock, config }: Dependencies,
+  member: Member,
+  language: Language,
+): Promise<LockerParcel[]> {
+  if (!member.emailVerifiedAt) throw new ApiError(lockerProblems.email_not_verified);
+  const rows = await database
+    .select({ parcel: lockerParcels, locker: servicePoints })
+    .from(lockerParcels)
+    .innerJoin(servicePoints, eq(servicePoints.id, lockerParcels.lockerId))
+    .where(eq(lockerParcels.recipientEmail, member.email))
+    .orderBy(isFinished, desc(lockerParcels.updatedAt))
+    .limit(MAX_LIST_LENGTH);
+
+  return rows.map(({ parcel, locker }) => {
+    const pickup = readPickup(config.appSecret, parcel, clock.now());
+    return {
+      trackingNo: parcel.trackingNo,
+      lockerId: parcel.lockerId,
+      locker: toServicePoint(locker, language),
+      status: parcel.status === 'ready' && !pickup ? 'expired_returned' : parcel.status,
+      pickupCode: pickup?.pickupCode ?? null,
+      pickupBarcode: pickup?.pickupBarcode ?? null,
+      readyAt: parcel.readyAt?.toISOString() ?? null,
+      expiresAt: parcel.expiresAt?.toISOString() ?? null,
+      updatedAt: parcel.updatedAt.toISOString(),
+    };
+  });
+}
+
+export async function countReadyParcels({ database, clock }: Dependencies, member: Member) {
+  if (!member.emailVerifiedAt) return 0;
+  return database.$count(
+    lockerParcels,
+    and(
+      eq(lockerParcels.recipientEmail, member.email),
+      eq(lockerParcels.status, 'ready'),
+      gt(lockerParcels.expiresAt, clock.now()),
+    ),
+  );
+}
+
+/** An awaited parcel keeps the address, because its code is still to be mailed there. */
+export async function detachFinishedParcels(transaction: Transaction, userId: string) {
+  const verifiedEmail = transaction
+    .select({ email: users.email })
+    .from(users)
+    .where(and(eq(users.id, userId), isNotNull(users.emailVerifiedAt)));
+  await transaction
+    .update(lockerParcels)
+    .set({ recipientEmail: null })
+    .where(and(inArray(lockerParcels.recipientEmail, verifiedEmail), isFinished));
+}

@@ -1,0 +1,44 @@
+import { decryptText, encryptText, generateDigits, hashWithSecret } from '../../values/secrets.ts';
+import type { LockerParcelRow } from './tables.ts';
+
+const PICKUP_CODE_LENGTH = 6;
+/** Digits pack in pairs in Code 128, which keeps the bars wide on a phone's screen. */
+const PICKUP_BARCODE_LENGTH = 16;
+
+export interface Pickup {
+  pickupCode: string;
+  pickupBarcode: string;
+}
+
+/** The pickup columns of a parcel that is not `ready`. */
+export const NO_PICKUP = { pickupCodeHash: null, pickupBarcodeHash: null, encryptedPickup: null };
+
+export function hashPickupValue(appSecret: string, value: string): string {
+  return hashWithSecret(appSecret, 'lockerPickup', value.replace(/\s/g, ''));
+}
+
+/** The pickup columns for new random values, with a code whose hash is not in `usedCodeHashes`. */
+export function generatePickupColumns(appSecret: string, usedCodeHashes: (string | null)[]) {
+  let pickupCode: string;
+  do {
+    pickupCode = generateDigits(PICKUP_CODE_LENGTH);
+  } while (usedCodeHashes.includes(hashPickupValue(appSecret, pickupCode)));
+
+  const pickup: Pickup = { pickupCode, pickupBarcode: generateDigits(PICKUP_BARCODE_LENGTH) };
+  return {
+    pickupCodeHash: hashPickupValue(appSecret, pickup.pickupCode),
+    pickupBarcodeHash: hashPickupValue(appSecret, pickup.pickupBarcode),
+    encryptedPickup: encryptText(appSecret, JSON.stringify(pickup)),
+  };
+}
+
+/** The values of a parcel that can be collected at `now`, whether or not the expiry job has run. */
+export function readPickup(
+  appSecret: string,
+  { encryptedPickup, expiresAt }: LockerParcelRow,
+  now: Date,
+): (Pickup & { expiresAt: Date }) | null {
+  if (!encryptedPickup || !expiresAt || expiresAt <= now) return null;
+  const pickup: Pickup = JSON.parse(decryptText(appSecret, encryptedPickup));
+  return { ...pickup, expiresAt };
+}
