@@ -3,6 +3,21 @@ import type { Payment } from '@/lib/payments/outcome';
 import { startTelegramPayment, storeAttempt } from '../support/paymentAttempts';
 import { declineWithTestCard, payWithTestCard } from '../support/payments';
 import { expect, test } from '../support/screenshots';
+import { composeTelegram, pressButton } from '../support/telegrams';
+
+test('sheet', async ({ app, page, network, language, t, capture }) => {
+  await app.openAsGuest({ path: 'telegram/new' });
+  await composeTelegram(page, t);
+  const amount = language === 'tr' ? '₺145,00' : '₺145.00';
+  await pressButton(page, t('telegrams.payAmount', { fee: amount }));
+  await expect(page.getByText(t('payments.securityNote'))).toBeVisible();
+  await capture('sheet');
+
+  network.fail('POST /payments');
+  await pressButton(page, t('payments.payByCard', { amount }));
+  await expect(page.getByText(t('common.serverError'))).toBeVisible();
+  await capture('sheet-error');
+});
 
 test('paid', async ({ api, app, page, t, capture }) => {
   const { attempt } = await startTelegramPayment(api);

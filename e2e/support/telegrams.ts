@@ -13,8 +13,10 @@ type Telegram = Schemas['Telegram'];
 export const SENDER = { senderName: 'Elif Yılmaz', senderPhone: '+905321234567' };
 export const TELEGRAM_TEXT = 'Wishing you a lifetime of happiness together.';
 
-/** Creates a telegram for `api`'s member or a guest, and pays for it at the fake bank. */
-export async function createPaidTelegram(api: ApiClient, due: 'tomorrow' | 'inOneHour') {
+type DueTime = 'tomorrow' | 'inOneHour';
+
+/** Creates a telegram for `api`'s member or a guest, and starts its payment. */
+export async function createUnpaidTelegram(api: ApiClient, due: DueTime) {
   const { today } = await api.get<Schemas['TelegramDeliveryOptions']>(
     '/telegrams/delivery-options',
   );
@@ -30,12 +32,17 @@ export async function createPaidTelegram(api: ApiClient, due: 'tomorrow' | 'inOn
     ...SENDER,
     ...delivery,
   });
-  const { pageUrl } = await api.post<{ pageUrl: string }>('/payments', {
+  const session = await api.post<Schemas['PaymentSession']>('/payments', {
     purchaseKind: 'telegram',
     purchaseId: telegram.id,
     guestProof: { reference: telegram.reference, senderPhone: telegram.senderPhone },
   });
-  await payOnBankPage(pageUrl, 'approved');
+  return { telegram, session };
+}
+
+export async function createPaidTelegram(api: ApiClient, due: DueTime) {
+  const { telegram, session } = await createUnpaidTelegram(api, due);
+  await payOnBankPage(session.pageUrl, 'approved');
   return telegram;
 }
 
