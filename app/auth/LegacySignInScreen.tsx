@@ -56,9 +56,11 @@ export function LegacySignInScreen({ navigation }: ScreenProps<'LegacySignIn'>) 
         />
       }
     >
-      <Text variant="small" color="textSecondary">
-        {t('auth.legacy.intro')}
-      </Text>
+      {!linkPrompt && (
+        <Text variant="small" color="textSecondary">
+          {t('auth.legacy.intro')}
+        </Text>
+      )}
       <SegmentedControl
         label={t('auth.legacy.source')}
         value={sourceField.value}

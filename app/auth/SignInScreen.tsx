@@ -10,9 +10,10 @@ import { Logo } from '@/components/illustrations/Logo';
 import { Screen } from '@/components/Screen';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { showErrorToast } from '@/components/Toast';
 import { useAuthStore } from '@/lib/auth/authStore';
 import { changeSettings } from '@/lib/auth/memberSettings';
-import { continueAsGuest } from '@/lib/auth/session';
+import { continueAsGuest, useSessionDependencies } from '@/lib/auth/session';
 import { useLanguage } from '@/lib/settings/settingsStore';
 
 import { SignInForm } from './SignInForm';
@@ -21,6 +22,7 @@ import { SignInForm } from './SignInForm';
 export function SignInScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dependencies = useSessionDependencies();
   const routeName = useRoute().name;
   const isInTab = use(BottomTabBarHeightContext) !== undefined;
   const isExpired = useAuthStore(({ status }) => status === 'expired');
@@ -30,10 +32,10 @@ export function SignInScreen() {
   const purpose = isExpired ? 'expired' : greeting;
 
   const leaveAsGuest = () => {
-    continueAsGuest();
     // Every route in an expired session's history may be for members only.
     if (isExpired) navigation.reset({ routes: [{ name: 'Tabs' }] });
     else if (!isRoot) navigation.goBack();
+    continueAsGuest(dependencies).catch(showErrorToast);
   };
 
   return (

@@ -1,8 +1,7 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { updateMember, useAccountId } from '@/lib/auth/authStore';
-import { endSession } from '@/lib/auth/session';
-import { useServices } from '@/lib/services/servicesContext';
+import { endSession, useSessionDependencies } from '@/lib/auth/session';
 
 import { useApi } from './ApiProvider';
 import { readBody } from './client';
@@ -52,13 +51,12 @@ export function useDeletionWarnings() {
 /** `onDeleted` runs before the session ends, which unmounts the caller. */
 export function useDeleteAccount(onDeleted: () => void) {
   const api = useApi();
-  const services = useServices();
-  const queryClient = useQueryClient();
+  const dependencies = useSessionDependencies();
   return useMutation({
     mutationFn: (body: { password: string }) => readBody(api.DELETE('/me', { body })),
     onSuccess: () => {
       onDeleted();
-      return endSession({ services, queryClient });
+      return endSession(dependencies);
     },
   });
 }

@@ -1,8 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { updateMember, useAuthStore } from '@/lib/auth/authStore';
-import { endSession, startSession } from '@/lib/auth/session';
-import { useServices } from '@/lib/services/servicesContext';
+import { endSession, startSession, useSessionDependencies } from '@/lib/auth/session';
 import { useSettingsStore } from '@/lib/settings/settingsStore';
 
 import { useApi } from './ApiProvider';
@@ -10,9 +9,9 @@ import { readBody } from './client';
 import type { Schemas } from './types';
 
 function useSessionMutation<Body>(requestSession: (body: Body) => Promise<Schemas['Session']>) {
-  const services = useServices();
+  const dependencies = useSessionDependencies();
   return useMutation({
-    mutationFn: async (body: Body) => startSession(services, await requestSession(body)),
+    mutationFn: async (body: Body) => startSession(dependencies, await requestSession(body)),
     // The mutation cache would otherwise hold the password for minutes.
     gcTime: 0,
   });
@@ -44,13 +43,12 @@ export function useLegacySignIn() {
 /** Signs out on the phone without waiting for the server, so that it also works offline. */
 export function useSignOut(): () => Promise<void> {
   const api = useApi();
-  const services = useServices();
-  const queryClient = useQueryClient();
+  const dependencies = useSessionDependencies();
   return () => {
     const headers = { Authorization: `Bearer ${useAuthStore.getState().token}` };
     // If the request is lost, the token expires unused: the phone erases its only copy.
     api.POST('/auth/logout', { headers }).catch(() => undefined);
-    return endSession({ services, queryClient });
+    return endSession(dependencies);
   };
 }
 

@@ -1,8 +1,9 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 
 import type { Schemas } from '@/lib/api/types';
 import { clearDrafts } from '@/lib/drafts/draftStore';
 import type { AppServices } from '@/lib/services/AppServices';
+import { useServices } from '@/lib/services/servicesContext';
 import { useSettingsStore } from '@/lib/settings/settingsStore';
 
 import { signedOutState, useAuthStore } from './authStore';
@@ -11,6 +12,10 @@ import { clearAccountData } from './clearAccountData';
 export const TOKEN_STORAGE_KEY = 'authToken';
 
 export type SessionDependencies = { services: AppServices; queryClient: QueryClient };
+
+export function useSessionDependencies(): SessionDependencies {
+  return { services: useServices(), queryClient: useQueryClient() };
+}
 
 /** Loads the stored session without a request, so a start without a connection stays signed in. */
 export async function restoreSession({ secureStorage }: AppServices): Promise<void> {
@@ -31,24 +36,29 @@ function markSessionExpired({ id, email }: Schemas['User']): void {
   useAuthStore.setState({ ...signedOutState, status: 'expired', expiredAccount: { id, email } });
 }
 
-/** Erases an expired session's drafts unless `nextAccountId` is the same member's. */
-function clearExpiredDrafts(nextAccountId: string | null): void {
+/** Erases what an expired session left behind, unless `nextAccountId` is the same member's. */
+async function clearExpiredAccount(
+  dependencies: SessionDependencies,
+  nextAccountId: string | null,
+) {
   const { expiredAccount } = useAuthStore.getState();
-  if (expiredAccount && expiredAccount.id !== nextAccountId) clearDrafts();
+  if (!expiredAccount || expiredAccount.id === nextAccountId) return;
+  clearDrafts();
+  await clearAccountData(dependencies, expiredAccount.id);
 }
 
 export async function startSession(
-  { secureStorage }: AppServices,
+  dependencies: SessionDependencies,
   { token, user }: Schemas['Session'],
 ): Promise<void> {
-  await secureStorage.setItem(TOKEN_STORAGE_KEY, token);
-  clearExpiredDrafts(user.id);
+  await dependencies.services.secureStorage.setItem(TOKEN_STORAGE_KEY, token);
+  await clearExpiredAccount(dependencies, user.id);
   useSettingsStore.setState({ language: user.language, theme: user.theme });
   useAuthStore.setState({ ...signedOutState, status: 'member', user, token });
 }
 
-export function continueAsGuest(): void {
-  clearExpiredDrafts(null);
+export async function continueAsGuest(dependencies: SessionDependencies): Promise<void> {
+  await clearExpiredAccount(dependencies, null);
   useAuthStore.setState({ ...signedOutState, status: 'guest' });
 }
 

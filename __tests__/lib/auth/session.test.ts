@@ -15,9 +15,13 @@ import { useSettingsStore } from '@/lib/settings/settingsStore';
 
 const session = { token: 'secret-token', user: testMember };
 
+function createDependencies() {
+  return { services: createFakeServices(), queryClient: createTestQueryClient() };
+}
+
 async function signInWithDraft() {
-  const dependencies = { services: createFakeServices(), queryClient: createTestQueryClient() };
-  await startSession(dependencies.services, session);
+  const dependencies = createDependencies();
+  await startSession(dependencies, session);
   saveDraft('telegram', { text: 'Nice yıllara' });
   dependencies.queryClient.setQueryData(['archive', testMember.id], []);
   return dependencies;
@@ -35,7 +39,7 @@ describe('signing in', () => {
   });
 
   it('applies the member’s language and theme', async () => {
-    await startSession(createFakeServices(), {
+    await startSession(createDependencies(), {
       ...session,
       user: { ...testMember, language: 'tr', theme: 'dark' },
     });
@@ -46,7 +50,7 @@ describe('signing in', () => {
   it('keeps what the user typed as a guest', async () => {
     saveDraft('telegram', { text: 'Tebrikler' });
 
-    await startSession(createFakeServices(), session);
+    await startSession(createDependencies(), session);
 
     expect(getDraft('telegram')).toBeDefined();
   });
@@ -77,6 +81,15 @@ describe('launching', () => {
     await restoreSession(createFakeServices());
 
     expect(useAuthStore.getState()).toMatchObject({ status: 'expired', user: null });
+  });
+
+  it('drops a restored backup’s cache when a guest comes next', async () => {
+    const dependencies = await signInWithDraft();
+    await restoreSession(createFakeServices());
+
+    await continueAsGuest(dependencies);
+
+    expect(dependencies.queryClient.getQueryCache().getAll()).toEqual([]);
   });
 });
 
@@ -109,7 +122,7 @@ describe('drafts after a 401', () => {
   beforeEach(async () => expireSession(await signInWithDraft()));
 
   it('are kept for the same member', async () => {
-    await startSession(createFakeServices(), session);
+    await startSession(createDependencies(), session);
 
     expect(getDraft('telegram')?.values).toEqual({ text: 'Nice yıllara' });
   });
@@ -117,13 +130,13 @@ describe('drafts after a 401', () => {
   it('are erased for another member, also after a restart', async () => {
     await restoreSession(createFakeServices());
 
-    await startSession(createFakeServices(), { ...session, user: { ...testMember, id: 'other' } });
+    await startSession(createDependencies(), { ...session, user: { ...testMember, id: 'other' } });
 
     expect(getDraft('telegram')).toBeUndefined();
   });
 
-  it('are erased for a guest', () => {
-    continueAsGuest();
+  it('are erased for a guest', async () => {
+    await continueAsGuest(createDependencies());
 
     expect(getDraft('telegram')).toBeUndefined();
   });

@@ -63,7 +63,7 @@ export const auth: typeof english = {
       'İlk girişinizde Turna hesabınız açılır ve kullanım koşullarını kabul etmiş olursunuz.',
   },
   verification: {
-    title: 'E-postanızı doğrulayın',
+    title: 'E-posta doğrulama',
     intro: '{{email}} adresine gönderdiğimiz {{length}} haneli kodu girin.',
     code: 'Doğrulama kodu',
     verify: 'Doğrula',
