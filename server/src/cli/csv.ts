@@ -50,7 +50,9 @@ function splitRecords(content: Buffer) {
   const text = new TextDecoder(isUtf8(content) ? 'utf-8' : 'windows-1254').decode(content);
   const records = parse(text, {
     delimiter: /[;,\t]/.exec(text)?.[0] ?? ',',
-    record_delimiter: ['\r\n', '\n'],
+    record_delimiter: ['\r\n', '\n', '\r'],
+    // Excel's `sep=;` line names the delimiter and is not a row of the sheet.
+    from_line: /^sep=./i.test(text) ? 2 : 1,
     relax_column_count: true,
     relax_quotes: true,
   });
@@ -66,9 +68,10 @@ function findColumnIndexes(rowSchema: z.ZodObject, headerCells: string[], rowNum
     index: headers.indexOf(normalizeHeader(column)),
     isRequired: !z.safeParse(schema, undefined).success,
   }));
+  const message = `The header has no such column. It must be the first row, which reads: ${headerCells.join(', ')}`;
   const issues = columns
     .filter(({ index, isRequired }) => index === -1 && isRequired)
-    .map(({ column }) => ({ rowNumber, column, message: 'The header has no such column.' }));
+    .map(({ column }) => ({ rowNumber, column, message }));
   if (issues.length > 0) throw new CsvImportError(issues);
   return columns;
 }

@@ -7,6 +7,7 @@ export type FieldMessages = Record<string, LocalizedText>;
 export const validationMessages = {
   required: { en: 'This field is required.', tr: 'Bu alan zorunludur.' },
   invalid: { en: 'This value is not valid.', tr: 'Bu değer geçerli değil.' },
+  notAnOption: { en: 'Must be one of: {options}.', tr: 'Şunlardan biri olmalıdır: {options}.' },
   invalidCharacters: {
     en: 'This text contains characters that are not allowed.',
     tr: 'Bu metin izin verilmeyen karakterler içeriyor.',
@@ -40,6 +41,10 @@ function describeIssue(issue: z.core.$ZodIssue): LocalizedText {
     case 'invalid_format':
       return issue.format === 'email'
         ? validationMessages.invalidEmail
+        : validationMessages.invalid;
+    case 'invalid_value':
+      return issue.values.length > 1
+        ? fillText(validationMessages.notAnOption, { options: issue.values.join(', ') })
         : validationMessages.invalid;
     case 'too_small':
       return fillText(describeMinimum(issue), { limit: Number(issue.minimum) });

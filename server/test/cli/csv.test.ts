@@ -26,6 +26,21 @@ describe('parseCsv', () => {
     expect(parseText(text)).toEqual([{ ...expectedRow, rowNumber: 4 }]);
   });
 
+  it.each([
+    ['CR line ends', 'city,maxWeightKg,price\rIğdır,1.5,412.50\r'],
+    ['a sep= line', 'sep=;\r\ncity;maxWeightKg;price\r\nIğdır;1,5;412,50'],
+  ])('reads a file with %s', (_, text) => {
+    expect(parseText(text)).toEqual([{ ...expectedRow, rowNumber: 2 }]);
+  });
+
+  it('names the options of a column', () => {
+    const content = Buffer.from('size\nhuge');
+
+    expect(() => parseCsv(content, z.object({ size: z.enum(['small', 'large']) }))).toThrow(
+      'Must be one of: small, large.',
+    );
+  });
+
   it('reads Windows-1254', () => {
     const content = Buffer.from(`${HEADER}I\xF0d\xFDr,1.5,412.50`, 'latin1');
 
@@ -40,6 +55,7 @@ describe('parseCsv', () => {
 
   it.each([
     ['a missing column', 'city,price\nVan,1', 'Row 1, column maxWeightKg'],
+    ['a title row', `Prices 2027\n${HEADER}Van,1,1`, 'first row, which reads: Prices 2027'],
     ['an unquoted decimal comma', `${HEADER}Van,1,412,50`, 'Row 2, column 4'],
     ['a thousands separator', `${HEADER}Van,1,"1.250,50"`, 'Row 2, column price'],
     ['a NUL byte', `${HEADER}V\0an,1,1`, 'Row 2, column city'],
