@@ -74,15 +74,42 @@ test('the grid loads the next page on scrolling', async ({ app, page }) => {
   }).toPass();
 });
 
-test('a product image can be zoomed', async ({ app, page, api }) => {
-  const product = await findProduct(api, 'Galata Tower');
-  await app.openAsGuest({ path: `products/${product.id}` });
-  await getButton(page, 'Enlarge image 1').click();
-  const image = page.getByRole('img', { name: 'Image 1 of 3' });
+test.describe('the full-size image', () => {
+  const getImageBox = (page: Page) => page.getByRole('img', { name: 'Image 1 of 3' }).boundingBox();
 
-  await getButton(page, 'Zoom in').click();
+  async function dragLeft(page: Page) {
+    await page.mouse.move(300, 400);
+    await page.mouse.down();
+    await page.mouse.move(100, 400, { steps: 8 });
+    await page.mouse.up();
+  }
 
-  await expect.poll(async () => (await image.boundingBox())?.width).toBeCloseTo(390 * 2.5);
+  test.beforeEach(async ({ app, page, api }) => {
+    await app.openAsGuest({ path: `products/${(await findProduct(api, 'Galata Tower')).id}` });
+    await getButton(page, 'Enlarge image 1').click();
+    await getButton(page, 'Zoom in').waitFor();
+  });
+
+  test('zooms on a double tap', async ({ page }) => {
+    await page.mouse.dblclick(195, 400);
+
+    await expect.poll(async () => (await getImageBox(page))?.width).toBeCloseTo(390 * 2.5);
+  });
+
+  test('pans while zoomed', async ({ page }) => {
+    await getButton(page, 'Zoom in').click();
+    await expect.poll(async () => (await getImageBox(page))?.x).toBeCloseTo(-292.5);
+
+    await dragLeft(page);
+
+    await expect.poll(async () => (await getImageBox(page))?.x).toBeLessThan(-400);
+  });
+
+  test('gives way to the next one on a swipe', async ({ page }) => {
+    await dragLeft(page);
+
+    await expect(page.getByRole('img', { name: 'Image 2 of 3' })).toBeVisible();
+  });
 });
 
 test('a guest’s Add to basket completes after sign-in', async ({ app, page, api }) => {

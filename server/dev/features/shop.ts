@@ -8,6 +8,7 @@ import { seedOrders } from '../shop/seedOrders.ts';
 import type { DevFeature } from './devFeature.ts';
 
 const STEPS_PER_STATUS = 3;
+const WAREHOUSE_PLACE = 'Altındağ, Ankara';
 const startTime = new Date().toISOString();
 
 /** Leaves out the seeded orders, so that every status stays on show. */
@@ -23,7 +24,7 @@ function reportScan(
   callOperatorApi: OperatorClient,
   trackingNo: string | null,
   code: string,
-  place?: string,
+  place: string,
 ) {
   const events = [{ time: new Date().toISOString(), code, place }];
   return callOperatorApi('POST', '/operator/shipments', { shipments: [{ trackingNo, events }] });
@@ -42,12 +43,12 @@ export const shopFeature: DevFeature = {
     if (stepIndex % STEPS_PER_STATUS !== 0) return;
     for (const { id, trackingNo, address } of await listNewOrders(callOperatorApi, 'shipped')) {
       await callOperatorApi('POST', `/operator/shop-orders/${id}/deliver`);
-      await reportScan(callOperatorApi, trackingNo, 'EMI', address?.province);
+      await reportScan(callOperatorApi, trackingNo, 'EMI', address?.province ?? WAREHOUSE_PLACE);
     }
     for (const { id } of await listNewOrders(callOperatorApi, 'paid')) {
       const trackingNo = `KP${generateDigits(11)}`;
       await callOperatorApi('POST', `/operator/shop-orders/${id}/ship`, { trackingNo });
-      await reportScan(callOperatorApi, trackingNo, 'EMA', 'Altındağ, Ankara');
+      await reportScan(callOperatorApi, trackingNo, 'EMA', WAREHOUSE_PLACE);
     }
   },
 };
