@@ -44,6 +44,7 @@ describe('PostalCodesScreen', () => {
   });
 
   it('copies a code', async () => {
+    jest.spyOn(Clipboard, 'setStringAsync').mockResolvedValue(true);
     await openKadikoy();
 
     await pressButton(/^Caferağa/);

@@ -81,6 +81,17 @@ describe('GET /postal-codes for a region', () => {
     expect(await listCodes({ province: 'Kastamonu' })).toHaveLength(4309);
   });
 
+  it.each([
+    ['gzip, deflate', 'gzip'],
+    ['identity', null],
+  ])('encodes a province for Accept-Encoding: %s', async (acceptEncoding, expectedEncoding) => {
+    const { headers, body } = await server.get('/postal-codes?province=Adana', {
+      headers: { 'Accept-Encoding': acceptEncoding },
+    });
+    expect(headers.get('Content-Encoding')).toBe(expectedEncoding);
+    expect(body.items).toContainEqual(AKKAPI);
+  });
+
   it('is empty for an unknown district', async () => {
     expect(await listCodes({ province: 'Adana', district: 'Kadıköy' })).toEqual([]);
   });

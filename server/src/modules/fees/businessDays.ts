@@ -1,7 +1,6 @@
-import { gte } from 'drizzle-orm';
-import type { Queryable } from '../../database/client.ts';
+import { sql } from 'drizzle-orm';
+import { getFirstRow, type Queryable } from '../../database/client.ts';
 import { addCalendarDays } from '../../values/dates.ts';
-import { holidays } from './tables.ts';
 
 const SUNDAY = 0;
 const SATURDAY = 6;
@@ -11,14 +10,19 @@ const MAX_LOADED_HOLIDAY_COUNT = 60;
 
 export type HolidayDates = ReadonlySet<string>;
 
+/** A select field with the holidays from `fromDate` on, for a query that needs them as well. */
+export function getHolidaysField(fromDate: string) {
+  return sql<string[]>`array(
+    select to_char(date, 'YYYY-MM-DD') from holidays
+    where date >= ${fromDate} order by date limit ${MAX_LOADED_HOLIDAY_COUNT}
+  )`;
+}
+
 export async function loadHolidays(queryable: Queryable, fromDate: string): Promise<HolidayDates> {
-  const rows = await queryable
-    .select()
-    .from(holidays)
-    .where(gte(holidays.date, fromDate))
-    .orderBy(holidays.date)
-    .limit(MAX_LOADED_HOLIDAY_COUNT);
-  return new Set(rows.map((row) => row.date));
+  const { rows } = await queryable.execute<{ dates: string[] }>(
+    sql`select ${getHolidaysField(fromDate)} as dates`,
+  );
+  return new Set(getFirstRow(rows).dates);
 }
 
 export function isBusinessDay(date: string, holidayDates: HolidayDates): boolean {

@@ -5,11 +5,11 @@ import { CURRENCY, serializeMoney } from '../../values/money.ts';
 import { addressMessages } from '../postalCodes/addressSchemas.ts';
 import { HOME_COUNTRY } from '../postalCodes/countries.ts';
 import { findProvince } from '../postalCodes/provinces.ts';
-import { addBusinessDays, loadHolidays } from './businessDays.ts';
+import { addBusinessDays } from './businessDays.ts';
 import { calculateFee, calculateWeights, type Parcel } from './pricing.ts';
 import { feeProblems } from './problems.ts';
 import type { FeeLocation } from './schemas.ts';
-import { findDomesticZone, findInternationalZone, hasTariff } from './tariff.ts';
+import { findZone, hasTariff, type ZoneCriterion } from './tariff.ts';
 
 interface QuoteRequest {
   origin: FeeLocation;
@@ -27,30 +27,28 @@ function getProvinceCode(location: FeeLocation, fieldPrefix: string): string {
   throw createValidationError({ [`${fieldPrefix}.province`]: addressMessages.unknownProvince });
 }
 
-function findZone(queryable: Queryable, origin: FeeLocation, destination: FeeLocation) {
+function getZoneCriterion(origin: FeeLocation, destination: FeeLocation): ZoneCriterion {
   if (origin.country !== HOME_COUNTRY) {
     throw createValidationError({ 'origin.country': addressMessages.mustBeDomestic });
   }
-  if (destination.country !== HOME_COUNTRY) {
-    return findInternationalZone(queryable, destination.country);
-  }
+  if (destination.country !== HOME_COUNTRY) return { countryCode: destination.country };
   const originCode = getProvinceCode(origin, 'origin');
   const destinationCode = getProvinceCode(destination, 'destination');
   const distanceKm = findDistance(originCode, destinationCode);
   if (distanceKm === undefined) {
     throw new Error(`No road distance between provinces ${originCode} and ${destinationCode}`);
   }
-  return findDomesticZone(queryable, distanceKm);
+  return { distanceKm };
 }
 
 export async function quoteParcel(queryable: Queryable, request: QuoteRequest) {
   const { origin, destination, parcel, handoverDate } = request;
-  const zone = await findZone(queryable, origin, destination);
+  const zone = await findZone(queryable, getZoneCriterion(origin, destination), handoverDate);
   if (!zone) {
     const { destination_not_served, tariff_unavailable } = feeProblems;
     throw new ApiError((await hasTariff(queryable)) ? destination_not_served : tariff_unavailable);
   }
-  const holidayDates = await loadHolidays(queryable, handoverDate);
+  const holidayDates = new Set(zone.holidays);
   const weights = calculateWeights(parcel);
   return {
     feeKurus: calculateFee(zone.rates[parcel.type], weights.chargeableWeightKg),

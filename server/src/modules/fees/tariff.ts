@@ -1,27 +1,35 @@
 import { arrayContains, arrayOverlaps, desc, gte, sql } from 'drizzle-orm';
 import type { Database, Queryable } from '../../database/client.ts';
+import { getHolidaysField } from './businessDays.ts';
 import { tariffZones, type TariffZone } from './tables.ts';
 
 export const OTHER_COUNTRIES = '*';
 
-/** The narrowest band that reaches `distanceKm`. */
-export async function findDomesticZone(queryable: Queryable, distanceKm: number) {
-  const [zone] = await queryable
-    .select()
-    .from(tariffZones)
-    .where(gte(tariffZones.maxDistanceKm, distanceKm))
-    .orderBy(tariffZones.maxDistanceKm)
-    .limit(1);
-  return zone;
+export type ZoneCriterion = { distanceKm: number } | { countryCode: string };
+
+function getZoneClauses(criterion: ZoneCriterion) {
+  const { maxDistanceKm, countries } = tariffZones;
+  if ('distanceKm' in criterion) {
+    return { where: gte(maxDistanceKm, criterion.distanceKm), orderBy: maxDistanceKm };
+  }
+  return {
+    where: arrayOverlaps(countries, [criterion.countryCode, OTHER_COUNTRIES]),
+    orderBy: desc(arrayContains(countries, [criterion.countryCode])),
+  };
 }
 
-/** The zone that lists `countryCode`, otherwise the zone of all other countries. */
-export async function findInternationalZone(queryable: Queryable, countryCode: string) {
+/**
+ * The narrowest band that reaches the distance; or the zone that lists the country, otherwise that
+ * of all other countries. The holidays from `fromDate` on come in the same query.
+ */
+export async function findZone(queryable: Queryable, criterion: ZoneCriterion, fromDate: string) {
+  const { rates, etaDaysMin, etaDaysMax } = tariffZones;
+  const { where, orderBy } = getZoneClauses(criterion);
   const [zone] = await queryable
-    .select()
+    .select({ rates, etaDaysMin, etaDaysMax, holidays: getHolidaysField(fromDate) })
     .from(tariffZones)
-    .where(arrayOverlaps(tariffZones.countries, [countryCode, OTHER_COUNTRIES]))
-    .orderBy(desc(arrayContains(tariffZones.countries, [countryCode])))
+    .where(where)
+    .orderBy(orderBy)
     .limit(1);
   return zone;
 }

@@ -1,15 +1,16 @@
 import { createRoute, z } from '@hono/zod-openapi';
+import { sendEncodedJson } from '../../http/encodedJson.ts';
 import { jsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createValidationError } from '../../http/problems.ts';
 import { createRouter } from '../../http/router.ts';
 import { validationMessages } from '../../i18n/validationMessages.ts';
 import { COUNTRIES } from './countries.ts';
-import { listPostalCodes, listProvinces } from './directory.ts';
+import { getProvinceCodeList, getProvinceList, listDistrictCodes } from './directory.ts';
 import {
   CountrySchema,
   PostalCodeListSchema,
   PostalCodeQuerySchema,
-  ProvinceSchema,
+  ProvinceListSchema,
 } from './schemas.ts';
 import { MAX_SEARCH_RESULT_COUNT, searchPostalCodes } from './search.ts';
 
@@ -21,14 +22,11 @@ postalCodesRouter.openapi(
     path: '/provinces',
     summary: 'List the provinces with their centres and districts',
     responses: {
-      200: jsonResponse(
-        z.object({ items: z.array(ProvinceSchema) }),
-        'In Turkish alphabetical order.',
-      ),
+      200: jsonResponse(ProvinceListSchema, 'In Turkish alphabetical order.'),
       ...problemResponses,
     },
   }),
-  async (c) => c.json({ items: await listProvinces(c.var.dependencies.database) }, 200),
+  async (c) => sendEncodedJson(c, await getProvinceList(c.var.dependencies.database)),
 );
 
 postalCodesRouter.openapi(
@@ -66,7 +64,8 @@ postalCodesRouter.openapi(
     }
     if (query) return c.json(await searchPostalCodes(database, query), 200);
     if (!province) throw createValidationError({ province: validationMessages.required });
-    const items = await listPostalCodes(database, province, district);
+    if (!district) return sendEncodedJson(c, await getProvinceCodeList(database, province));
+    const items = await listDistrictCodes(database, province, district);
     return c.json({ items, hasMore: false }, 200);
   },
 );

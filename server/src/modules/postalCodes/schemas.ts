@@ -5,7 +5,7 @@ import { addressMessages, MAX_PLACE_NAME_LENGTH } from './addressSchemas.ts';
 import { findProvince } from './provinces.ts';
 
 // A trigram index cannot serve a shorter text.
-const MIN_QUERY_LENGTH = 3;
+export const MIN_QUERY_LENGTH = 3;
 const MAX_QUERY_LENGTH = 60;
 
 /** A province's name in any case, with or without Turkish letters, parsed to the province. */
@@ -16,7 +16,7 @@ export const ProvinceNameSchema = z.string().transform((name, context) => {
   return z.NEVER;
 });
 
-export const ProvinceSchema = z
+const ProvinceSchema = z
   .object({
     code: z.string().openapi({ example: '34' }),
     name: z.string(),
@@ -25,6 +25,10 @@ export const ProvinceSchema = z
     districts: z.array(z.string()),
   })
   .openapi('Province');
+
+export const ProvinceListSchema = z.object({ items: z.array(ProvinceSchema) });
+
+export type ProvinceList = z.infer<typeof ProvinceListSchema>;
 
 export const CountrySchema = z
   .object({
@@ -57,3 +61,5 @@ export const PostalCodeListSchema = z.object({
   items: z.array(PostalCodeSchema),
   hasMore: z.boolean().describe('Whether a search has more matches than it returned.'),
 });
+
+export type PostalCodeList = z.infer<typeof PostalCodeListSchema>;

@@ -1,8 +1,7 @@
-import { and, like, not, sql, type SQL } from 'drizzle-orm';
+import { like, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/client.ts';
 import { createSearchPattern, foldForSearch } from '../../i18n/turkishText.ts';
-import { postalCodeFields } from './directory.ts';
-import type { PostalCode } from './schemas.ts';
+import { MIN_QUERY_LENGTH, type PostalCode, type PostalCodeList } from './schemas.ts';
 import { postalCodes } from './tables.ts';
 
 export const MAX_SEARCH_RESULT_COUNT = 50;
@@ -10,39 +9,40 @@ export const MAX_SEARCH_RESULT_COUNT = 50;
 // One more than is returned shows whether there are further matches.
 const ROW_LIMIT = MAX_SEARCH_RESULT_COUNT + 1;
 
-// With this collation one B-tree index serves both a prefix match and its order.
-const indexedCode = sql`${postalCodes.code} collate "C"`;
-const indexedSearchText = sql`${postalCodes.searchText} collate "C"`;
+const SELECT_ROWS = sql`select province, district, neighbourhood, code from postal_codes`;
 
-const startsWith = (column: SQL, prefix: string) => sql`starts_with(${column}, ${prefix})`;
-
-function selectMatches(database: Database, condition: SQL | undefined) {
-  return database.select(postalCodeFields).from(postalCodes).where(condition).limit(ROW_LIMIT);
-}
-
-function searchByCode(database: Database, digits: string): Promise<PostalCode[]> {
-  return selectMatches(database, startsWith(indexedCode, digits)).orderBy(
-    indexedCode,
-    postalCodes.sortIndex,
-  );
+// With `collate "C"`, one B-tree index serves both a prefix match and its order.
+function buildCodeSearch(digits: string): SQL {
+  return sql`${SELECT_ROWS}
+    where starts_with(code collate "C", ${digits})
+    order by code collate "C", sort_index limit ${ROW_LIMIT}`;
 }
 
 /** Neighbourhoods that start with `query` come first, then rows that contain all of its words. */
-async function searchByName(database: Database, query: string): Promise<PostalCode[]> {
+function buildNameSearch(query: string): SQL {
   const foldedQuery = foldForSearch(query);
-  const words = foldedQuery.match(/[\p{Letter}\p{Number}]+/gu);
-  if (!words) return [];
-  const hasPrefix = startsWith(indexedSearchText, foldedQuery);
+  const hasPrefix = sql`starts_with(search_text collate "C", ${foldedQuery})`;
+  const prefixSearch = sql`${SELECT_ROWS}
+    where ${hasPrefix} order by search_text collate "C" limit ${ROW_LIMIT}`;
+
+  const words = foldedQuery.match(/[\p{Letter}\p{Number}]+/gu) ?? [];
+  if (words.every((word) => word.length < MIN_QUERY_LENGTH)) return prefixSearch;
   const hasWords = words.map((word) => like(postalCodes.searchText, createSearchPattern(word)));
-  return selectMatches(database, hasPrefix)
-    .orderBy(indexedSearchText)
-    .unionAll(selectMatches(database, and(...hasWords, not(hasPrefix))))
-    .limit(ROW_LIMIT);
+  // `materialized` hides the limit from the planner, which would otherwise scan the table in the
+  // hope of early matches, although the rows of one province are stored together.
+  return sql`
+    with word_matches as materialized (
+      ${SELECT_ROWS} where ${sql.join(hasWords, sql` and `)} and not ${hasPrefix}
+    )
+    (${prefixSearch}) union all (select * from word_matches) limit ${ROW_LIMIT}`;
 }
 
-export async function searchPostalCodes(database: Database, query: string) {
-  const search = /^\d+$/.test(query) ? searchByCode : searchByName;
-  const rows = await search(database, query);
+export async function searchPostalCodes(
+  database: Database,
+  query: string,
+): Promise<PostalCodeList> {
+  const search = /^\d+$/.test(query) ? buildCodeSearch(query) : buildNameSearch(query);
+  const { rows } = await database.execute<PostalCode>(search);
   return {
     items: rows.slice(0, MAX_SEARCH_RESULT_COUNT),
     hasMore: rows.length > MAX_SEARCH_RESULT_COUNT,
