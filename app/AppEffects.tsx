@@ -2,6 +2,7 @@ import { useProfileRefresh } from '@/lib/api/account';
 import { useQuerySync } from '@/lib/api/useQuerySync';
 import { useSettingsUpload } from '@/lib/auth/memberSettings';
 import { useConnectivityMonitor } from '@/lib/connectivity/useConnectivityMonitor';
+import { useLockerReminders } from '@/lib/lockers/useLockerReminders';
 import { useLiveUpdates } from '@/lib/realtime/useLiveUpdates';
 
 import { useResumePayment } from './payments/useResumePayment';
@@ -10,6 +11,7 @@ import { useResumePayment } from './payments/useResumePayment';
 export function AppEffects() {
   useConnectivityMonitor();
   useLiveUpdates();
+  useLockerReminders();
   useProfileRefresh();
   useQuerySync();
   useSettingsUpload();

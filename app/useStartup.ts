@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { restoreSession } from '@/lib/auth/session';
 import { useDraftStore } from '@/lib/drafts/draftStore';
+import { restorePickups } from '@/lib/lockers/pickupStore';
 import { restoreAttempt } from '@/lib/payments/attemptStore';
 import type { AppServices } from '@/lib/services/AppServices';
 import { useSettingsStore } from '@/lib/settings/settingsStore';
@@ -17,7 +18,9 @@ export function useStartup(services: AppServices): boolean {
       loadFonts(fontAssets),
       useSettingsStore.persist.rehydrate(),
       useDraftStore.persist.rehydrate(),
-      restoreSession(services).then(() => restoreAttempt(services)),
+      restoreSession(services).then(() =>
+        Promise.all([restoreAttempt(services), restorePickups(services)]),
+      ),
     ]).then(() => setIsReady(true));
   }, [services]);
   return isReady;

@@ -39,6 +39,12 @@ export function createFakeServices(): AppServices {
       register: jest.fn().mockResolvedValue('push-token'),
       onMessage: jest.fn(() => jest.fn()),
     },
+    reminderScheduler: {
+      getPermission: jest.fn().mockResolvedValue('granted'),
+      requestPermission: jest.fn().mockResolvedValue('granted'),
+      replaceReminders: jest.fn().mockResolvedValue(undefined),
+    },
+    screenBrightness: { raise: jest.fn(), restore: jest.fn() },
     secureStorage: createMemorySecureStorage(),
     shareSheet: { shareText: jest.fn().mockResolvedValue(undefined) },
   };

@@ -9,6 +9,7 @@ import { useMember } from '@/lib/auth/authStore';
 
 import { HomeTrackingField } from './HomeTrackingField';
 import { JoinBanner } from './JoinBanner';
+import { ReadyParcelBanner } from './ReadyParcelBanner';
 import { RecentShipments } from './RecentShipments';
 import { ServiceGrid } from './ServiceGrid';
 import { ShipmentsOnTheWay } from './ShipmentsOnTheWay';
@@ -37,6 +38,7 @@ export function HomeScreen() {
       }
     >
       <HomeTrackingField />
+      {member && <ReadyParcelBanner />}
       <ServiceGrid />
       {member ? <ShipmentsOnTheWay /> : <RecentShipments />}
       {!member && <JoinBanner />}

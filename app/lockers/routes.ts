@@ -1,8 +1,16 @@
 import type { RouteDefinition } from '@/app/navigation/types';
 
-export type LockersRouteParams = {
-  Lockers: undefined;
-  LockerParcel: { trackingNo: string };
-};
+import { LockerParcelScreen } from './LockerParcelScreen';
+import { LockersScreen } from './LockersScreen';
 
-export const lockersRoutes: RouteDefinition[] = [];
+export type LockersRouteParams = { Lockers: undefined; LockerParcel: { trackingNo: string } };
+
+export const lockersRoutes: RouteDefinition[] = [
+  { name: 'Lockers', component: LockersScreen, path: 'lockers', isMemberOnly: true },
+  {
+    name: 'LockerParcel',
+    component: LockerParcelScreen,
+    path: 'lockers/:trackingNo',
+    isMemberOnly: true,
+  },
+];

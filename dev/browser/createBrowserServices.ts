@@ -6,6 +6,7 @@ import { fakeDatePicker } from './fakeDatePicker';
 import { fakeLocationProvider, resetLocationPermission } from './fakeLocationProvider';
 import { createFakeMap } from './fakeMap';
 import { fakePaymentBrowser } from './fakePaymentBrowser';
+import { fakeReminderScheduler, fakeScreenBrightness } from './fakeLockerServices';
 import { fakeSecureStorage } from './fakeSecureStorage';
 import { fakeShareSheet } from './fakeShareSheet';
 
@@ -22,6 +23,8 @@ export function createBrowserServices(): AppServices {
     },
     paymentBrowser: fakePaymentBrowser,
     pushGateway: createFakePush(),
+    reminderScheduler: fakeReminderScheduler,
+    screenBrightness: fakeScreenBrightness,
     secureStorage: fakeSecureStorage,
     shareSheet: fakeShareSheet,
   };

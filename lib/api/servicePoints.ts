@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type QueryClient } from '@tanstack/react-query';
 import { getDistance } from 'geolib';
 
 import type { Viewport } from '@/lib/servicePoints/bounds';
@@ -49,6 +49,11 @@ export function useMapMarkers(viewport: Viewport, types: ServicePointType[]) {
     placeholderData: keepPreviousData,
     staleTime: STALE_TIME_MS,
   });
+}
+
+/** Lets `useServicePoint` answer offline for a point that came with another response. */
+export function cacheServicePoint(queryClient: QueryClient, point: ServicePoint): void {
+  queryClient.setQueryData(['servicePoints', 'detail', point.id], point);
 }
 
 export function useServicePoint(id: string) {

@@ -1,5 +1,6 @@
 import type { QueryFilters } from '@tanstack/react-query';
 
+import { clearPickups } from '@/lib/lockers/pickupStore';
 import { clearAttempt } from '@/lib/payments/attemptStore';
 import { clearRecentNumbers } from '@/lib/tracking/recentNumbersStore';
 import { resetTrackingInput } from '@/lib/tracking/trackingInputStore';
@@ -16,5 +17,9 @@ export async function clearAccountData(
   queryClient.removeQueries(accountQueries);
   clearRecentNumbers();
   resetTrackingInput();
-  await clearAttempt(services);
+  await Promise.all([
+    clearAttempt(services),
+    clearPickups(services),
+    services.reminderScheduler.replaceReminders([]),
+  ]);
 }

@@ -8,6 +8,8 @@ import { locationProvider } from './locationProvider';
 import { createMap } from './map/createMap';
 import { paymentBrowser } from './paymentBrowser';
 import { pushGateway } from './pushGateway';
+import { reminderScheduler } from './reminderScheduler';
+import { screenBrightness } from './screenBrightness';
 import { secureStorage } from './secureStorage';
 import { shareSheet } from './shareSheet';
 
@@ -20,6 +22,8 @@ export function createDeviceServices(): AppServices {
     openSystemSettings: () => Linking.openSettings(),
     paymentBrowser,
     pushGateway,
+    reminderScheduler,
+    screenBrightness,
     secureStorage,
     shareSheet,
   };

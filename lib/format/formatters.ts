@@ -54,8 +54,14 @@ export function createFormatters(language: Language, today: string) {
     return `${getRelativeDay(date) ?? formatDate(date)} ${formatTime(instant)}`;
   }
 
+  /** "8 Jan 15:20" even today: for text that is read on another day. */
+  function formatDayAndTime(instant: Instant): string {
+    return `${formatDate(toLocalDate(instant))} ${formatTime(instant)}`;
+  }
+
   return {
     today,
+    formatDayAndTime,
     getRelativeDay,
     formatDate,
     formatTime,
@@ -64,9 +70,7 @@ export function createFormatters(language: Language, today: string) {
     formatWeekdayDate: (date: string) => weekdayFormat.format(new Date(date)).replace(',', ''),
     /** "09:12" today, otherwise "8 Jan 09:12": reads well inside a sentence. */
     formatRecentTime: (instant: Instant) =>
-      toLocalDate(instant) === today
-        ? formatTime(instant)
-        : `${formatDate(toLocalDate(instant))} ${formatTime(instant)}`,
+      toLocalDate(instant) === today ? formatTime(instant) : formatDayAndTime(instant),
     /** Up to two decimals: "21.33" or "21,33". */
     formatNumber: (value: number) => numberFormat.format(value),
     /** "₺1,250.50" or "₺1.250,50" for the API's decimal string. */

@@ -11,6 +11,8 @@ export type AppServices = {
   openSystemSettings: () => Promise<void>;
   paymentBrowser: PaymentBrowser;
   pushGateway: PushGateway;
+  reminderScheduler: ReminderScheduler;
+  screenBrightness: ScreenBrightness;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
 };
@@ -63,6 +65,19 @@ export type PushGateway = {
   /** Returns a function that removes the callback. */
   onMessage: (callback: (message: PushMessage) => void) => () => void;
 };
+
+/** `time` is in epoch milliseconds. */
+export type Reminder = { time: number; title: string; body: string };
+
+/** Local notifications. */
+export type ReminderScheduler = {
+  getPermission: () => Promise<Permission>;
+  requestPermission: () => Promise<Permission>;
+  /** Cancels every scheduled reminder and schedules these. */
+  replaceReminders: (reminders: Reminder[]) => Promise<void>;
+};
+
+export type ScreenBrightness = { raise: () => void; restore: () => void };
 
 /** Keys hold only letters, digits, `.`, `-` and `_`. Values stay under 2 kB. */
 export type SecureStorage = {

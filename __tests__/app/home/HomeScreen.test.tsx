@@ -28,6 +28,7 @@ describe('HomeScreen', () => {
 
   it("shows only the member's shipments that are on the way", async () => {
     const deliveredShipment = createShipment({ trackingNo: 'RR473124829TR', status: 'delivered' });
+    api.on('GET /locker-parcels', { items: [] });
     api.on('GET /archive', {
       items: [createArchiveEntry('Boots'), createArchiveEntry('Contract', deliveredShipment)],
     });

@@ -1,3 +1,59 @@
 import type { lockers as english } from '../en/lockers';
 
-export const lockers: typeof english = {};
+export const lockers: typeof english = {
+  title: 'Kargo dolabı',
+  parcelTitle: 'Dolap teslimatı',
+  lockerName: '{{name}} dolabı',
+  emptyTitle: 'Dolapta kargonuz yok',
+  emptyMessage:
+    '{{email}} adresiyle dolaba gönderilen kargolar, teslim koduyla birlikte burada görünür.',
+  findLocker: 'Kargo dolabı bul',
+  verifyTitle: 'Önce e-postanızı doğrulayın',
+  verifyMessage:
+    'Teslim kodlarını yalnızca {{email}} adresinin sahibine gösteriyoruz. Bir dakikanızı alır.',
+  verify: 'E-postayı doğrula',
+  notFoundMessage: '{{trackingNo}}, dolap kargolarınız arasında yok.',
+  showAll: 'Kargolarımı göster',
+
+  status: {
+    on_way: 'Dolaba doğru yolda',
+    ready: 'Teslim almaya hazır',
+    collected: 'Teslim alındı',
+    expired_returned: 'Göndericiye iade edildi',
+  },
+  shortStatus: {
+    on_way: 'Yolda',
+    ready: 'Hazır',
+    collected: 'Teslim alındı',
+    expired_returned: 'İade edildi',
+  },
+  explanation: {
+    on_way:
+      'Kargonuz dolaba bırakıldığında teslim kodunuz burada görünecek. Almak için 72 saatiniz olacak.',
+    ready: 'Teslim kodunuzu yüklemek için bir kez internete bağlanın.',
+    collected: 'Kargo dolaptan alındı; teslim kodu artık geçerli değil.',
+    expired_returned:
+      'Kargo 72 saat içinde alınmadı. Yeniden gönderilmesi için göndericiyle görüşün.',
+  },
+
+  readyCount_one: 'Teslim almaya hazır',
+  readyCount_other: '{{count}} kargonuz hazır',
+  showCode: 'Kodu göster',
+  pickupCode: 'Teslim kodu',
+  barcodeLabel: 'Dolabın okuyucusu için karekod ve barkod',
+  collectBy: 'Son teslim alma: {{time}}',
+  daysLeft_one: '{{count}} gün {{hours}} sa kaldı',
+  daysLeft_other: '{{count}} gün {{hours}} sa kaldı',
+  hoursLeft: '{{hours}} sa {{minutes}} dk kaldı',
+  minutesLeft: '{{minutes}} dk kaldı',
+  shareCode: 'Kodu paylaş',
+  shareMessage:
+    'Turna teslim kodu: {{code}}\n{{name}} dolabı, {{address}}\nSon teslim alma: {{time}}',
+  showTracking: 'Gönderi hareketleri',
+
+  remindMe: 'Bana hatırlat',
+  remindMeHint: 'Süre dolmadan 24 saat önce bildirim alın',
+  reminderChannel: 'Dolap hatırlatmaları',
+  reminderTitle: 'Kargonuzu almak için son bir gün',
+  reminderBody: 'Kargonuz {{name}} dolabında. Son teslim alma: yarın {{time}}.',
+};

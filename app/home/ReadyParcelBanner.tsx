@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { Button } from '@/components/Button';
+import { HeroCard } from '@/components/HeroCard';
+import { LockerDoors } from '@/components/lockers/LockerIllustration';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useLockerParcels } from '@/lib/api/lockerParcels';
+import { useNow } from '@/lib/format/useNow';
+import { formatTimeLeft, listReadyParcels } from '@/lib/lockers/expiry';
+import { space, useColors } from '@/theme';
+
+const CLOCK_INTERVAL_MS = 30_000;
+
+/** Puts the code of the most urgent ready parcel one tap away. */
+export function ReadyParcelBanner() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { navigate } = useNavigation();
+  const { data: parcels = [] } = useLockerParcels();
+  const now = useNow(CLOCK_INTERVAL_MS);
+  const readyParcels = listReadyParcels(parcels, now);
+  const [parcel] = readyParcels;
+  if (!parcel) return null;
+
+  const { trackingNo, locker, expiresAt } = parcel;
+  return (
+    <HeroCard>
+      <Row gap="md">
+        <Column fill gap="xxs" align="flex-start">
+          <Text role="heading" variant="heading" color="onHero">
+            {t('lockers.readyCount', { count: readyParcels.length })}
+          </Text>
+          <Text variant="caption" color="onHeroSecondary">
+            {`${t('lockers.lockerName', { name: locker.name })} · ${formatTimeLeft(t, expiresAt, now)}`}
+          </Text>
+          <Button
+            variant="accent"
+            size="small"
+            icon="qr-code"
+            label={t('lockers.showCode')}
+            onPress={() => navigate('LockerParcel', { trackingNo })}
+            style={styles.button}
+          />
+        </Column>
+        <View aria-hidden>
+          <Svg width={86} height={100}>
+            <LockerDoors doorColor={colors.heroOverlay} />
+          </Svg>
+        </View>
+      </Row>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginTop: space.md },
+});
