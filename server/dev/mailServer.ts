@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerDataStream } from 'smtp-server';
 
 const MAX_MESSAGE_COUNT = 500;
 
@@ -12,22 +12,32 @@ export interface ReceivedMail {
   html: string;
 }
 
-/** An SMTP server on a free loopback port that keeps what it receives, newest first. */
-export async function startMailServer() {
+/**
+ * An SMTP server on a free loopback port that keeps what it receives, newest first. The sender
+ * waits for `inspectMail`, and the message is refused if that rejects.
+ */
+export async function startMailServer(inspectMail?: (mail: ReceivedMail) => Promise<void>) {
   const messages: ReceivedMail[] = [];
+
+  async function receiveMail(stream: SMTPServerDataStream, to: string) {
+    const { subject = '', text = '', html } = await simpleParser(stream);
+    const mail = { to, subject, text, html: html || '' };
+    await inspectMail?.(mail);
+    messages.unshift(mail);
+    messages.splice(MAX_MESSAGE_COUNT);
+  }
+
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, { envelope }, callback) {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
-        const to = envelope.rcptTo.map((recipient) => recipient.address).join();
-        messages.unshift({ to, subject, text, html: html || '' });
-        messages.splice(MAX_MESSAGE_COUNT);
-        callback();
-      }, callback);
+      const to = envelope.rcptTo.map((recipient) => recipient.address).join();
+      receiveMail(stream, to).then(() => callback(), callback);
     },
   });
+  // A sender that is killed resets its connection, which would otherwise end this process.
+  smtpServer.on('error', () => {});
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 

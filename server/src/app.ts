@@ -4,8 +4,8 @@ import { limitBodySize, setMaxBodySize } from './http/bodyLimit.ts';
 import { handleError } from './http/errorHandler.ts';
 import {
   limitRequestsPerIp,
-  logRequest,
   provideContext,
+  recordRequest,
   setSecurityHeaders,
 } from './http/middleware.ts';
 import { createOpenApiDocument } from './http/openApi.ts';
@@ -23,7 +23,7 @@ export function createApp(dependencies: Dependencies) {
   app.use(
     provideContext(dependencies),
     requestId(),
-    logRequest,
+    recordRequest,
     setSecurityHeaders,
     limitRequestsPerIp(dependencies),
     limitBodySize,

@@ -4,6 +4,7 @@ import { createDatabase, type Database } from './database/client.ts';
 import { createRateLimiter, type RateLimiter } from './http/rateLimiter.ts';
 import { createLogger } from './logger.ts';
 import { createSmtpMailer, type Mailer } from './mail/mailer.ts';
+import { createMetrics, type Metrics } from './metrics.ts';
 import { serverModules } from './modules/index.ts';
 import { createNestpayGateway } from './modules/payments/gateway/nestpayGateway.ts';
 import type { PaymentGateway } from './modules/payments/gateway/paymentGateway.ts';
@@ -19,6 +20,7 @@ export interface Dependencies {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  metrics: Metrics;
   paymentGateway: PaymentGateway;
   rateLimiter: RateLimiter;
   /** Passed in, because a module that imported the list of modules would import itself. */
@@ -37,6 +39,7 @@ export function createDependencies(
     clock: { now: () => new Date() },
     logger,
     mailer: createSmtpMailer(config),
+    metrics: createMetrics(),
     paymentGateway: createNestpayGateway(config.bank),
     rateLimiter: createRateLimiter(database, config),
     modules: serverModules,

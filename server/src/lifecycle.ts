@@ -14,6 +14,14 @@ export function exitWithError(thrown: unknown): never {
   process.exit(1);
 }
 
+/**
+ * graphile-worker does not await the statement that releases a job, so a job that ends during a
+ * database outage would end the process. That job stays locked until `unlockAbandonedJobs` runs.
+ */
+export function logUnhandledRejections({ logger }: Dependencies): void {
+  process.on('unhandledRejection', (error) => logger.error({ error }, 'Unhandled rejection'));
+}
+
 /** On SIGINT or SIGTERM, lets running requests and jobs finish, then exits. */
 export function stopOnSignal({ database, logger }: Dependencies, services: Stoppable[]): void {
   let isStopping = false;

@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import type { Config } from '../config.ts';
 import { unwrapQueryError } from '../logger.ts';
 
+const CASING = 'snake_case';
 const CONNECTION_TIMEOUT_MS = 10_000;
 const UNIQUE_VIOLATION = '23505';
 
@@ -23,7 +24,19 @@ export function createDatabase(config: Config, logger: Logger) {
   const logConnectionError = (error: Error) => logger.warn({ error }, 'Database connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle({ client: pool, casing: 'snake_case' });
+
+  const database = drizzle({ client: pool, casing: CASING });
+  // Drizzle's own method never releases a connection on which BEGIN failed, so each database
+  // restart would shrink the pool for good.
+  database.transaction = async (runStatements, options) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, casing: CASING }).transaction(runStatements, options);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }
 
 /** Opens a connection outside the pool, for session state such as LISTEN or an advisory lock. */

@@ -1,5 +1,6 @@
 import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
+import { isDatabaseUnavailable } from '../database/outages.ts';
 import { translate, type Language } from '../i18n/language.ts';
 import type { FieldMessages } from '../i18n/validationMessages.ts';
 import { ApiError, commonProblems } from './problems.ts';
@@ -14,6 +15,7 @@ function toApiError(error: Error): ApiError {
   if (error instanceof HTTPException && error.status === 415) {
     return new ApiError(commonProblems.unsupported_media_type);
   }
+  if (isDatabaseUnavailable(error)) return new ApiError(commonProblems.service_unavailable);
   return new ApiError(commonProblems.internal_error);
 }
 
@@ -25,7 +27,7 @@ export function translateFieldMessages(messages: FieldMessages, language: Langua
 export function handleError(error: Error, c: Context<AppEnv>): Response {
   const { dependencies, language, requestId } = c.var;
   const { problem, options } = toApiError(error);
-  if (problem === commonProblems.internal_error) {
+  if (problem.status >= 500 && !(error instanceof ApiError)) {
     dependencies.logger.error({ error, requestId }, 'Request failed');
   }
   if (problem.status === 401) c.header('WWW-Authenticate', 'Bearer');

@@ -28,18 +28,16 @@ export function provideContext(dependencies: Dependencies) {
   });
 }
 
-/** Logs the route's pattern and not the URL, because paths and queries can hold tokens. */
-export const logRequest = createMiddleware<AppEnv>(async (c, next) => {
+/** Logs and times by route pattern and not by URL, because paths and queries can hold tokens. */
+export const recordRequest = createMiddleware<AppEnv>(async (c, next) => {
   const startTime = performance.now();
   await next();
-  c.get('dependencies').logger.info(
-    {
-      requestId: c.get('requestId'),
-      method: c.req.method,
-      route: routePath(c),
-      status: c.res.status,
-      durationMs: Math.round(performance.now() - startTime),
-    },
+  const durationMs = performance.now() - startTime;
+  const { logger, metrics } = c.get('dependencies');
+  const labels = { method: c.req.method, route: routePath(c), status: c.res.status };
+  metrics.requestDuration.observe(labels, durationMs / 1000);
+  logger.info(
+    { requestId: c.get('requestId'), ...labels, durationMs: Math.round(durationMs) },
     'Request completed',
   );
 });

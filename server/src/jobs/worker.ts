@@ -6,6 +6,8 @@ import type { Stoppable } from '../lifecycle.ts';
 import { unwrapQueryError } from '../logger.ts';
 
 const CONCURRENCY = 8;
+/** Ahead of the default of 0, so that a backlog of mail does not delay the payment sweeps. */
+const RECURRING_JOB_PRIORITY = -1;
 const RESTART_DELAY_MS = 2000;
 
 /** Drops graphile-worker's metadata, which includes payloads and whole error objects. */
@@ -42,7 +44,7 @@ function startRunner(dependencies: Dependencies) {
         task: name,
         match: schedule,
         // The next occurrence is the retry, and the key keeps occurrences from piling up.
-        options: { maxAttempts: 1, jobKey: name },
+        options: { maxAttempts: 1, jobKey: name, priority: RECURRING_JOB_PRIORITY },
       })),
     ),
   });

@@ -4,7 +4,8 @@ import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 import { defineJob, enqueueJob } from '../../src/jobs/job.ts';
 import { startJobWorker } from '../../src/jobs/worker.ts';
-import { unlockAbandonedJobsJob } from '../../src/modules/operations/jobs.ts';
+import { purgeFailedJobsJob, unlockAbandonedJobsJob } from '../../src/modules/operations/jobs.ts';
+import { listQueuedJobs } from '../support/jobs.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const handleId = vi.fn<(id: number) => Promise<void>>();
@@ -53,6 +54,20 @@ describe('enqueueJob', () => {
 
     expect(handleId.mock.calls).toEqual([[2]]);
   });
+});
+
+it('purges a job a week after its last attempt failed', async () => {
+  for (const [id, age] of ['8 days', '6 days'].entries()) {
+    await enqueueJob(database, testJob, { id });
+    await database.execute(sql`
+      update graphile_worker._private_jobs
+      set attempts = max_attempts, run_at = now() - ${age}::interval
+      where attempts = 0`);
+  }
+
+  await purgeFailedJobsJob.run(server.dependencies);
+
+  expect(await listQueuedJobs(server.dependencies)).toMatchObject([{ payload: { id: 1 } }]);
 });
 
 describe('the worker', () => {

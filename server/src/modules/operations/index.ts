@@ -1,6 +1,6 @@
 import { migrateDatabase } from '../../database/migrate.ts';
 import type { CliCommand, ServerModule } from '../serverModule.ts';
-import { purgeRequestRecordsJob, unlockAbandonedJobsJob } from './jobs.ts';
+import { purgeFailedJobsJob, purgeRequestRecordsJob, unlockAbandonedJobsJob } from './jobs.ts';
 import { operationsRouter } from './routes.ts';
 
 const migrateCommand: CliCommand = {
@@ -14,6 +14,6 @@ const migrateCommand: CliCommand = {
 
 export const operationsModule: ServerModule = {
   routers: [operationsRouter],
-  recurringJobs: [purgeRequestRecordsJob, unlockAbandonedJobsJob],
+  recurringJobs: [purgeRequestRecordsJob, purgeFailedJobsJob, unlockAbandonedJobsJob],
   commands: [migrateCommand],
 };

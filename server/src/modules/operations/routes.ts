@@ -1,8 +1,10 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { sql } from 'drizzle-orm';
+import { requireOperator } from '../../http/authentication.ts';
 import { jsonResponse, problemResponses } from '../../http/openApi.ts';
 import { ApiError, commonProblems } from '../../http/problems.ts';
 import { createRouter } from '../../http/router.ts';
+import { updateGauges } from './gauges.ts';
 
 const HealthSchema = z.object({ status: z.literal('ok') });
 
@@ -34,5 +36,27 @@ operationsRouter.openapi(
       throw new ApiError(commonProblems.service_unavailable);
     }
     return c.json({ status: 'ok' } as const, 200);
+  },
+);
+
+operationsRouter.openapi(
+  createRoute({
+    method: 'get',
+    path: '/operator/metrics',
+    summary: 'Get the metrics of this instance',
+    ...requireOperator('metrics'),
+    responses: {
+      200: {
+        description: 'The Prometheus text format.',
+        content: { 'text/plain': { schema: z.string() } },
+      },
+      ...problemResponses,
+    },
+  }),
+  async (c) => {
+    const { dependencies } = c.var;
+    const { registry } = dependencies.metrics;
+    await updateGauges(dependencies);
+    return c.text(await registry.metrics(), 200, { 'Content-Type': registry.contentType });
   },
 );
