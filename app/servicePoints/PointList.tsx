@@ -14,7 +14,7 @@ import {
   type ServicePointType,
 } from '@/lib/api/servicePoints';
 import type { Coordinates } from '@/lib/services/mapServices';
-import { space, useGutter } from '@/theme';
+import { space, useColors, useGutter } from '@/theme';
 
 import { PointListFallback } from './PointListFallback';
 import { PointRow } from './PointRow';
@@ -24,12 +24,22 @@ type Props = Pick<FlashListProps<unknown>, 'renderScrollComponent'> & {
   types: ServicePointType[];
   searchText: string;
   header: ReactElement;
+  isOnSurface?: boolean;
   onSelect: (point: ServicePoint) => void;
 };
 
 /** The points nearest to `origin`, nearest first. */
-export function PointList({ origin, types, searchText, header, onSelect, ...listProps }: Props) {
+export function PointList({
+  origin,
+  types,
+  searchText,
+  header,
+  isOnSurface,
+  onSelect,
+  ...listProps
+}: Props) {
   const { t } = useTranslation();
+  const colors = useColors();
   const gutter = useGutter();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const query = useNearestPoints(origin, types, useDebouncedValue(searchText));
@@ -63,6 +73,7 @@ export function PointList({ origin, types, searchText, header, onSelect, ...list
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
+        backgroundColor: isOnSurface ? colors.surface : undefined,
         paddingHorizontal: gutter,
         paddingBottom: keyboardHeight + space.lg,
       }}

@@ -2,14 +2,14 @@ import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-she
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
 import { SheetBackground, SheetHandle } from '@/components/Sheet';
 import { Column, Row } from '@/components/Stack';
 import { useBackHandler } from '@/components/useBackHandler';
-import { createThemedStyles, space, useGutter } from '@/theme';
+import { space, useGutter } from '@/theme';
 
 import { TOOLBAR_HEIGHT } from './MapLayout';
 import { PointList } from './PointList';
@@ -23,7 +23,6 @@ type Props = ComponentProps<typeof PointList> & {
 /** The search field and the list, in a sheet that slides up over the map. */
 export function PointListSheet({ collapsedHeight, onSearchTextChange, ...listProps }: Props) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const gutter = useGutter();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -72,13 +71,13 @@ export function PointListSheet({ collapsedHeight, onSearchTextChange, ...listPro
         />
       </Row>
       <View style={styles.list}>
-        <PointList {...listProps} renderScrollComponent={SheetScrollView} />
+        <PointList isOnSurface {...listProps} renderScrollComponent={SheetScrollView} />
       </View>
     </BottomSheet>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   toolbar: { paddingBottom: space.xs },
-  list: { flex: 1, backgroundColor: colors.surface },
-}));
+  list: { flex: 1 },
+});

@@ -9,8 +9,10 @@ const mockAnimateToRegion = jest.fn();
 
 jest.mock('react-native-maps', () => {
   const { createElement, useImperativeHandle } = require('react');
-  const createView = (testID: string) => (props: object) =>
-    createElement('View', { ...props, testID });
+  const createView = (testID: string) =>
+    function NativeView(props: object) {
+      return createElement('View', { ...props, testID });
+    };
   function MapView({ ref, ...props }: { ref: unknown }) {
     useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
     return createElement('View', { ...props, testID: 'mapView' });

@@ -1,5 +1,6 @@
 import mapboxLogo from '@iconify-icons/logos/mapbox';
 import { useTranslation } from 'react-i18next';
+// eslint-disable-next-line @typescript-eslint/no-restricted-imports -- lib cannot import components.
 import { Linking, Pressable, Text, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 

@@ -1,8 +1,7 @@
 import { eq, max } from 'drizzle-orm';
 import Supercluster from 'supercluster';
 import { getFirstRow, type Database } from '../../database/client.ts';
-import { foldForSearch } from '../../i18n/turkishText.ts';
-import { formatAddress } from './servicePoints.ts';
+import { buildSearchIndex, type SearchIndex } from './searchIndex.ts';
 import { servicePoints, type ServicePointRow, type ServicePointType } from './tables.ts';
 
 const CLUSTER_OPTIONS = { extent: 256, radius: 60, maxZoom: 17 };
@@ -11,7 +10,7 @@ export type ClusterIndex = Supercluster<{ row: ServicePointRow }, object>;
 
 /** The listed points in memory, where a search or a country-wide clustering needs no table scan. */
 export interface Catalogue {
-  entries: { row: ServicePointRow; searchText: string }[];
+  searchIndex: SearchIndex;
   getClusterIndex(types: ServicePointType[]): ClusterIndex;
 }
 
@@ -38,10 +37,7 @@ async function loadCatalogue(database: Database): Promise<Catalogue> {
   const indexesByTypes = new Map<string, ClusterIndex>();
 
   return {
-    entries: rows.map((row) => ({
-      row,
-      searchText: foldForSearch(`${row.name} ${formatAddress(row)}`),
-    })),
+    searchIndex: buildSearchIndex(rows),
     getClusterIndex(types) {
       const key = [...new Set(types)].sort().join();
       const index =

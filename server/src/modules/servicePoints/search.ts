@@ -1,5 +1,4 @@
 import type { Language } from '../../i18n/language.ts';
-import { foldForSearch } from '../../i18n/turkishText.ts';
 import type { Catalogue, ClusterIndex } from './catalogue.ts';
 import {
   MAX_MARKER_COUNT,
@@ -8,27 +7,38 @@ import {
   type ServicePoint,
   type ViewportQuery,
 } from './schemas.ts';
+import { splitWords } from './searchIndex.ts';
 import { toServicePoint } from './servicePoints.ts';
 import type { ServicePointRow } from './tables.ts';
 
-/** The `limit` nearest points that have one of `types` and every word of `query`. */
+/** The `limit` nearest points that have one of `types` and match every word of `query`. */
 export function findNearestPoints(
   catalogue: Catalogue,
   { lat, lng, types, query, limit }: NearestQuery,
   language: Language,
 ): ServicePoint[] {
-  const words = [...new Set(foldForSearch(query).split(/[\s,/]+/))];
+  const words = splitWords(query);
   // An equirectangular projection is accurate enough to rank points within one country.
   const longitudeScale = Math.cos((lat * Math.PI) / 180);
   const nearest: { row: ServicePointRow; squaredDistance: number }[] = [];
+  let maxSquaredDistance = Infinity;
 
-  for (const { row, searchText } of catalogue.entries) {
-    const squaredDistance = (row.lat - lat) ** 2 + ((row.lng - lng) * longitudeScale) ** 2;
-    if (squaredDistance >= (nearest[limit - 1]?.squaredDistance ?? Infinity)) continue;
-    if (!types.includes(row.type) || !words.every((word) => searchText.includes(word))) continue;
-    const index = nearest.findLastIndex((other) => other.squaredDistance <= squaredDistance) + 1;
-    nearest.splice(index, 0, { row, squaredDistance });
-    if (nearest.length > limit) nearest.pop();
+  const candidates = catalogue.searchIndex.getCandidates(words);
+  const southIndex = candidates.findLastIndex((entry) => entry.lat < lat);
+
+  // Scans south and then north, each until the latitude alone is too far away.
+  for (const step of [-1, 1]) {
+    for (let index = step < 0 ? southIndex : southIndex + 1; ; index += step) {
+      const entry = candidates[index];
+      if (!entry || (entry.lat - lat) ** 2 >= maxSquaredDistance) break;
+      const squaredDistance = (entry.lat - lat) ** 2 + ((entry.lng - lng) * longitudeScale) ** 2;
+      if (squaredDistance >= maxSquaredDistance || !types.includes(entry.row.type)) continue;
+      if (!words.every((word) => entry.words.some((other) => other.startsWith(word)))) continue;
+
+      const rank = nearest.findLastIndex((other) => other.squaredDistance <= squaredDistance) + 1;
+      nearest.splice(rank, 0, { row: entry.row, squaredDistance });
+      if (nearest.length > limit) maxSquaredDistance = nearest.pop()?.squaredDistance ?? Infinity;
+    }
   }
   return nearest.map(({ row }) => toServicePoint(row, language));
 }
