@@ -5,7 +5,7 @@ import { Badge } from '@/components/Badge';
 import { BarcodePanel } from '@/components/barcode/BarcodePanel';
 import { useRaisedBrightness } from '@/components/barcode/useRaisedBrightness';
 import { Card } from '@/components/Card';
-import { Column } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/format/useFormat';
 import { formatTimeLeft } from '@/lib/lockers/expiry';
@@ -20,7 +20,6 @@ export function PickupCard({ pickup: { code, barcode }, expiresAt, now }: Props)
 
   return (
     <Card style={styles.card}>
-      <Badge tone="success" label={t('lockers.status.ready')} />
       <BarcodePanel hasQrCode value={barcode} label={t('lockers.barcodeLabel')} />
       <Column
         accessible
@@ -37,7 +36,10 @@ export function PickupCard({ pickup: { code, barcode }, expiresAt, now }: Props)
         </Text>
       </Column>
       <Column gap="xs" align="center">
-        <Badge tone="warning" icon="time" label={formatTimeLeft(t, expiresAt, now)} />
+        <Row wrap gap="xs" justify="center">
+          <Badge tone="success" label={t('lockers.status.ready')} />
+          <Badge tone="warning" icon="time" label={formatTimeLeft(t, expiresAt, now)} />
+        </Row>
         <Text variant="caption" color="textSecondary" align="center">
           {t('lockers.collectBy', { time: formatRecentTime(expiresAt) })}
         </Text>

@@ -33,7 +33,7 @@ export const common: typeof english = {
 
   offline: 'Çevrimdışısınız',
   serverUnreachable: 'Turna’ya ulaşılamıyor',
-  offlineWithAge: '{{cause}} · son güncelleme {{time}}',
+  offlineWithAge: '{{cause}} · {{time}} itibarıyla',
   offlineTitle: 'Bağlantı yok',
   offlineMessage: 'Bağlantınız geri geldiğinde bu sayfa kendiliğinden yüklenecek.',
   loadFailedTitle: 'Sayfa yüklenemedi',

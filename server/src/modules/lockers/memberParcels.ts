@@ -14,9 +14,10 @@ import { lockerParcels } from './tables.ts';
 
 const MAX_LIST_LENGTH = 100;
 
+const isReady = eq(lockerParcels.status, 'ready');
 const isFinished = inArray(lockerParcels.status, ['collected', 'expired_returned']);
 
-/** The parcels sent to the member's verified address: the awaited ones first, then the newest. */
+/** The parcels sent to the member's verified address: ready, then on the way, then finished. */
 export async function listMemberParcels(
   { database, clock, config }: Dependencies,
   member: Member,
@@ -28,7 +29,7 @@ export async function listMemberParcels(
     .from(lockerParcels)
     .innerJoin(servicePoints, eq(servicePoints.id, lockerParcels.lockerId))
     .where(eq(lockerParcels.recipientEmail, member.email))
-    .orderBy(isFinished, desc(lockerParcels.updatedAt))
+    .orderBy(desc(isReady), isFinished, desc(lockerParcels.updatedAt))
     .limit(MAX_LIST_LENGTH);
 
   return rows.map(({ parcel, locker }) => {
@@ -53,7 +54,7 @@ export async function countReadyParcels({ database, clock }: Dependencies, membe
     lockerParcels,
     and(
       eq(lockerParcels.recipientEmail, member.email),
-      eq(lockerParcels.status, 'ready'),
+      isReady,
       gt(lockerParcels.expiresAt, clock.now()),
     ),
   );
