@@ -1,6 +1,9 @@
 CREATE TYPE "public"."language" AS ENUM('en', 'tr');--> statement-breakpoint
 CREATE TYPE "public"."legacy_source" AS ENUM('none', 'telegram', 'philately');--> statement-breakpoint
 CREATE TYPE "public"."theme" AS ENUM('light', 'dark', 'system');--> statement-breakpoint
+CREATE TYPE "public"."consignment_kind" AS ENUM('pre_acceptance', 'order');--> statement-breakpoint
+CREATE TYPE "public"."consignment_scope" AS ENUM('domestic', 'international');--> statement-breakpoint
+CREATE TYPE "public"."consignment_status" AS ENUM('draft', 'submitted', 'accepted', 'cancelled', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."priced_service" AS ENUM('telegram', 'shop_shipping', 'parcel_pickup');--> statement-breakpoint
 CREATE TYPE "public"."locker_parcel_status" AS ENUM('on_way', 'ready', 'collected', 'expired_returned');--> statement-breakpoint
 CREATE TYPE "public"."operator_scope" AS ENUM('tracking', 'lockers', 'shop', 'telegrams', 'consignments', 'payments', 'metrics');--> statement-breakpoint
@@ -80,6 +83,36 @@ CREATE TABLE "verification_codes" (
 	"code_hash" text NOT NULL,
 	"attempt_count" integer NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "consignments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reference" text NOT NULL,
+	"barcode" text,
+	"user_id" uuid,
+	"kind" "consignment_kind" NOT NULL,
+	"scope" "consignment_scope" NOT NULL,
+	"status" "consignment_status" DEFAULT 'draft' NOT NULL,
+	"sender" jsonb NOT NULL,
+	"recipient" jsonb NOT NULL,
+	"parcel" jsonb NOT NULL,
+	"content_desc" text NOT NULL,
+	"declared_value_kurus" bigint,
+	"pickup_date" date,
+	"fee_kurus" bigint NOT NULL,
+	"pickup_fee_kurus" bigint,
+	"eta_days_max" smallint NOT NULL,
+	"payment_ref" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"submitted_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "consignments_reference_unique" UNIQUE("reference"),
+	CONSTRAINT "consignments_barcode_unique" UNIQUE("barcode"),
+	CONSTRAINT "consignments_pickup_check" CHECK (("consignments"."kind" = 'order') = ("consignments"."pickup_date" is not null)),
+	CONSTRAINT "consignments_closed_check" CHECK (("consignments"."status" in ('draft', 'submitted')) = ("consignments"."closed_at" is null)),
+	CONSTRAINT "consignments_submission_check" CHECK ("consignments"."status" not in ('submitted', 'accepted') or ("consignments"."barcode" is not null
+        and ("consignments"."kind" = 'pre_acceptance' or "consignments"."payment_ref" is not null)))
 );
 --> statement-breakpoint
 CREATE TABLE "holidays" (
@@ -322,6 +355,7 @@ ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREI
 ALTER TABLE "legacy_accounts" ADD CONSTRAINT "legacy_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_reset_tokens" ADD CONSTRAINT "password_reset_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verification_codes" ADD CONSTRAINT "verification_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consignments" ADD CONSTRAINT "consignments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locker_parcels" ADD CONSTRAINT "locker_parcels_locker_id_service_points_id_fk" FOREIGN KEY ("locker_id") REFERENCES "public"."service_points"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -346,6 +380,9 @@ CREATE INDEX "legacy_accounts_user_id_index" ON "legacy_accounts" USING btree ("
 CREATE INDEX "password_reset_tokens_user_id_index" ON "password_reset_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "password_reset_tokens_expires_at_index" ON "password_reset_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "verification_codes_expires_at_index" ON "verification_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "consignments_member_index" ON "consignments" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "consignments_expiry_index" ON "consignments" USING btree ("expires_at") WHERE "consignments"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "consignments_pickup_index" ON "consignments" USING btree ("pickup_date","created_at","id") WHERE "consignments"."status" = 'submitted';--> statement-breakpoint
 CREATE INDEX "locker_parcels_recipient_email_updated_at_index" ON "locker_parcels" USING btree ("recipient_email","updated_at");--> statement-breakpoint
 CREATE INDEX "locker_parcels_expires_at_index" ON "locker_parcels" USING btree ("expires_at") WHERE "locker_parcels"."status" = 'ready';--> statement-breakpoint
 CREATE UNIQUE INDEX "locker_parcels_locker_id_pickup_code_hash_index" ON "locker_parcels" USING btree ("locker_id","pickup_code_hash") WHERE "locker_parcels"."status" = 'ready';--> statement-breakpoint

@@ -4,7 +4,7 @@ import { createLineSchema } from '../../values/text.ts';
 import { ShipmentSchema, ShipmentStatusSchema, TrackingNoSchema } from '../tracking/schemas.ts';
 
 export const MAX_ARCHIVE_SIZE = 100;
-const MAX_LABEL_LENGTH = 60;
+export const MAX_LABEL_LENGTH = 60;
 
 const LabelSchema = createLineSchema(MAX_LABEL_LENGTH, 0)
   .nullable()

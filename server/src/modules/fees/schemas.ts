@@ -32,7 +32,7 @@ export const ParcelSchema = z
   })
   .openapi('Parcel');
 
-const FeeLocationSchema = z
+export const FeeLocationSchema = z
   .object({
     country: CountryCodeSchema,
     province: createLineSchema(MAX_PLACE_NAME_LENGTH, 0)

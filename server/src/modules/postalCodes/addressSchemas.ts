@@ -64,3 +64,15 @@ export const AddressSchema = z
   .openapi('Address');
 
 export type Address = z.infer<typeof AddressSchema>;
+
+/** Replaces the address of a record that outlives its member's account. */
+export const ERASED_ADDRESS: Address = {
+  name: '',
+  phone: '',
+  country: '',
+  province: '',
+  district: '',
+  neighbourhood: '',
+  line: '',
+  postalCode: '',
+};

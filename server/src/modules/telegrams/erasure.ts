@@ -2,25 +2,12 @@ import { subDays } from 'date-fns';
 import { and, eq, isNotNull, isNull, lt, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../database/client.ts';
 import type { RecurringJob } from '../../jobs/job.ts';
+import { ERASED_ADDRESS } from '../postalCodes/addressSchemas.ts';
 import { telegrams } from './tables.ts';
 
 const UNPAID_RETENTION_DAYS = 30;
 
-const ERASED_CONTENT = {
-  senderName: '',
-  senderPhone: '',
-  text: '',
-  recipient: {
-    name: '',
-    phone: '',
-    country: '',
-    province: '',
-    district: '',
-    neighbourhood: '',
-    line: '',
-    postalCode: '',
-  },
-};
+const ERASED_CONTENT = { senderName: '', senderPhone: '', text: '', recipient: ERASED_ADDRESS };
 
 /** Erases the personal data of the matching telegrams that are final and whose account is deleted. */
 export async function eraseClosedTelegrams(

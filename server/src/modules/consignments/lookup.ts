@@ -1,0 +1,74 @@
+import { and, eq, or, type SQL } from 'drizzle-orm';
+import type { Queryable, Transaction } from '../../database/client.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { getPageClauses, toPage, type Page, type PageQuery } from '../../http/pagination.ts';
+import { ApiError, commonProblems } from '../../http/problems.ts';
+import { toIstanbulDate } from '../../values/dates.ts';
+import { getRefundsByPurchaseId } from '../payments/refunds.ts';
+import { toConsignment, toOperatorConsignment } from './responses.ts';
+import type { Consignment, OperatorConsignment, PickupListQuery } from './schemas.ts';
+import { consignments, type ConsignmentRow } from './tables.ts';
+
+type Condition = SQL | undefined;
+
+export function isOwnConsignment(userId: string, id: string): Condition {
+  return and(eq(consignments.id, id), eq(consignments.userId, userId));
+}
+
+export function hasBarcodeOrReference(code: string): Condition {
+  return or(eq(consignments.barcode, code), eq(consignments.reference, code));
+}
+
+export async function getRow(queryable: Queryable, condition: Condition): Promise<ConsignmentRow> {
+  const [row] = await queryable.select().from(consignments).where(condition);
+  if (!row) throw new ApiError(commonProblems.not_found);
+  return row;
+}
+
+/** Payment, cancellation, acceptance and deletion all take this lock before they decide. */
+export function lockRows(transaction: Transaction, condition: Condition) {
+  return transaction.select().from(consignments).where(condition).for('update');
+}
+
+async function findPage(
+  queryable: Queryable,
+  condition: Condition,
+  query: PageQuery,
+  order: 'newestFirst' | 'oldestFirst',
+): Promise<Page<ConsignmentRow>> {
+  const page = getPageClauses(query, consignments.createdAt, consignments.id, order);
+  const rows = await queryable
+    .select()
+    .from(consignments)
+    .where(and(condition, page.where))
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+  return toPage(rows, query, (row) => [row.createdAt, row.id]);
+}
+
+export async function listMemberConsignments(
+  { database, clock }: Dependencies,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<Consignment>> {
+  const isOwn = eq(consignments.userId, userId);
+  const { items, nextCursor } = await findPage(database, isOwn, query, 'newestFirst');
+  const refunds = await getRefundsByPurchaseId(
+    database,
+    items.map(({ id }) => id),
+  );
+  const now = clock.now();
+  return { items: items.map((row) => toConsignment(row, now, refunds.get(row.id))), nextCursor };
+}
+
+export async function listPickups(
+  { database, clock }: Dependencies,
+  query: PickupListQuery,
+): Promise<Page<OperatorConsignment>> {
+  const isDue = and(
+    eq(consignments.status, 'submitted'),
+    eq(consignments.pickupDate, query.date ?? toIstanbulDate(clock.now())),
+  );
+  const { items, nextCursor } = await findPage(database, isDue, query, 'oldestFirst');
+  return { items: items.map(toOperatorConsignment), nextCursor };
+}
