@@ -10,3 +10,8 @@ export async function fillFields(textByLabel: Record<string, string>) {
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
+
+/** Chooses in an open picker or a segmented control. */
+export async function chooseOption(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}

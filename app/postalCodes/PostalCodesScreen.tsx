@@ -86,6 +86,8 @@ export function PostalCodesScreen() {
       }
     >
       <List
+        // Another region starts at the top.
+        key={`${region.province}/${region.district}`}
         data={results?.items}
         keyExtractor={(item) => `${item.province}/${item.district}/${item.neighbourhood}`}
         renderItem={({ item, index }) => (

@@ -15,6 +15,9 @@ type Props = {
   weightKg: number;
 };
 
+/** A longer fee fits beside the delivery time only in a smaller size. */
+const MAX_DISPLAY_FEE_LENGTH = 7;
+
 const formatRange = (start: string, end: string, separator: string) =>
   start === end ? start : `${start}${separator}${end}`;
 
@@ -23,6 +26,7 @@ export function FeeEstimateCard({ estimate, weightKg }: Props) {
   const styles = useStyles();
   const { formatMoney, formatNumber, formatDate } = useFormat();
   const { etaDaysMin, etaDaysMax, etaDateMin, etaDateMax } = estimate;
+  const fee = formatMoney(estimate.fee);
   const isVolumetric = estimate.volumetricWeightKg > weightKg;
 
   return (
@@ -32,8 +36,8 @@ export function FeeEstimateCard({ estimate, weightKg }: Props) {
           <Text variant="caption" color="onHeroSecondary">
             {t('fees.estimatedFee')}
           </Text>
-          <Text variant="display" color="onHero">
-            {formatMoney(estimate.fee)}
+          <Text variant={fee.length > MAX_DISPLAY_FEE_LENGTH ? 'title' : 'display'} color="onHero">
+            {fee}
           </Text>
         </Column>
         <Column>

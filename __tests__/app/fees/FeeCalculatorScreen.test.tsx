@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { api, createProblem, renderScreen, setOffline } from '@/__tests__/support';
+import { chooseOption, pressButton } from '@/__tests__/support/forms';
 import { stubPostalCodeApi } from '@/__tests__/support/postalCodes';
 import { FeeCalculatorScreen } from '@/app/fees/FeeCalculatorScreen';
 
@@ -15,10 +16,6 @@ const estimate = {
   etaDateMax: '2027-01-13',
 };
 
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-const chooseOption = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('radio', { name }));
 const enterWeight = (text: string) => userEvent.paste(screen.getByLabelText('Weight'), text);
 
 async function renderFilledCalculator() {
@@ -81,7 +78,7 @@ describe('FeeCalculatorScreen', () => {
     await pressButton('Calculate fee');
 
     expect(await screen.findAllByText('Choose a district.')).toHaveLength(2);
-    expect(screen.getAllByText('Enter 1–150 cm.')).toHaveLength(3);
+    expect(screen.getAllByText('Enter 1 to 150 cm.')).toHaveLength(3);
   });
 
   it("swaps a box's preset for an envelope's when the type changes", async () => {

@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { api, createProblem, renderScreen } from '@/__tests__/support';
+import { chooseOption, pressButton } from '@/__tests__/support/forms';
 import { stubPostalCodeApi } from '@/__tests__/support/postalCodes';
 import { PostalCodesScreen } from '@/app/postalCodes/PostalCodesScreen';
 
@@ -11,14 +12,11 @@ const searchResult = {
   hasMore: false,
 };
 
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-
 async function openKadikoy() {
   await renderScreen(PostalCodesScreen);
   await pressButton('Province');
-  await userEvent.press(await screen.findByRole('radio', { name: 'İstanbul' }));
-  await userEvent.press(await screen.findByRole('radio', { name: 'Kadıköy' }));
+  await chooseOption('İstanbul');
+  await chooseOption('Kadıköy');
 }
 
 const filterKadikoy = (text: string) =>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { renderComponent } from '@/__tests__/support';
+import { chooseOption, pressButton } from '@/__tests__/support/forms';
 import { stubPostalCodeApi, testAddress } from '@/__tests__/support/postalCodes';
 import { AddressFields } from '@/components/address/AddressFields';
 import { AddressSummary } from '@/components/address/AddressSummary';
@@ -36,10 +37,6 @@ function AddressForm({ recipient }: { recipient: AddressValues }) {
   );
 }
 
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-const chooseOption = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('radio', { name }));
 const renderFilledForm = () =>
   renderComponent(<AddressForm recipient={toAddressValues(testAddress)} />);
 

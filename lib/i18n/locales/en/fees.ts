@@ -28,7 +28,7 @@ export const fees = {
   kg: 'kg',
   cm: 'cm',
   invalidWeight: 'Enter {{min, number}}–{{max}}\u00A0kg.',
-  invalidDimension: 'Enter {{min}}–{{max}}\u00A0cm.',
+  invalidDimension: 'Enter {{min}} to {{max}}\u00A0cm.',
   invalidAmount: 'Enter an amount above zero, like 1250.50.',
   ambiguousAmount: 'This could be read two ways. Type {{digits}}, or use at most two decimals.',
 
