@@ -11,7 +11,7 @@ export const fees: typeof english = {
   prompt: 'Güzergâhı seçin, ağırlığı ve ölçüleri girin. Ücret siz yazarken hesaplanır.',
   offline: 'Bağlantı geri geldiğinde ücret hesaplanacak.',
   disclaimer:
-    'Bugün teslim edeceğiniz gönderi için tahmindir. Hafta sonları ve resmî tatiller süreye dâhil değildir.',
+    'Bugün kargoya vereceğiniz gönderi için tahmindir. Hafta sonları ve resmî tatiller süreye dâhil değildir.',
 
   type: 'Tür',
   types: { parcel: 'Koli', document: 'Evrak' },

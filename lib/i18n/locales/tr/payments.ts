@@ -2,7 +2,7 @@ import type { payments as english } from '../en/payments';
 
 export const payments: typeof english = {
   sheetTitle: 'Ödeme',
-  totalWithVat: 'Toplam (KDV dahil)',
+  totalWithVat: 'Toplam (KDV dâhil)',
   securityNote:
     'Kart bilgilerinizi bankanın 3D Secure sayfasında girersiniz. Turna bu bilgileri görmez.',
   payByCard: 'Kartla {{amount}} öde',
@@ -14,7 +14,7 @@ export const payments: typeof english = {
   notNow: 'Şimdi değil',
   reviewAndRetry: 'Kontrol et ve tekrar dene',
   noPaymentTitle: 'Devam eden ödeme yok',
-  noPaymentMessage: 'Ödemesini yaptığınız işlemleri Hesap sekmesinde bulabilirsiniz.',
+  noPaymentMessage: 'Ödemesini yaptığınız işlemleri Hesabım sekmesinde bulabilirsiniz.',
 
   outcomes: {
     checking: { title: 'Ödemeniz kontrol ediliyor', message: 'Sonucu bankadan öğreniyoruz.' },
