@@ -1,12 +1,12 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { showSubmitError } from '@/components/form/showSubmitError';
+import { DiscardChangesSheet } from '@/components/form/DiscardChangesSheet';
+import { useSubmitHandler } from '@/components/form/useSubmitHandler';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 
@@ -28,26 +28,12 @@ export function SavedItemEditor<Values extends FieldValues, Output>({
 }: Props<Values, Output>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const [isSaved, setIsSaved] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
-
-  // An effect, because leaving is prevented until the render that follows the save.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
-
-  const submit = form.handleSubmit((values) =>
-    onSave(values).then(
-      () => {
-        showToast({ message: t(`savedItems.${kind}.saved`) });
-        setIsSaved(true);
-      },
-      (error: unknown) => showSubmitError(form, error),
-    ),
-  );
+  const { isSubmitting } = useFormState({ control: form.control });
+  const submit = useSubmitHandler(form, async (values) => {
+    await onSave(values);
+    showToast({ message: t(`savedItems.${kind}.saved`) });
+    navigation.goBack();
+  });
 
   return (
     <Screen
@@ -57,20 +43,12 @@ export function SavedItemEditor<Values extends FieldValues, Output>({
           requiresConnection
           label={t('common.save')}
           isLoading={isSubmitting}
-          onPress={() => void submit()}
+          onPress={submit}
         />
       }
     >
       <Card>{children}</Card>
-      <ConfirmSheet
-        isOpen={blockedAction !== null}
-        onClose={() => setBlockedAction(null)}
-        title={t('savedItems.discardTitle')}
-        message={t('savedItems.discardMessage')}
-        confirmLabel={t('savedItems.discard')}
-        cancelLabel={t('steps.keepDraft')}
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-      />
+      <DiscardChangesSheet control={form.control} />
     </Screen>
   );
 }

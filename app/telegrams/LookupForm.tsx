@@ -10,10 +10,9 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FormPhoneField } from '@/components/form/FormPhoneField';
 import { FormTextField } from '@/components/form/FormTextField';
-import { showSubmitError } from '@/components/form/showSubmitError';
-import { Notice } from '@/components/Notice';
-import { hasErrorCode } from '@/lib/api/errors';
+import { useSubmitHandler } from '@/components/form/useSubmitHandler';
 import { useLookUpTelegram } from '@/lib/api/telegrams';
+import type { Schemas } from '@/lib/api/types';
 import { createPhoneSchema, createTextSchema } from '@/lib/validation/fields';
 import { limits } from '@/lib/validation/limits';
 
@@ -33,17 +32,12 @@ export function LookupForm() {
     defaultValues: { reference: '', senderPhone: '' },
   });
 
-  const submit = form.handleSubmit((proof) =>
-    lookupMutation.mutate(proof, {
-      onSuccess: ({ id }) => {
-        Keyboard.dismiss();
-        navigation.navigate('TelegramDetail', { telegramId: id });
-      },
-      onError: (error) => {
-        if (!hasErrorCode(error, 'telegram_not_found')) showSubmitError(form, error);
-      },
-    }),
-  );
+  const openTelegram = async (proof: Schemas['TelegramProof']) => {
+    const { id } = await lookupMutation.mutateAsync(proof);
+    Keyboard.dismiss();
+    navigation.navigate('TelegramDetail', { telegramId: id });
+  };
+  const submit = useSubmitHandler(form, openTelegram, 'reference');
 
   return (
     <Card>
@@ -62,17 +56,14 @@ export function LookupForm() {
         name="senderPhone"
         label={t('telegrams.lookup.senderPhone')}
         returnKeyType="search"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={submit}
       />
-      {hasErrorCode(lookupMutation.error, 'telegram_not_found') && (
-        <Notice tone="error" message={lookupMutation.error.message} />
-      )}
       <Button
         requiresConnection
         icon="search"
         label={t('telegrams.lookup.submit')}
         isLoading={lookupMutation.isPending}
-        onPress={() => void submit()}
+        onPress={submit}
       />
     </Card>
   );

@@ -1,7 +1,12 @@
 import { MAIN_MEMBER } from '../support/accounts';
 import { getSelectField } from '../support/address';
 import { expect, test } from '../support/screenshots';
-import { createPaidTelegram, lookUpTelegram, pressButton } from '../support/telegrams';
+import {
+  composeTelegram,
+  createPaidTelegram,
+  lookUpTelegram,
+  pressButton,
+} from '../support/telegrams';
 
 test('composer', async ({ api, app, capture, page, t }) => {
   const goForward = () => pressButton(page, t('common.continue'));
@@ -69,6 +74,39 @@ test('guest lookup', async ({ api, app, capture, page, t }) => {
   await lookUpTelegram(page, t, 'TGAAAAAAAAAA');
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('lookup');
+});
+
+test('guest states', async ({ app, capture, network, page, t }) => {
+  await app.openAsGuest({ path: 'telegrams/unknown' });
+  await expect(page.getByText(t('telegrams.detail.notFoundTitle'))).toBeVisible();
+  await capture('detail-not-found');
+
+  await app.restart('telegram');
+  await expect(page.getByText('₺145')).toBeVisible();
+  await capture('entry-guest');
+
+  await pressButton(page, t('telegrams.send'));
+  await composeTelegram(page, t);
+  await pressButton(page, t('steps.editSection', { title: t('telegrams.sender') }));
+  await capture('step-4-sender-guest');
+  await pressButton(page, t('steps.backToReview'));
+
+  await network.goOffline();
+  await app.restart('telegram/new');
+  await expect(page.getByText(t('telegrams.composer.feeOffline'))).toBeVisible();
+  await capture('step-6-offline');
+});
+
+test('list without an answer', async ({ app, capture, network, page, t }) => {
+  network.stall('GET /telegrams');
+  await app.openAsMember({ path: 'telegrams' });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('list-loading');
+
+  network.fail('GET /telegrams');
+  await app.restart('telegrams');
+  await expect(page.getByText(t('common.loadFailedTitle'))).toBeVisible();
+  await capture('list-error');
 });
 
 test('empty list', async ({ app, capture, page, t }) => {

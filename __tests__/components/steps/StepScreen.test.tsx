@@ -7,7 +7,7 @@ import { FormTextField } from '@/components/form/FormTextField';
 import { ReviewSection } from '@/components/steps/ReviewSection';
 import { StepScreen } from '@/components/steps/StepScreen';
 import { useStepFlow } from '@/components/steps/useStepFlow';
-import { clearAccountData } from '@/lib/auth/clearAccountData';
+import { endSession } from '@/lib/auth/session';
 import { getDraft, saveDraft } from '@/lib/drafts/draftStore';
 
 const REVIEW_INDEX = 2;
@@ -137,9 +137,9 @@ describe('the draft', () => {
     expect(getDraft('telegram')).toBeUndefined();
   });
 
-  it('is deleted with the account’s data', async () => {
+  it('is deleted on sign-out', async () => {
     const { services, queryClient } = await renderReview();
-    await act(() => clearAccountData({ services, queryClient }, 'account-1'));
+    await act(() => endSession({ services, queryClient }));
     expect(getDraft('telegram')).toBeUndefined();
   });
 });

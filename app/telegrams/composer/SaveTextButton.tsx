@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/form/FormTextField';
+import { useSubmitHandler } from '@/components/form/useSubmitHandler';
 import { createSavedTextSchema } from '@/components/savedItems/savedTextSchema';
 import { SaveItemButton } from '@/components/savedItems/SaveItemButton';
 import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/Toast';
-import { getErrorMessage } from '@/lib/api/errors';
 import { useSavedTexts, useSaveText } from '@/lib/api/savedItems';
+import type { Schemas } from '@/lib/api/types';
 
 import type { StepProps } from './composerForm';
 
@@ -45,36 +46,33 @@ export function SaveTextButton({ form }: StepProps) {
 function TitleForm({ body, onSaved }: { body: string; onSaved: () => void }) {
   const { t } = useTranslation();
   const saveMutation = useSaveText();
-  const { control, handleSubmit, setError } = useForm({
+  const form = useForm({
     resolver: zodResolver(createSavedTextSchema(t)),
     defaultValues: { title: '', body },
   });
 
-  const submit = handleSubmit((savedText) =>
-    saveMutation.mutate(savedText, {
-      onSuccess: () => {
-        onSaved();
-        showToast({ message: t('savedItems.texts.saved') });
-      },
-      onError: (error) => setError('title', { message: getErrorMessage(error) }),
-    }),
-  );
+  const saveText = async (savedText: Schemas['SavedTextInput']) => {
+    await saveMutation.mutateAsync(savedText);
+    onSaved();
+    showToast({ message: t('savedItems.texts.saved') });
+  };
+  const submit = useSubmitHandler(form, saveText, 'title');
 
   return (
     <>
       <FormTextField
-        control={control}
+        control={form.control}
         name="title"
         label={t('savedItems.titleLabel')}
         placeholder={t('savedItems.titlePlaceholder')}
         returnKeyType="done"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={submit}
       />
       <Button
         requiresConnection
         label={t('common.save')}
         isLoading={saveMutation.isPending}
-        onPress={() => void submit()}
+        onPress={submit}
       />
     </>
   );

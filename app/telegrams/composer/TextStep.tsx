@@ -25,16 +25,27 @@ export function TextStep({ form }: StepProps) {
   const replaceText = (text: string) => {
     const previousText = form.getValues('text');
     form.setValue('text', text, { shouldValidate: true });
-    if (previousText.trim() === '' || previousText === text) return;
-    showToast({
-      kind: 'info',
-      message: t('telegrams.composer.textReplaced'),
-      action: { label: t('common.undo'), onPress: () => form.setValue('text', previousText) },
-    });
+    const undoAction = {
+      label: t('common.undo'),
+      onPress: () => form.setValue('text', previousText),
+    };
+    // On a small phone the field may have scrolled out of view.
+    showToast(
+      previousText.trim() === ''
+        ? { message: t('telegrams.composer.textAdded') }
+        : { message: t('telegrams.composer.textReplaced'), action: undoAction },
+    );
   };
 
   return (
     <>
+      <SavedItemPicker
+        title={t('savedItems.texts.title')}
+        icon="document-text-outline"
+        items={savedTexts}
+        describeItem={({ title, body }) => ({ label: title, description: body })}
+        onPick={({ body }) => replaceText(body)}
+      />
       <Card>
         <MessageField
           control={form.control}
@@ -44,13 +55,6 @@ export function TextStep({ form }: StepProps) {
         />
         {member && <SaveTextButton form={form} />}
       </Card>
-      <SavedItemPicker
-        title={t('savedItems.texts.title')}
-        icon="document-text-outline"
-        items={savedTexts}
-        describeItem={({ title, body }) => ({ label: title, description: body })}
-        onPick={({ body }) => replaceText(body)}
-      />
       <Section title={t('telegrams.composer.templates')}>
         {templates.map(({ title, body }) => (
           <Card

@@ -6,9 +6,6 @@ export const savedItems = {
   titlePlaceholder: 'Birthday wishes',
   bodyLabel: 'Text',
   characterCount: '{{used}} / {{limit}} characters',
-  discardTitle: 'Discard your changes?',
-  discardMessage: 'What you’ve entered here hasn’t been saved.',
-  discard: 'Discard changes',
   texts: {
     title: 'Saved texts',
     add: 'Add a text',

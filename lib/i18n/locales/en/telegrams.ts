@@ -15,14 +15,14 @@ export const telegrams = {
   payAmount: 'Pay {{fee}}',
   occasions: telegramOccasions,
   entry: {
-    headline: 'Words worth delivering by hand',
+    headline: 'Say it with a telegram',
     description:
       'We print your message on a card and take it to their door, on the day and at the hour you choose.',
     price: '{{fee}} anywhere in Türkiye',
     flatPrice: 'One price anywhere in Türkiye',
     continueDraft: 'Continue your draft',
     listHint: 'Follow or cancel what you’ve sent',
-    lookupHint: 'With its reference and the sender’s phone',
+    lookupHint: 'By reference and phone number',
     savedItems: 'Saved for next time',
   },
   steps: {
@@ -34,7 +34,8 @@ export const telegrams = {
     review: 'Review and pay',
   },
   composer: {
-    textPlaceholder: 'Write your own, or pick one below',
+    textPlaceholder: 'Write your own, or pick a ready-made text',
+    textAdded: 'Added to your message',
     textReplaced: 'Message replaced',
     templates: 'Ready-made texts',
     useTemplate: 'Use this text',
@@ -96,9 +97,9 @@ export const telegrams = {
     failed: 'Failed',
   },
   statusHints: {
-    pending_payment: 'Complete the payment to book it for {{time}}.',
+    pending_payment: 'Pay to book this delivery: {{time}}',
     paid: 'Booked for delivery: {{time}}',
-    in_delivery: 'With our courier, due {{time}}',
+    in_delivery: 'With our courier. Due: {{time}}',
     delivered: 'Handed over: {{time}}',
     cancelled: 'This telegram won’t be delivered.',
     failed: 'This telegram wasn’t delivered.',

@@ -8,9 +8,6 @@ export const savedItems: typeof english = {
   titlePlaceholder: 'Doğum günü mesajı',
   bodyLabel: 'Metin',
   characterCount: '{{used}} / {{limit}} karakter',
-  discardTitle: 'Kaydetmeden çıkılsın mı?',
-  discardMessage: 'Bu sayfada girdiğiniz bilgiler henüz kaydedilmedi.',
-  discard: 'Kaydetmeden çık',
   texts: {
     title: 'Kayıtlı metinler',
     add: 'Metin ekle',

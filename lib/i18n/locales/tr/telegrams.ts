@@ -16,7 +16,7 @@ export const telegrams: typeof english = {
   payAmount: '{{fee}} öde',
   occasions: telegramOccasions,
   entry: {
-    headline: 'Bazı sözler elden verilir',
+    headline: 'Dileğiniz elden ulaşsın',
     description:
       'Mesajınızı karta basar, seçtiğiniz gün ve saatte sevdiklerinizin kapısına götürürüz.',
     price: 'Türkiye’nin her yerine {{fee}}',
@@ -35,7 +35,8 @@ export const telegrams: typeof english = {
     review: 'Özet ve ödeme',
   },
   composer: {
-    textPlaceholder: 'Kendiniz yazın veya aşağıdan seçin',
+    textPlaceholder: 'Kendiniz yazın veya hazır bir metin seçin',
+    textAdded: 'Mesajınıza eklendi',
     textReplaced: 'Mesaj değiştirildi',
     templates: 'Hazır metinler',
     useTemplate: 'Bu metni kullan',
