@@ -1,4 +1,4 @@
-import { addHours, subHours } from 'date-fns';
+import { addHours, differenceInHours, subHours } from 'date-fns';
 import { createValidationError } from '../../http/problems.ts';
 import { addCalendarDays, toIstanbulDate, toIstanbulInstant } from '../../values/dates.ts';
 import { scheduleMessages } from './problems.ts';
@@ -22,11 +22,12 @@ export interface DeliveryChoice {
 
 export function getDeliveryOptions(now: Date) {
   const today = toIstanbulDate(now);
+  const currentHour = differenceInHours(now, toIstanbulInstant(today));
   return {
     today,
     lastDate: addCalendarDays(today, MAX_DAYS_AHEAD),
     hours: DELIVERY_HOURS,
-    hoursToday: DELIVERY_HOURS.filter((hour) => toIstanbulInstant(today, hour) > now),
+    hoursToday: DELIVERY_HOURS.filter((hour) => hour > currentHour),
     defaultHour: DEFAULT_DELIVERY_HOUR,
     asapDeliverAt: addHours(now, ASAP_DELAY_HOURS).toISOString(),
   };
