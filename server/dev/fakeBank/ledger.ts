@@ -5,6 +5,8 @@ export interface LedgerEntry {
   status: SaleStatus;
   amountKurus: number;
   refundsKurus: number[];
+  /** Voids and credits that were refused because nothing was left to refund. */
+  excessRefundCount: number;
 }
 
 export function hasApprovedSale(entry: LedgerEntry | undefined): boolean {
@@ -28,7 +30,13 @@ export function createLedger() {
     listEntries: () => [...entries.values()],
 
     recordSale(orderId: string, amountKurus: number, status: SaleStatus) {
-      entries.set(orderId, { orderId, status, amountKurus, refundsKurus: [] });
+      entries.set(orderId, {
+        orderId,
+        status,
+        amountKurus,
+        refundsKurus: [],
+        excessRefundCount: 0,
+      });
     },
 
     /** The end-of-day run, after which a sale can be credited but no longer voided. */

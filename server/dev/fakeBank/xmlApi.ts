@@ -96,6 +96,7 @@ function runRequest({ ledger, faults }: BankState, request: ApiRequest) {
     return request.Extra?.ORDERHISTORY ? describeHistory(entry) : describeStatus(entry);
   }
   if (faults.rejectsRefunds) return createRefusal('Declined', 'ISO8583-62', 'Kisitli kart.');
+  if (getBalanceKurus(entry) === 0) entry.excessRefundCount++;
   return request.Type === 'Void' ? voidSale(entry) : creditSale(entry, request.Total);
 }
 

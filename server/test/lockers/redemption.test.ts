@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { depositLockerParcel } from '../support/lockers.ts';
 import { createServicePoint } from '../support/servicePoints.ts';
@@ -26,6 +27,17 @@ describe('redemption', () => {
     await redeem({ pickupCode });
 
     expect((await track()).status).toBe('delivered');
+  });
+
+  it('answers a repeated request alike, for a locker that lost the first response', async () => {
+    const { lockerId, pickupCode, redeem } = await depositLockerParcel(server);
+    const idempotencyKey = randomUUID();
+    const { body } = await redeem({ pickupCode }, lockerId, idempotencyKey);
+
+    expect(await redeem({ pickupCode }, lockerId, idempotencyKey)).toMatchObject({
+      status: 200,
+      body,
+    });
   });
 
   it('opens the locker once for simultaneous requests', async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createMember, createOperatorKey, generateTrackingNo } from './fixtures.ts';
 import { createServicePoint } from './servicePoints.ts';
 import type { TestServer } from './testServer.ts';
@@ -12,14 +13,15 @@ export async function announceLockerParcel(server: TestServer, memberOverrides =
   const parcel = {
     member,
     trackingNo,
+    lockerId,
     announce: (overrides = {}) =>
       server.post('/operator/locker-parcels', {
         token,
         body: { trackingNo, lockerId, recipientEmail: member.email, ...overrides },
       }),
     deposit: () => server.post(`/operator/locker-parcels/${trackingNo}/deposit`, { token }),
-    redeem: (body: object, atLockerId = lockerId) =>
-      server.post(`/operator/lockers/${atLockerId}/redemptions`, { token, body }),
+    redeem: (body: object, atLockerId = lockerId, idempotencyKey = randomUUID()) =>
+      server.post(`/operator/lockers/${atLockerId}/redemptions`, { token, body, idempotencyKey }),
     read: async () => (await server.get('/locker-parcels', { token: member.token })).body.items[0],
     track: async () =>
       (await server.post('/tracking', { body: { trackingNumbers: [trackingNo] } })).body.results[0]

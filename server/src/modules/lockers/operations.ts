@@ -1,6 +1,6 @@
 import { addHours, subHours } from 'date-fns';
 import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
-import { getFirstRow } from '../../database/client.ts';
+import { getFirstRow, type Transaction } from '../../database/client.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, commonProblems } from '../../http/problems.ts';
 import type { RateLimit } from '../../http/rateLimiter.ts';
@@ -110,11 +110,16 @@ export function depositParcel(
   });
 }
 
+type TransactionRunner = (
+  collectParcel: (transaction: Transaction) => Promise<ParcelState>,
+) => Promise<ParcelState>;
+
 /** Succeeds once per parcel. Wrong typed codes are limited per locker; scans never are. */
 export async function redeemPickup(
   { database, clock, config, rateLimiter }: Dependencies,
   lockerId: string,
   redemption: Redemption,
+  runTransaction: TransactionRunner = (collectParcel) => database.transaction(collectParcel),
 ): Promise<ParcelState> {
   const isTyped = 'pickupCode' in redemption;
   const hasValue = isTyped
@@ -125,7 +130,7 @@ export async function redeemPickup(
       );
   if (isTyped) await rateLimiter.consume(WRONG_CODE_LIMIT, lockerId);
 
-  const collectedParcel = await database.transaction(async (transaction) => {
+  const collectedParcel = await runTransaction(async (transaction) => {
     const now = clock.now();
     const isCollectable = and(isReady, gt(lockerParcels.expiresAt, now));
     const [parcel] = await transaction
@@ -135,11 +140,11 @@ export async function redeemPickup(
       .returning();
     if (!parcel) throw new ApiError(lockerProblems.invalid_pickup_code);
     await publishStatusChanges(transaction, [parcel.trackingNo], now);
-    return parcel;
+    return toParcelState(parcel);
   });
 
   if (isTyped) await rateLimiter.refund(WRONG_CODE_LIMIT, lockerId);
-  return toParcelState(collectedParcel);
+  return collectedParcel;
 }
 
 function expireBatch({ database, clock }: Dependencies): Promise<number> {

@@ -1,5 +1,6 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { requireOperator } from '../../http/authentication.ts';
+import { IdempotencyHeadersSchema, runIdempotently } from '../../http/idempotency.ts';
 import { jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createRouter } from '../../http/router.ts';
 import { ServicePointIdSchema } from '../servicePoints/schemas.ts';
@@ -44,16 +45,24 @@ lockersOperatorRouter.openapi(
     method: 'post',
     path: '/operator/lockers/{lockerId}/redemptions',
     summary: 'Redeem a pickup code or barcode',
-    description: 'Open the door of the returned parcel only on a 200.',
+    description:
+      'Open the door of the returned parcel only on a 200. Without an answer, repeat the request with the same `Idempotency-Key`.',
     ...requireOperator('lockers'),
     request: {
       params: z.object({ lockerId: ServicePointIdSchema }),
+      headers: IdempotencyHeadersSchema,
       body: jsonBody(RedemptionSchema),
     },
     responses,
   }),
   async (c) => {
     const { lockerId } = c.req.valid('param');
-    return c.json(await redeemPickup(c.var.dependencies, lockerId, c.req.valid('json')), 200);
+    const parcel = await redeemPickup(
+      c.var.dependencies,
+      lockerId,
+      c.req.valid('json'),
+      (collectParcel) => runIdempotently(c, collectParcel),
+    );
+    return c.json(parcel, 200);
   },
 );
