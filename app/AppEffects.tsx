@@ -5,6 +5,7 @@ import { useConnectivityMonitor } from '@/lib/connectivity/useConnectivityMonito
 import { useLockerReminders } from '@/lib/lockers/useLockerReminders';
 import { useLiveUpdates } from '@/lib/realtime/useLiveUpdates';
 
+import { useResetOnAccountSwitch } from './navigation/useResetOnAccountSwitch';
 import { useResumePayment } from './payments/useResumePayment';
 
 /** Runs the work that goes on behind every screen. Renders nothing. */
@@ -15,6 +16,7 @@ export function AppEffects() {
   useProfileRefresh();
   useQuerySync();
   useSettingsUpload();
+  useResetOnAccountSwitch();
   useResumePayment();
   return null;
 }

@@ -7,10 +7,10 @@ import { z } from 'zod';
 import { createLabelSchema } from '@/components/archive/labelSchema';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/form/FormTextField';
+import { useSubmitHandler } from '@/components/form/useSubmitHandler';
 import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/Toast';
-import { useAddArchiveEntry } from '@/lib/api/archive';
-import { getErrorMessage } from '@/lib/api/errors';
+import { useAddArchiveEntry, type NewArchiveEntry } from '@/lib/api/archive';
 import { findTrackingNumbers } from '@/lib/tracking/trackingNumbers';
 
 function createEntrySchema(t: TFunction) {
@@ -28,45 +28,43 @@ function createEntrySchema(t: TFunction) {
 export function AddEntrySheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
   const { t } = useTranslation();
   const addEntry = useAddArchiveEntry();
-  const { control, handleSubmit, reset, setError, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(createEntrySchema(t)),
     defaultValues: { trackingNo: '', label: '' },
   });
 
-  const submit = handleSubmit((entry) =>
-    addEntry.mutate(entry, {
-      onSuccess: () => {
-        onClose();
-        reset();
-        showToast({ message: t('archive.saved') });
-      },
-      onError: (error) => setError('trackingNo', { message: getErrorMessage(error) }),
-    }),
-  );
+  const saveEntry = async (entry: NewArchiveEntry) => {
+    await addEntry.mutateAsync(entry);
+    onClose();
+    form.reset();
+    showToast({ message: t('archive.saved') });
+  };
+  const submit = useSubmitHandler(form, saveEntry, 'trackingNo');
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('archive.addByNumber')}>
       <FormTextField
-        control={control}
+        control={form.control}
         name="trackingNo"
         label={t('home.trackingNumber')}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="next"
-        onSubmitEditing={() => setFocus('label')}
+        onSubmitEditing={() => form.setFocus('label')}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="label"
         label={t('archive.optionalLabel')}
         placeholder={t('archive.labelPlaceholder')}
         returnKeyType="done"
+        onSubmitEditing={submit}
       />
       <Button
         requiresConnection
         label={t('common.save')}
         isLoading={addEntry.isPending}
-        onPress={() => void submit()}
+        onPress={submit}
       />
     </Sheet>
   );

@@ -11,14 +11,23 @@ import {
   toAddress,
   toAddressValues,
 } from '@/lib/address/addressForm';
-import { useSavedRecipients, useSaveRecipient } from '@/lib/api/savedItems';
+import { useSavedRecipients, useSaveRecipient, type SavedRecipient } from '@/lib/api/savedItems';
 
 import { SavedItemEditor } from './SavedItemEditor';
+import { SavedItemLoader } from './SavedItemLoader';
 
 export function RecipientEditorScreen({ route }: ScreenProps<'SavedRecipientEditor'>) {
+  const recipientsQuery = useSavedRecipients();
+  return (
+    <SavedItemLoader kind="recipients" id={route.params?.id} query={recipientsQuery}>
+      {(recipient) => <RecipientEditor recipient={recipient} />}
+    </SavedItemLoader>
+  );
+}
+
+function RecipientEditor({ recipient }: { recipient: SavedRecipient | undefined }) {
   const { t } = useTranslation();
-  const id = route.params?.id;
-  const recipient = useSavedRecipients().data?.find((item) => item.id === id);
+  const id = recipient?.id;
   const { mutateAsync: saveRecipient } = useSaveRecipient();
   const form = useForm({
     resolver: zodResolver(z.object({ address: createAddressSchema(t) })),

@@ -32,7 +32,8 @@ export function SavedItemEditor<Values extends FieldValues, Output>({
   const submit = useSubmitHandler(form, async (values) => {
     await onSave(values);
     showToast({ message: t(`savedItems.${kind}.saved`) });
-    navigation.goBack();
+    // If the user left while it was saving, going back would close the list as well.
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   return (

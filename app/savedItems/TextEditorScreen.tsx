@@ -6,14 +6,23 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { FormTextField } from '@/components/form/FormTextField';
 import { MessageField } from '@/components/savedItems/MessageField';
 import { createSavedTextSchema } from '@/components/savedItems/savedTextSchema';
-import { useSavedTexts, useSaveText } from '@/lib/api/savedItems';
+import { useSavedTexts, useSaveText, type SavedText } from '@/lib/api/savedItems';
 
 import { SavedItemEditor } from './SavedItemEditor';
+import { SavedItemLoader } from './SavedItemLoader';
 
 export function TextEditorScreen({ route }: ScreenProps<'SavedTextEditor'>) {
+  const textsQuery = useSavedTexts();
+  return (
+    <SavedItemLoader kind="texts" id={route.params?.id} query={textsQuery}>
+      {(savedText) => <TextEditor savedText={savedText} />}
+    </SavedItemLoader>
+  );
+}
+
+function TextEditor({ savedText }: { savedText: SavedText | undefined }) {
   const { t } = useTranslation();
-  const id = route.params?.id;
-  const savedText = useSavedTexts().data?.find((item) => item.id === id);
+  const id = savedText?.id;
   const { mutateAsync: saveText } = useSaveText();
   const form = useForm({
     resolver: zodResolver(createSavedTextSchema(t)),

@@ -11,8 +11,7 @@ import { Card } from '@/components/Card';
 import { FormPhoneField } from '@/components/form/FormPhoneField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useSubmitHandler } from '@/components/form/useSubmitHandler';
-import { useLookUpTelegram } from '@/lib/api/telegrams';
-import type { Schemas } from '@/lib/api/types';
+import { useLookUpTelegram, type Telegram } from '@/lib/api/telegrams';
 import { createPhoneSchema, createTextSchema } from '@/lib/validation/fields';
 import { limits } from '@/lib/validation/limits';
 
@@ -32,12 +31,15 @@ export function LookupForm() {
     defaultValues: { reference: '', senderPhone: '' },
   });
 
-  const openTelegram = async (proof: Schemas['TelegramProof']) => {
-    const { id } = await lookupMutation.mutateAsync(proof);
+  const openTelegram = ({ id }: Telegram) => {
     Keyboard.dismiss();
     navigation.navigate('TelegramDetail', { telegramId: id });
   };
-  const submit = useSubmitHandler(form, openTelegram, 'reference');
+  const submit = useSubmitHandler(
+    form,
+    (proof) => lookupMutation.mutateAsync(proof, { onSuccess: openTelegram }),
+    'reference',
+  );
 
   return (
     <Card>

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { createLabelSchema } from '@/components/archive/labelSchema';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/form/FormTextField';
-import { showSubmitError } from '@/components/form/showSubmitError';
+import { useSubmitHandler } from '@/components/form/useSubmitHandler';
 import { Sheet } from '@/components/Sheet';
 import { useSetArchiveLabel, type ArchiveEntry } from '@/lib/api/archive';
 
@@ -20,11 +20,8 @@ export function LabelSheet({ entry, isOpen, onClose }: Props) {
     values: { label: entry.label ?? '' },
   });
 
-  const submit = form.handleSubmit(({ label }) =>
-    setLabel.mutate(
-      { id: entry.id, label },
-      { onSuccess: onClose, onError: (error) => showSubmitError(form, error) },
-    ),
+  const submit = useSubmitHandler(form, ({ label }) =>
+    setLabel.mutateAsync({ id: entry.id, label }, { onSuccess: onClose }),
   );
 
   return (
@@ -36,13 +33,13 @@ export function LabelSheet({ entry, isOpen, onClose }: Props) {
         hint={t('archive.labelHint')}
         placeholder={t('archive.labelPlaceholder')}
         returnKeyType="done"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={submit}
       />
       <Button
         requiresConnection
         label={t('common.save')}
         isLoading={setLabel.isPending}
-        onPress={() => void submit()}
+        onPress={submit}
       />
     </Sheet>
   );

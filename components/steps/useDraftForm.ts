@@ -10,6 +10,8 @@ export type DraftFormOptions<Values extends FieldValues, Output> = {
   schema: z.ZodType<Output, Values>;
   /** The values of a new draft. */
   defaultValues: Values & DefaultValues<Values>;
+  /** Replace the draft's values whenever the form opens. */
+  overrides?: Partial<Values>;
 };
 
 /** A form that starts from its draft and saves every change to it, without re-rendering. */
@@ -17,10 +19,11 @@ export function useDraftForm<Values extends FieldValues, Output>({
   draftName,
   schema,
   defaultValues,
+  overrides,
 }: DraftFormOptions<Values, Output>) {
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
-    defaultValues: { ...defaultValues, ...getDraft(draftName)?.values },
+    defaultValues: { ...defaultValues, ...getDraft(draftName)?.values, ...overrides },
   });
 
   useEffect(() => {

@@ -5,6 +5,7 @@ import { endSession, useSessionDependencies } from '@/lib/auth/session';
 
 import { useApi } from './ApiProvider';
 import { readBody } from './client';
+import { passwordMutationOptions } from './queryClient';
 import type { Schemas } from './types';
 
 /** Keeps the stored profile current, and so finds out at launch that a token was revoked. */
@@ -36,6 +37,7 @@ export function useChangePassword() {
   const api = useApi();
   return useMutation({
     mutationFn: (body: Schemas['PasswordChange']) => readBody(api.PUT('/me/password', { body })),
+    ...passwordMutationOptions,
   });
 }
 
@@ -54,6 +56,7 @@ export function useDeleteAccount(onDeleted: () => void) {
   const dependencies = useSessionDependencies();
   return useMutation({
     mutationFn: (body: { password: string }) => readBody(api.DELETE('/me', { body })),
+    ...passwordMutationOptions,
     onSuccess: () => {
       onDeleted();
       return endSession(dependencies);

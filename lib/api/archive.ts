@@ -9,7 +9,7 @@ import { offlineQueryOptions } from './queryClient';
 import type { Schemas } from './types';
 
 export type ArchiveEntry = Schemas['ArchiveEntry'];
-type NewArchiveEntry = Pick<ArchiveEntry, 'trackingNo'> &
+export type NewArchiveEntry = Pick<ArchiveEntry, 'trackingNo'> &
   Partial<Pick<ArchiveEntry, 'label' | 'addedAt'>>;
 
 /** The member's whole archive, newest first: live, and readable offline. */

@@ -6,14 +6,14 @@ import { useSettingsStore } from '@/lib/settings/settingsStore';
 
 import { useApi } from './ApiProvider';
 import { readBody } from './client';
+import { passwordMutationOptions } from './queryClient';
 import type { Schemas } from './types';
 
 function useSessionMutation<Body>(requestSession: (body: Body) => Promise<Schemas['Session']>) {
   const dependencies = useSessionDependencies();
   return useMutation({
     mutationFn: async (body: Body) => startSession(dependencies, await requestSession(body)),
-    // The mutation cache would otherwise hold the password for minutes.
-    gcTime: 0,
+    ...passwordMutationOptions,
   });
 }
 

@@ -26,6 +26,9 @@ export function createQueryClient(): QueryClient {
 /** Spread into a query that must be readable offline. Never use it for a secret. */
 export const offlineQueryOptions = { meta: { isPersisted: true }, gcTime: Infinity };
 
+/** Spread into a mutation that sends a password, which the cache would otherwise hold for minutes. */
+export const passwordMutationOptions = { gcTime: 0 };
+
 export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,

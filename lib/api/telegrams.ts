@@ -121,12 +121,13 @@ export function useCacheTelegram(): (telegram: Telegram) => void {
 
 export function useLookUpTelegram() {
   const api = useApi();
+  const accountId = useAccountId();
   const cacheTelegram = useCacheTelegram();
   return useMutation({
     mutationFn: (body: Proof) => readBody(api.POST('/telegrams/lookup', { body })),
     onSuccess: (telegram) => {
       cacheTelegram(telegram);
-      rememberTelegram(telegram);
+      rememberTelegram({ ...telegram, accountId });
     },
   });
 }

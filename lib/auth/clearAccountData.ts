@@ -2,6 +2,7 @@ import type { QueryFilters } from '@tanstack/react-query';
 
 import { clearPickups } from '@/lib/lockers/pickupStore';
 import { clearAttempt } from '@/lib/payments/attemptStore';
+import { forgetAccountTelegrams } from '@/lib/telegrams/rememberedTelegramsStore';
 import { clearRecentNumbers } from '@/lib/tracking/recentNumbersStore';
 import { resetTrackingInput } from '@/lib/tracking/trackingInputStore';
 
@@ -17,6 +18,7 @@ export async function clearAccountData(
   queryClient.removeQueries(accountQueries);
   clearRecentNumbers();
   resetTrackingInput();
+  forgetAccountTelegrams(accountId);
   await Promise.all([
     clearAttempt(services),
     clearPickups(services),

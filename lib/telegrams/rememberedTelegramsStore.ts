@@ -7,7 +7,10 @@ import type { Schemas } from '@/lib/api/types';
 const MAX_REMEMBERED_COUNT = 50;
 
 /** What opens a telegram without an account. */
-export type RememberedTelegram = Pick<Schemas['Telegram'], 'id' | 'reference' | 'senderPhone'>;
+export type RememberedTelegram = Pick<Schemas['Telegram'], 'id' | 'reference' | 'senderPhone'> & {
+  /** The member who looked it up, whose sign-out removes it. */
+  accountId?: string | null;
+};
 
 type RememberedState = { telegrams: RememberedTelegram[] };
 
@@ -19,10 +22,15 @@ export const useRememberedTelegramsStore = create<RememberedState>()(
   }),
 );
 
-export function rememberTelegram({ id, reference, senderPhone }: RememberedTelegram): void {
+export function rememberTelegram({
+  id,
+  reference,
+  senderPhone,
+  accountId,
+}: RememberedTelegram): void {
   useRememberedTelegramsStore.setState(({ telegrams }) => ({
     telegrams: [
-      { id, reference, senderPhone },
+      { id, reference, senderPhone, accountId },
       ...telegrams.filter((telegram) => telegram.id !== id),
     ].slice(0, MAX_REMEMBERED_COUNT),
   }));
@@ -31,6 +39,12 @@ export function rememberTelegram({ id, reference, senderPhone }: RememberedTeleg
 export function forgetTelegram(id: string): void {
   useRememberedTelegramsStore.setState(({ telegrams }) => ({
     telegrams: telegrams.filter((telegram) => telegram.id !== id),
+  }));
+}
+
+export function forgetAccountTelegrams(accountId: string): void {
+  useRememberedTelegramsStore.setState(({ telegrams }) => ({
+    telegrams: telegrams.filter((telegram) => telegram.accountId !== accountId),
   }));
 }
 

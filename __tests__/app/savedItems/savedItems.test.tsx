@@ -42,6 +42,26 @@ describe('saved texts', () => {
     expect(screen.getByText('Ramazan')).toBeOnTheScreen();
   });
 
+  it('opens the editor with its text when the list is not cached, as after a 401', async () => {
+    await renderScreen(TextEditorScreen, { member: testMember, params: { id: 'text-1' } });
+    expect(await screen.findByDisplayValue(textInput.body)).toBeOnTheScreen();
+  });
+
+  it('stays on the list when a save finishes after the editor was closed', async () => {
+    let sendResponse = () => {};
+    api.on(
+      'PUT /saved-texts/{id}',
+      () => new Promise((resolve) => (sendResponse = () => resolve({}))),
+    );
+    const { getCurrentRoute } = await renderScreen(SavedTextsScreen, options);
+    await editTitle('Ramazan');
+    await pressButton('Save');
+    await pressButton('Back');
+    sendResponse();
+    await screen.findByText('Text saved');
+    expect(getCurrentRoute().name).toBe('Current');
+  });
+
   it('keeps the input when saving fails', async () => {
     api.on('PUT /saved-texts/{id}', createProblem(500, 'internal_error', { detail: 'Try later.' }));
     await renderScreen(SavedTextsScreen, options);

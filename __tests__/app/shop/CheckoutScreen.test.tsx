@@ -4,6 +4,7 @@ import { api, createProblem, renderScreen, testMember } from '@/__tests__/suppor
 import { stubPostalCodeApi, testAddress } from '@/__tests__/support/postalCodes';
 import { createBasket, createOrder, createPage } from '@/__tests__/support/shop';
 import { CheckoutScreen } from '@/app/shop/checkout/CheckoutScreen';
+import { saveDraft } from '@/lib/drafts/draftStore';
 
 const order = createOrder();
 const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
@@ -56,6 +57,14 @@ it('fills in a saved recipient', async () => {
   await userEvent.press(await findButton(testAddress.name));
 
   expect(await screen.findByDisplayValue(testAddress.line)).toBeOnTheScreen();
+});
+
+it('does not carry consent over from an abandoned checkout', async () => {
+  saveDraft('checkout', { termsAccepted: true });
+
+  await renderScreen(CheckoutScreen, { member: testMember });
+
+  expect(await screen.findByRole('checkbox', { name: /distance-sales terms/ })).not.toBeChecked();
 });
 
 it('orders nothing until the terms are accepted', async () => {

@@ -1,12 +1,23 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { api, createProblem, renderScreen, testMember } from '@/__tests__/support';
+import { api, createProblem, renderComponent, renderScreen, testMember } from '@/__tests__/support';
 import { createTelegram } from '@/__tests__/support/telegrams';
+import { LookupScreen } from '@/app/telegrams/LookupScreen';
 import { TelegramListScreen } from '@/app/telegrams/TelegramListScreen';
-import { rememberTelegram } from '@/lib/telegrams/rememberedTelegramsStore';
+import { endSession } from '@/lib/auth/session';
+import {
+  rememberTelegram,
+  useRememberedTelegramsStore,
+} from '@/lib/telegrams/rememberedTelegramsStore';
 
 const telegram = createTelegram();
 const detailRoute = { name: 'TelegramDetail', params: { telegramId: telegram.id } };
+
+async function submitLookup() {
+  await userEvent.paste(screen.getByLabelText('Reference number'), telegram.reference);
+  await userEvent.paste(screen.getByLabelText('Sender’s phone'), '0532 123 45 67');
+  await userEvent.press(screen.getByRole('button', { name: 'Find telegram' }));
+}
 
 describe('for a member', () => {
   it('opens a telegram', async () => {
@@ -30,12 +41,6 @@ describe('for a member', () => {
 });
 
 describe('for a guest', () => {
-  async function submitLookup() {
-    await userEvent.paste(screen.getByLabelText('Reference number'), telegram.reference);
-    await userEvent.paste(screen.getByLabelText('Sender’s phone'), '0532 123 45 67');
-    await userEvent.press(screen.getByRole('button', { name: 'Find telegram' }));
-  }
-
   it('opens the telegram that matches a reference and phone', async () => {
     api.on('POST /telegrams/lookup', telegram);
     const { getCurrentRoute } = await renderScreen(TelegramListScreen);
@@ -64,5 +69,28 @@ describe('for a guest', () => {
     rememberTelegram(telegram);
     await renderScreen(TelegramListScreen, { isOffline: true });
     expect(await screen.findByText(telegram.reference)).toBeOnTheScreen();
+  });
+});
+
+describe('signing out', () => {
+  const getRememberedTelegrams = () => useRememberedTelegramsStore.getState().telegrams;
+
+  beforeEach(() => api.on('POST /telegrams/lookup', telegram));
+
+  it('forgets a telegram that the member looked up', async () => {
+    const { getCurrentRoute, ...dependencies } = await renderScreen(LookupScreen, {
+      member: testMember,
+    });
+    await submitLookup();
+    await waitFor(() => expect(getCurrentRoute()).toEqual(detailRoute));
+    await act(() => endSession(dependencies));
+    expect(getRememberedTelegrams()).toEqual([]);
+  });
+
+  it('keeps a telegram that a guest sent', async () => {
+    rememberTelegram(telegram);
+    const dependencies = await renderComponent(<></>, { member: testMember });
+    await act(() => endSession(dependencies));
+    expect(getRememberedTelegrams()).toHaveLength(1);
   });
 });

@@ -42,6 +42,19 @@ describe('ShipmentDetailScreen', () => {
     expect(getCurrentRoute().name).toBe('SignIn');
   });
 
+  it('sends a new name once when the return key is pressed twice', async () => {
+    api.on('GET /archive', { items: [createArchiveEntry('Winter boots')] });
+    api.stall('PATCH /archive/{id}');
+    await renderScreen(ShipmentDetailScreen, { params, member: testMember });
+    await userEvent.press(await screen.findByRole('button', { name: 'Rename' }));
+
+    await userEvent.type(screen.getByLabelText('Name'), '!', { submitEditing: true });
+    await userEvent.type(screen.getByLabelText('Name'), '!', { submitEditing: true });
+
+    await screen.findByRole('button', { name: 'Save', busy: true });
+    expect(api.getRequests('PATCH /archive/{id}')).toHaveLength(1);
+  });
+
   it('opens an archived shipment offline, without a request', async () => {
     const queryClient = createTestQueryClient();
     queryClient.setQueryData(['archive', testMember.id], [createArchiveEntry('Winter boots')]);

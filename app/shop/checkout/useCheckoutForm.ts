@@ -28,6 +28,8 @@ export function useCheckoutForm(previousAddress: Schemas['Address'] | undefined)
         : { ...createEmptyAddress(), ...contact },
       termsAccepted: false,
     },
+    // Consent is given for one order, and the basket may have changed since the draft was saved.
+    overrides: { termsAccepted: false },
   });
 }
 
