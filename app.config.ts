@@ -1,20 +1,25 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const BRAND_COLOR = '#0670B0';
 const DARK_BACKGROUND_COLOR = '#0B141C';
 const APPLICATION_ID = 'app.turna.mobile';
+const buildNumber = process.env.BUILD_NUMBER ?? '1';
 const googleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
+// The App Store refuses a binary without a motion text, because expo-location links Core Motion.
 const permissionTexts = {
   en: {
     NSCameraUsageDescription: 'Turna uses the camera to scan shipment barcodes.',
     NSLocationWhenInUseUsageDescription:
       'Turna uses your location to show nearby service points and the route to them.',
+    NSMotionUsageDescription: 'Turna does not use your motion and fitness data.',
   },
   tr: {
     NSCameraUsageDescription: 'Turna, gönderi barkodlarını okutabilmeniz için kamerayı kullanır.',
     NSLocationWhenInUseUsageDescription:
       'Turna, yakınınızdaki hizmet noktalarını ve yol tarifini göstermek için konumunuzu kullanır.',
+    NSMotionUsageDescription: 'Turna, hareket ve fitness verilerinizi kullanmaz.',
   },
 };
 
@@ -35,6 +40,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       // Local networking lets a development build reach the API on the developer's computer.
@@ -43,6 +49,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: Number(buildNumber),
     // AsyncStorage holds cached addresses and shipments, which must not reach cloud backups.
     allowBackup: false,
     adaptiveIcon: {
@@ -74,14 +81,15 @@ const config: ExpoConfig = {
         recordAudioAndroid: false,
       },
     ],
-    ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
+    // Android would otherwise mirror the layout on a phone set to a right-to-left language.
+    ['expo-localization', { supportedLocales: Object.keys(permissionTexts), supportsRTL: false }],
     [
       'expo-location',
       {
         locationWhenInUsePermission: permissionTexts.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: permissionTexts.en.NSMotionUsageDescription,
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
@@ -99,4 +107,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-notifications always adds the push entitlement, which local notifications do not need.
+export default withEntitlementsPlist(config, (modConfig) => {
+  delete modConfig.modResults['aps-environment'];
+  return modConfig;
+});
