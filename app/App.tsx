@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useState } from 'react';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { SheetUnderlay } from '@/components/SheetUnderlay';
 import { createQueryClient } from '@/lib/api/queryClient';
 import type { AppServices } from '@/lib/services/AppServices';
 
@@ -35,7 +36,9 @@ function Navigation() {
   return (
     <NavigationContainer linking={linking} theme={useNavigationTheme()} onReady={SplashScreen.hide}>
       <Overlays>
-        <RootStack />
+        <SheetUnderlay>
+          <RootStack />
+        </SheetUnderlay>
         <AppEffects />
       </Overlays>
     </NavigationContainer>

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import { radius, space, tones, useColors, type Tone } from '@/theme';
 
@@ -21,6 +22,14 @@ export function Notice({ message, tone = 'brand', icon = iconByTone[tone] }: Pro
   const colors = useColors();
   const { foreground, background } = tones[tone];
   const isAlert = tone === 'error' || tone === 'warning';
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (tone === 'error' && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message, tone]);
+
   return (
     <Row
       accessible

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radius, space, useGutter } from '@/theme';
 
 import { IconButton } from './IconButton';
+import { useHiddenUnderlay } from './SheetUnderlay';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { useBackHandler } from './useBackHandler';
@@ -41,6 +42,7 @@ function OpenSheet({ onClose, title, isTall = false, children }: Omit<Props, 'is
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   useBackHandler(onClose);
+  useHiddenUnderlay();
 
   useEffect(() => {
     Keyboard.dismiss();

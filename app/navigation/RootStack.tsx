@@ -10,12 +10,13 @@ import type { RouteDefinition, RouteName, StackParams } from './types';
 const Stack = createNativeStackNavigator<StackParams>();
 
 function renderRoute<Name extends RouteName>(route: RouteDefinition<Name>) {
-  const { name, component, isMemberOnly, isGuestOnly } = route;
+  const { name, component, isMemberOnly, isGuestOnly, hasPanGesture } = route;
   return (
     <Stack.Screen
       key={name}
       name={name}
       component={component}
+      options={hasPanGesture ? { fullScreenGestureEnabled: false } : undefined}
       layout={({ children }) =>
         isGuestOnly ? (
           children

@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getInitialURL } from 'expo-linking';
 
 import { stackRoutes } from './stackRoutes';
 import { tabRoutes } from './tabRoutes';
@@ -13,6 +13,8 @@ function collectPaths(routes: { name: string; path?: string }[]): Record<string,
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [createURL('/'), 'turna://'],
+  // The default drops a link that takes more than 150 ms to read, as it can on a cold start.
+  getInitialURL,
   config: {
     // A link opened from a cold start has Home behind it.
     initialRouteName: 'Tabs',

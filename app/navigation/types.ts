@@ -54,6 +54,8 @@ export type RouteDefinition<Name extends RouteName = RouteName> = {
     isMemberOnly?: boolean;
     /** Part of signing in: it closes as soon as the user is a member. */
     isGuestOnly?: boolean;
+    /** The user drags its content, so only a swipe from the edge goes back on iOS. */
+    hasPanGesture?: boolean;
   };
 }[Name];
 

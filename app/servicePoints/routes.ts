@@ -11,5 +11,6 @@ export const servicePointsRoutes: RouteDefinition[] = [
     name: 'ServicePointRoute',
     component: ServicePointRouteScreen,
     path: 'service-points/:servicePointId',
+    hasPanGesture: true,
   },
 ];

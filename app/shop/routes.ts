@@ -18,7 +18,7 @@ export type ShopRouteParams = {
 
 export const shopRoutes: RouteDefinition[] = [
   { name: 'Product', component: ProductScreen, path: 'products/:productId' },
-  { name: 'ProductImage', component: ProductImageScreen },
+  { name: 'ProductImage', component: ProductImageScreen, hasPanGesture: true },
   { name: 'Basket', component: BasketScreen, path: 'basket', isMemberOnly: true },
   { name: 'Checkout', component: CheckoutScreen, path: 'checkout', isMemberOnly: true },
   { name: 'ShopOrders', component: ShopOrdersScreen, path: 'orders', isMemberOnly: true },

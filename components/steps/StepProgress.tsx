@@ -45,12 +45,15 @@ export function StepProgress({ stepIndex, stepCount }: Props) {
       role="progressbar"
       aria-label={t('steps.progress', { stepNumber: stepIndex + 1, stepCount })}
     >
-      <StepIndicator
-        currentPosition={stepIndex}
-        stepCount={stepCount}
-        customStyles={customStyles}
-        renderStepIndicator={renderMarker}
-      />
+      {/* TalkBack would otherwise stop at each of the library's touchable markers. */}
+      <View importantForAccessibility="no-hide-descendants">
+        <StepIndicator
+          currentPosition={stepIndex}
+          stepCount={stepCount}
+          customStyles={customStyles}
+          renderStepIndicator={renderMarker}
+        />
+      </View>
     </View>
   );
 }
