@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { HonoRequest } from 'hono';
 import type { Transaction } from '../database/client.ts';
 import type { Dependencies } from '../dependencies.ts';
+import { lockMember } from '../modules/auth/memberLock.ts';
 import { decryptText, encryptText, hashToken } from '../values/secrets.ts';
 import { idempotencyRecords } from './tables.ts';
 
@@ -18,7 +19,7 @@ interface IdempotentContext {
 /**
  * Runs `createResponseBody` once per `Idempotency-Key`, path, member and body; a repeated request
  * gets the first result. The result commits with the write, so a failure stores nothing.
- * The route must declare `headers: IdempotencyHeadersSchema`.
+ * A member's requests run one at a time. The route must declare `headers: IdempotencyHeadersSchema`.
  */
 export async function runIdempotently<Body extends object>(
   c: IdempotentContext,
@@ -31,6 +32,7 @@ export async function runIdempotently<Body extends object>(
   );
 
   return database.transaction(async (transaction) => {
+    if (userId) await lockMember(transaction, userId);
     // A concurrent duplicate waits on this row until the first request commits or rolls back.
     const [record] = await transaction
       .insert(idempotencyRecords)

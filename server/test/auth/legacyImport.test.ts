@@ -1,9 +1,7 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { hash as hashWithBcrypt } from '@node-rs/bcrypt';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import { importLegacyAccountsCommand } from '../../src/modules/auth/legacyImport.ts';
+import { writeTemporaryFile } from '../support/files.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { LEGACY_PASSWORD, NEW_PASSWORD } from './support.ts';
 
@@ -16,10 +14,7 @@ const createRow = (username: string, passwordHash = hash) =>
   `telegram,${username},${username}@example.com,Kemal Aydın,0533 123 45 67,${passwordHash}`;
 
 async function importLines(...lines: string[]) {
-  const directory = await mkdtemp(join(tmpdir(), 'turna-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const file = join(directory, 'accounts.csv');
-  await writeFile(file, lines.join('\r\n'));
+  const file = await writeTemporaryFile('accounts.csv', lines.join('\r\n'));
   return importLegacyAccountsCommand.run(server.dependencies, file);
 }
 
@@ -80,6 +75,17 @@ it('does not restore a password that the member has replaced', async () => {
 
   const summary = await importLines(HEADER, createRow('linked'));
 
-  expect(summary).toBe('Accounts imported: 0. Already linked and unchanged: 1.');
+  expect(summary).toBe('Accounts imported: 0. Skipped as linked or deleted: 1.');
   expect((await signInAs('linked')).status).toBe(401);
+});
+
+it('does not restore the account of a deleted member', async () => {
+  await importLines(HEADER, createRow('deleted'));
+  const { token } = (await signInAs('deleted')).body;
+  await server.delete('/me', { token, body: { password: LEGACY_PASSWORD } });
+
+  const summary = await importLines(HEADER, createRow('deleted'), createRow('other'));
+
+  expect(summary).toBe('Accounts imported: 1. Skipped as linked or deleted: 1.');
+  expect((await signInAs('deleted')).status).toBe(401);
 });

@@ -3,7 +3,7 @@ import { getFirstRow, type Queryable, type Transaction } from '../../database/cl
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, commonProblems } from '../../http/problems.ts';
 import type { Language } from '../../i18n/language.ts';
-import { users } from '../auth/tables.ts';
+import { lockMember } from '../auth/memberLock.ts';
 import { shipmentRecordField, toShipment } from '../tracking/lookup.ts';
 import { shipments } from '../tracking/tables.ts';
 import { archiveProblems } from './problems.ts';
@@ -47,11 +47,7 @@ export async function insertArchiveEntry(
   entry: NewEntry,
 ): Promise<{ id: string } | 'already_saved' | 'archive_full'> {
   // Locking the member serializes their additions, so the limit holds under concurrent requests.
-  await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, entry.userId))
-    .for('no key update');
+  await lockMember(transaction, entry.userId);
   const savedEntries = await transaction
     .select({ trackingNo: archiveEntries.trackingNo })
     .from(archiveEntries)

@@ -1,6 +1,7 @@
 import type { ServerModule } from '../serverModule.ts';
 import { sendVerificationCodeJob } from './emailVerification.ts';
 import { purgeExpiredTokensJob } from './jobs.ts';
+import { deleteLegacyAccounts } from './legacyErasure.ts';
 import { importLegacyAccountsCommand } from './legacyImport.ts';
 import { sendPasswordResetJob } from './passwordReset.ts';
 import { passwordResetPageRouter } from './passwordResetPage.ts';
@@ -12,4 +13,5 @@ export const authModule: ServerModule = {
   jobs: [sendVerificationCodeJob, sendPasswordResetJob],
   recurringJobs: [purgeExpiredTokensJob],
   commands: [importLegacyAccountsCommand],
+  deleteMemberData: deleteLegacyAccounts,
 };

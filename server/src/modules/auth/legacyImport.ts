@@ -5,6 +5,7 @@ import { splitIntoChunks } from '../../database/chunks.ts';
 import { withMessage } from '../../i18n/validationMessages.ts';
 import { EmailSchema, PhoneSchema } from '../../values/contact.ts';
 import type { CliCommand } from '../serverModule.ts';
+import { omitDeletedAccounts } from './legacyErasure.ts';
 import { LegacySourceSchema, NameSchema, UsernameSchema } from './schemas.ts';
 import { legacyAccounts } from './tables.ts';
 
@@ -30,13 +31,14 @@ export const importLegacyAccountsCommand: CliCommand = {
   usage: 'import-legacy-accounts <file>',
   description:
     'Import the old apps’ accounts from CSV: source, username, email, name, phone, passwordHash',
-  async run({ database }, file) {
+  async run(dependencies, file) {
     const rows = await readCsvFile(file, LegacyAccountRowSchema, {
       uniqueColumns: ['source', 'username'],
     });
     let importedCount = 0;
-    await database.transaction(async (transaction) => {
-      for (const chunk of splitIntoChunks(rows)) {
+    await dependencies.database.transaction(async (transaction) => {
+      const accounts = await omitDeletedAccounts(dependencies, transaction, rows);
+      for (const chunk of splitIntoChunks(accounts)) {
         const { rowCount } = await transaction
           .insert(legacyAccounts)
           .values(chunk)
@@ -54,6 +56,6 @@ export const importLegacyAccountsCommand: CliCommand = {
         importedCount += rowCount ?? 0;
       }
     });
-    return `Accounts imported: ${importedCount}. Already linked and unchanged: ${rows.length - importedCount}.`;
+    return `Accounts imported: ${importedCount}. Skipped as linked or deleted: ${rows.length - importedCount}.`;
   },
 };

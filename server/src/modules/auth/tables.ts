@@ -73,3 +73,8 @@ export const legacyAccounts = pgTable(
     check('legacy_accounts_source_check', sql`${table.source} <> 'none'`),
   ],
 );
+
+/** Keyed hashes of the source and username of erased legacy accounts, which imports skip. */
+export const deletedLegacyAccounts = pgTable('deleted_legacy_accounts', {
+  accountHash: text().primaryKey(),
+});

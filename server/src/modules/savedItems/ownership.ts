@@ -1,7 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../database/client.ts';
 import { ApiError, commonProblems } from '../../http/problems.ts';
-import { users } from '../auth/tables.ts';
 import { savedItemProblems } from './problems.ts';
 import { MAX_SAVED_ITEM_COUNT } from './schemas.ts';
 import type { savedRecipients, savedTexts } from './tables.ts';
@@ -17,15 +16,7 @@ export function matchOwnItem(table: SavedItemTable, { id, userId }: SavedItemKey
   return and(eq(table.id, id), eq(table.userId, userId));
 }
 
-/** Serializes one member's additions, so that concurrent ones cannot duplicate or overfill. */
-export async function lockMemberItems(transaction: Transaction, userId: string): Promise<void> {
-  await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
-}
-
+/** The caller holds the member's lock, so that concurrent additions cannot exceed the limit. */
 export async function assertBelowItemLimit(
   transaction: Transaction,
   table: SavedItemTable,

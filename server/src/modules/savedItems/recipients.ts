@@ -3,14 +3,10 @@ import { getFirstRow } from '../../database/client.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, commonProblems } from '../../http/problems.ts';
 import { compareTurkish } from '../../i18n/turkishText.ts';
+import { lockMember } from '../auth/memberLock.ts';
 import type { Address } from '../postalCodes/addressSchemas.ts';
 import { validateAddress } from '../postalCodes/addressValidation.ts';
-import {
-  assertBelowItemLimit,
-  lockMemberItems,
-  matchOwnItem,
-  type SavedItemKey,
-} from './ownership.ts';
+import { assertBelowItemLimit, matchOwnItem, type SavedItemKey } from './ownership.ts';
 import type { SavedRecipient } from './schemas.ts';
 import { savedRecipients } from './tables.ts';
 
@@ -35,7 +31,7 @@ export async function addSavedRecipient(
 ): Promise<SavedRecipient> {
   await validateAddress(database, address, 'address');
   return database.transaction(async (transaction) => {
-    await lockMemberItems(transaction, userId);
+    await lockMember(transaction, userId);
     const [existing] = await transaction
       .select(fields)
       .from(savedRecipients)

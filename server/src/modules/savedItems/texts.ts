@@ -3,12 +3,8 @@ import { getFirstRow } from '../../database/client.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, commonProblems } from '../../http/problems.ts';
 import { compareTurkish } from '../../i18n/turkishText.ts';
-import {
-  assertBelowItemLimit,
-  lockMemberItems,
-  matchOwnItem,
-  type SavedItemKey,
-} from './ownership.ts';
+import { lockMember } from '../auth/memberLock.ts';
+import { assertBelowItemLimit, matchOwnItem, type SavedItemKey } from './ownership.ts';
 import type { SavedText, SavedTextInput } from './schemas.ts';
 import { savedTexts } from './tables.ts';
 
@@ -29,7 +25,7 @@ export function addSavedText(
   { title, body }: SavedTextInput,
 ): Promise<SavedText> {
   return database.transaction(async (transaction) => {
-    await lockMemberItems(transaction, userId);
+    await lockMember(transaction, userId);
     const [existing] = await transaction
       .select(fields)
       .from(savedTexts)

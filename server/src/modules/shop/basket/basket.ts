@@ -3,7 +3,7 @@ import type { Queryable, Transaction } from '../../../database/client.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import { ApiError, commonProblems } from '../../../http/problems.ts';
 import type { Language } from '../../../i18n/language.ts';
-import { users } from '../../auth/tables.ts';
+import { lockMember } from '../../auth/memberLock.ts';
 import { imageIdsField } from '../catalogue/images.ts';
 import { MAX_BASKET_LINES, MAX_LINE_QTY } from '../limits.ts';
 import { shopProblems } from '../problems.ts';
@@ -19,16 +19,6 @@ function getMaxQtyField(userId: string) {
       join shop_orders orders on orders.id = lines.order_id
       where orders.user_id = ${userId} and orders.status = 'pending_payment'
         and lines.product_id = products.id), 0)) end`;
-}
-
-/** Serializes one member's basket changes and checkouts. */
-export async function lockBasket(transaction: Transaction, userId: string) {
-  const [user] = await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
-  if (!user) throw new ApiError(commonProblems.unauthenticated);
 }
 
 export function listBasketLines(queryable: Queryable, userId: string) {
@@ -90,7 +80,7 @@ function changeQty(
   getNewQty: (currentQty: number) => number,
 ) {
   return database.transaction(async (transaction) => {
-    await lockBasket(transaction, userId);
+    await lockMember(transaction, userId);
     const lines = await transaction
       .select()
       .from(basketLines)

@@ -3,10 +3,11 @@ import type { Dependencies } from '../../../dependencies.ts';
 import { ApiError } from '../../../http/problems.ts';
 import type { Language } from '../../../i18n/language.ts';
 import { generateReference } from '../../../values/secrets.ts';
+import { lockMember } from '../../auth/memberLock.ts';
 import { assertConfirmedPrice } from '../../fees/prices.ts';
 import { LEGAL_VERSIONS } from '../../legal/versions.ts';
 import { validateAddress } from '../../postalCodes/addressValidation.ts';
-import { isLineAvailable, listBasketLines, lockBasket } from '../basket/basket.ts';
+import { isLineAvailable, listBasketLines } from '../basket/basket.ts';
 import { calculateTotals } from '../basket/pricing.ts';
 import type { LineInput } from '../basket/schemas.ts';
 import { shopProblems } from '../problems.ts';
@@ -31,7 +32,7 @@ function haveSameLines(left: LineInput[], right: LineInput[]): boolean {
 
 /** Releases the buyer's unpaid order, if any, and returns the basket with its products locked. */
 async function lockLinesForCheckout(transaction: Transaction, { userId, lines }: MemberCheckout) {
-  await lockBasket(transaction, userId);
+  await lockMember(transaction, userId);
   const unpaidOrderId = await lockUnpaidOrderId(transaction, userId);
   const releasedLines = unpaidOrderId
     ? await selectOrderProductIds(transaction, unpaidOrderId)
