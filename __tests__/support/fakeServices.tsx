@@ -46,6 +46,10 @@ export function createFakeServices(): AppServices {
     },
     screenBrightness: { raise: jest.fn(), restore: jest.fn() },
     secureStorage: createMemorySecureStorage(),
-    shareSheet: { shareText: jest.fn().mockResolvedValue(undefined) },
+    shareSheet: {
+      shareText: jest.fn().mockResolvedValue(undefined),
+      sharePdf: jest.fn().mockResolvedValue(undefined),
+      deleteSharedFiles: jest.fn(),
+    },
   };
 }

@@ -2,6 +2,10 @@ import type { RouteDefinition } from '@/app/navigation/types';
 import type { Scope } from '@/lib/address/address';
 import type { ParcelValues } from '@/lib/parcel/parcelForm';
 
+import { ConsignmentListScreen } from './ConsignmentListScreen';
+import { ConsignmentDetailScreen } from './detail/ConsignmentDetailScreen';
+import { SendParcelScreen } from './send/SendParcelScreen';
+
 /** What the fee calculator already knows. */
 export type SendParcelPrefill = {
   scope: Scope;
@@ -14,7 +18,22 @@ export type SendParcelPrefill = {
 export type ConsignmentsRouteParams = {
   SendParcel: { prefill?: SendParcelPrefill } | undefined;
   Consignments: undefined;
-  ConsignmentDetail: { consignmentId: string };
+  /** `isNew` makes it the result of the form. */
+  ConsignmentDetail: { consignmentId: string; isNew?: boolean };
 };
 
-export const consignmentsRoutes: RouteDefinition[] = [];
+export const consignmentsRoutes: RouteDefinition[] = [
+  { name: 'SendParcel', component: SendParcelScreen, path: 'send', isMemberOnly: true },
+  {
+    name: 'Consignments',
+    component: ConsignmentListScreen,
+    path: 'consignments',
+    isMemberOnly: true,
+  },
+  {
+    name: 'ConsignmentDetail',
+    component: ConsignmentDetailScreen,
+    path: 'consignments/:consignmentId',
+    isMemberOnly: true,
+  },
+];

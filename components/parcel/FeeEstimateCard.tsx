@@ -13,6 +13,8 @@ type Props = {
   estimate: FeeEstimate;
   /** The actual weight, for explaining the chargeable one. */
   weightKg: number;
+  /** Replaces “Estimated fee” for a price that the sender is about to confirm. */
+  feeLabel?: string;
 };
 
 /** A longer fee fits beside the delivery time only in a smaller size. */
@@ -21,7 +23,7 @@ const MAX_DISPLAY_FEE_LENGTH = 7;
 const formatRange = (start: string, end: string, separator: string) =>
   start === end ? start : `${start}${separator}${end}`;
 
-export function FeeEstimateCard({ estimate, weightKg }: Props) {
+export function FeeEstimateCard({ estimate, weightKg, feeLabel }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatMoney, formatNumber, formatDate } = useFormat();
@@ -34,7 +36,7 @@ export function FeeEstimateCard({ estimate, weightKg }: Props) {
       <Row wrap gap="sm" align="flex-start" justify="space-between">
         <Column>
           <Text variant="caption" color="onHeroSecondary">
-            {t('fees.estimatedFee')}
+            {feeLabel ?? t('fees.estimatedFee')}
           </Text>
           <Text variant={fee.length > MAX_DISPLAY_FEE_LENGTH ? 'title' : 'display'} color="onHero">
             {fee}

@@ -8,4 +8,14 @@ export const fakeShareSheet: ShareSheet = {
     showToast({ message, kind: 'info' });
     return Promise.resolve();
   },
+  /** Saves the file as a browser download. */
+  async sharePdf({ url, headers, fileName }) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) throw new Error(`Downloading ${fileName} returned ${response.status}`);
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(await response.blob());
+    link.download = fileName;
+    link.click();
+  },
+  deleteSharedFiles: () => undefined,
 };

@@ -19,6 +19,7 @@ export async function clearAccountData(
   clearRecentNumbers();
   resetTrackingInput();
   forgetAccountTelegrams(accountId);
+  services.shareSheet.deleteSharedFiles();
   await Promise.all([
     clearAttempt(services),
     clearPickups(services),

@@ -6,7 +6,7 @@ export type LiveEventType = PushMessage['type'];
 
 /** The first query key segment of everything that an event can change. */
 const resourcesByEventType: Record<LiveEventType, string[]> = {
-  'shipment:update': ['tracking', 'archive'],
+  'shipment:update': ['tracking', 'archive', 'consignments'],
   'locker:update': ['lockerParcels'],
   'telegram:update': ['telegrams'],
 };

@@ -25,4 +25,5 @@ export const limits = {
   telegramSenderNameLength: 100,
   telegramReferenceLength: 30,
   savedTextTitleLength: 60,
+  parcelContentLength: 100,
 } as const;

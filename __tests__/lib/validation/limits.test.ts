@@ -41,6 +41,7 @@ const serverLimits = {
   telegramSenderNameLength: getFields('TelegramInput').senderName.maxLength,
   telegramReferenceLength: getFields('TelegramProof').reference.maxLength,
   savedTextTitleLength: getFields('SavedTextInput').title.maxLength,
+  parcelContentLength: getFields('ConsignmentInput').contentDesc.maxLength,
 };
 
 it("has the same input limits as the server's OpenAPI document", () => {

@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ChoiceTile } from '@/components/form/ChoiceTile';
 import { DatePickerSheet } from '@/components/form/DatePickerSheet';
 import { SelectField } from '@/components/form/PickerField';
 import { Row } from '@/components/Stack';
 import type { DeliveryOptions } from '@/lib/api/telegrams';
 import { useFormat } from '@/lib/format/useFormat';
-
-import { ChoiceTile } from './ChoiceTile';
 
 function getNextDate(date: string): string {
   const time = new Date(date);

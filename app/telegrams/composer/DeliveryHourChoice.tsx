@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ChoiceTile } from '@/components/form/ChoiceTile';
 import { Field } from '@/components/form/Field';
 import { Row } from '@/components/Stack';
 import type { DeliveryOptions } from '@/lib/api/telegrams';
 
 import { formatHour, useTelegramTime } from '../useTelegramTime';
-import { ChoiceTile } from './ChoiceTile';
 
 type HourChoice = number | 'asap';
 

@@ -14,6 +14,8 @@ export const common = {
   edit: 'Edit',
   loading: 'Loading',
   openSettings: 'Open settings',
+  reference: 'Reference number',
+  copyReference: 'Copy reference number',
   remove: 'Remove',
   retry: 'Try again',
   save: 'Save',

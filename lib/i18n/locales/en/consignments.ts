@@ -1,1 +1,95 @@
-export const consignments = {};
+export const consignments = {
+  sendTitle: 'Send parcel',
+  sender: 'Sender',
+  recipient: 'Recipient',
+  content: 'Contents',
+  declaredValue: 'Declared value',
+  handover: 'How we get your parcel',
+  handovers: { pre_acceptance: 'Drop off at a branch', order: 'Courier pickup' },
+  kinds: { pre_acceptance: 'Pre-acceptance', order: 'Pickup order', unknown: 'Shipment' },
+  pickupDay: 'Pickup day',
+  postage: 'Postage',
+  pickupFee: 'Pickup fee',
+  dueAtBranch: 'To pay at the branch',
+  pay: 'Pay',
+  payAmount: 'Pay {{fee}}',
+
+  steps: {
+    sender: 'Who is sending?',
+    recipient: 'Who is it for?',
+    parcel: 'What are you sending?',
+    review: 'Review and send',
+  },
+
+  form: {
+    optionalContent: 'Contents (optional)',
+    contentPlaceholder: 'Books, clothes…',
+    customs: 'Customs declaration',
+    customsContentHint: 'In English, and specific: “2 cotton shirts”, not “gift”.',
+    contentRequired: 'Describe the contents for customs.',
+    prohibitedItems:
+      'We can’t carry explosives, flammable liquids, aerosols, loose lithium batteries, weapons, narcotics, cash or live animals.',
+    noProhibitedItems: 'My parcel holds no prohibited items',
+    confirmationRequired: 'Confirm this to send abroad.',
+    payAtBranch: 'Pay there, within 30 days',
+    payNow: 'From your address. Pay now',
+    payNowWithFee: 'From your address, for {{fee}} more',
+    totalWithPickup: 'Total, pickup included',
+    getBarcode: 'Get barcode',
+  },
+
+  status: {
+    draft: 'Unpaid',
+    submitted: 'Ready to drop off',
+    booked: 'Pickup booked',
+    accepted: 'Accepted',
+    cancelled: 'Cancelled',
+    expired: 'Expired',
+  },
+  dateLines: {
+    draft: 'Pay before {{day}}',
+    submitted: 'Hand in by {{time}}',
+    booked: 'Pickup on {{day}}',
+    accepted: 'Accepted on {{time}}',
+    cancelled: 'Cancelled on {{time}}',
+    expired: 'Expired on {{time}}',
+  },
+  statusHints: {
+    draft: 'We book the courier and issue the barcode once you’ve paid.',
+    submitted: 'Show the barcode at any branch and pay there. You don’t need to print it.',
+    booked: 'Have it packed, and show the barcode to the courier. Any branch also takes it.',
+    accepted: 'We have your parcel, and you can follow it all the way.',
+    cancelled: 'This parcel won’t be sent.',
+    expired: 'It didn’t reach us in time, so it won’t be sent.',
+  },
+
+  list: {
+    title: 'My shipments',
+    send: 'Send a parcel',
+    emptyTitle: 'Nothing sent yet',
+    emptyMessage:
+      'Prepare a parcel here, then drop it off at a branch or have a courier pick it up.',
+  },
+
+  detail: {
+    createdTitle: 'Your barcode is ready',
+    barcode: 'Barcode {{barcode}}',
+    validUntil: 'Valid until {{time}} · works offline',
+    label: 'Print label',
+    shareLink: 'Share link',
+    findBranch: 'Find the nearest branch',
+    track: 'Track',
+    notFoundTitle: 'Shipment not found',
+    notFoundMessage: 'It may belong to another account, or the link may be incomplete.',
+  },
+
+  cancel: {
+    action: 'Cancel shipment',
+    title: 'Cancel this shipment?',
+    unpaidMessage: 'You haven’t been charged. To send it later, you’ll need to create it again.',
+    paidMessage: 'The courier won’t come, and we’ll refund {{fee}} to your card.',
+    confirm: 'Yes, cancel it',
+    keep: 'Keep it',
+    done: 'Shipment cancelled',
+  },
+};

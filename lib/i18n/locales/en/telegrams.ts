@@ -73,7 +73,6 @@ export const telegrams = {
   },
   detail: {
     fee: 'Fee',
-    copyReference: 'Copy reference number',
     notFoundTitle: 'Telegram not found',
     notFoundMessage: 'Look it up with its reference number and the sender’s phone.',
     removeFromPhone: 'Remove from this phone',

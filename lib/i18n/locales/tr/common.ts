@@ -16,6 +16,8 @@ export const common: typeof english = {
   edit: 'Düzenle',
   loading: 'Yükleniyor',
   openSettings: 'Ayarları aç',
+  reference: 'Referans numarası',
+  copyReference: 'Referans numarasını kopyala',
   remove: 'Kaldır',
   retry: 'Tekrar dene',
   save: 'Kaydet',

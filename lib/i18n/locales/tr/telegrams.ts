@@ -74,7 +74,6 @@ export const telegrams: typeof english = {
   },
   detail: {
     fee: 'Ücret',
-    copyReference: 'Referans numarasını kopyala',
     notFoundTitle: 'Telgraf bulunamadı',
     notFoundMessage: 'Referans numarası ve gönderici telefonuyla sorgulayabilirsiniz.',
     removeFromPhone: 'Bu telefondan kaldır',

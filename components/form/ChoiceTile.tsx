@@ -1,9 +1,10 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { playHaptic } from '@/lib/device/haptics';
 import { createThemedStyles, radius, sizes, space } from '@/theme';
+
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 type Props = {
   label: string;

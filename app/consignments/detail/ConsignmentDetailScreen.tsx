@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/types';
+import { EmptyState } from '@/components/EmptyState';
+import { SearchIllustration } from '@/components/illustrations/SearchIllustration';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { DetailSkeleton } from '@/components/Skeleton';
+import { useConsignment } from '@/lib/api/consignments';
+import { ApiError } from '@/lib/api/errors';
+import { useFollowedShipments } from '@/lib/realtime/followedShipments';
+
+import { ConsignmentDetails } from './ConsignmentDetails';
+import { PrimaryAction } from './PrimaryAction';
+
+export function ConsignmentDetailScreen({ route, navigation }: ScreenProps<'ConsignmentDetail'>) {
+  const { t } = useTranslation();
+  const { consignmentId, isNew = false } = route.params;
+  const query = useConsignment(consignmentId);
+  const { data: consignment, error } = query;
+  useFollowedShipments(consignment?.barcode ? [consignment.barcode] : []);
+  // A 400 means that the link holds no valid id.
+  const isNotFound = error instanceof ApiError && [400, 404].includes(error.status);
+
+  return (
+    <Screen
+      title={t(`consignments.kinds.${consignment?.kind ?? 'unknown'}`)}
+      updatedAt={query.dataUpdatedAt}
+      onRefresh={query.refetch}
+      footer={consignment && <PrimaryAction consignment={consignment} />}
+    >
+      {isNotFound ? (
+        <EmptyState
+          illustration={<SearchIllustration />}
+          title={t('consignments.detail.notFoundTitle')}
+          message={t('consignments.detail.notFoundMessage')}
+          action={{
+            label: t('consignments.list.title'),
+            onPress: () => navigation.popTo('Consignments'),
+          }}
+        />
+      ) : (
+        <QueryView query={query} skeleton={<DetailSkeleton />}>
+          {(loaded) => <ConsignmentDetails consignment={loaded} isNew={isNew} />}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}

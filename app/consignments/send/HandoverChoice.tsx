@@ -1,0 +1,77 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { ChoiceTile } from '@/components/form/ChoiceTile';
+import { Field } from '@/components/form/Field';
+import { OptionRow } from '@/components/form/OptionRow';
+import { Column, Row } from '@/components/Stack';
+import { useFormat } from '@/lib/format/useFormat';
+import { space } from '@/theme';
+
+import { iconByKind } from '../appearance';
+import { KINDS, type StepProps } from './consignmentForm';
+import type { ReviewQuote } from './useReviewQuote';
+
+type Props = StepProps & Pick<ReviewQuote, 'pickupOptions' | 'pickupDate'>;
+
+/** At a branch, or by a courier on one of the days on offer. */
+export function HandoverChoice({ form: { control }, pickupOptions, pickupDate }: Props) {
+  const { t } = useTranslation();
+  const { formatMoney, formatWeekdayDate } = useFormat();
+  const { field: kindField } = useController({ control, name: 'kind' });
+  const { field: dateField, fieldState } = useController({ control, name: 'pickupDate' });
+  const descriptions = {
+    pre_acceptance: t('consignments.form.payAtBranch'),
+    order: pickupOptions
+      ? t('consignments.form.payNowWithFee', { fee: formatMoney(pickupOptions.fee) })
+      : t('consignments.form.payNow'),
+  };
+
+  return (
+    <Card style={styles.card}>
+      <Column role="radiogroup" aria-label={t('consignments.handover')}>
+        {KINDS.map((kind) => (
+          <OptionRow
+            key={kind}
+            icon={iconByKind[kind]}
+            label={t(`consignments.handovers.${kind}`)}
+            description={descriptions[kind]}
+            isSelected={kind === kindField.value}
+            onPress={() => kindField.onChange(kind)}
+          />
+        ))}
+      </Column>
+      {pickupDate && (
+        <Column style={styles.days}>
+          <Field label={t('consignments.pickupDay')} error={fieldState.error?.message}>
+            <Row
+              wrap
+              role="radiogroup"
+              aria-label={t('consignments.pickupDay')}
+              gap="xs"
+              align="stretch"
+            >
+              {pickupOptions?.dates.map((date) => (
+                <ChoiceTile
+                  key={date}
+                  label={formatWeekdayDate(date)}
+                  isSelected={date === pickupDate}
+                  onPress={() => dateField.onChange(date)}
+                  style={styles.day}
+                />
+              ))}
+            </Row>
+          </Field>
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.sm },
+  days: { paddingHorizontal: space.sm, paddingBottom: space.sm },
+  day: { flexGrow: 1, flexBasis: 92 },
+});

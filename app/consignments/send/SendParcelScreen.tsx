@@ -1,0 +1,43 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/types';
+import { Screen } from '@/components/Screen';
+import { DetailSkeleton } from '@/components/Skeleton';
+import { useConsignments } from '@/lib/api/consignments';
+import { useMember } from '@/lib/auth/authStore';
+import { getDraft, saveDraft } from '@/lib/drafts/draftStore';
+
+import { applyPrefill, createDefaultValues } from './initialValues';
+import { SendParcelFlow } from './SendParcelFlow';
+
+/** Settles the form's first values, which it reads once, when it mounts. */
+export function SendParcelScreen({ route, navigation }: ScreenProps<'SendParcel'>) {
+  const { t } = useTranslation();
+  const member = useMember();
+  const prefill = route.params?.prefill;
+  // The last consignment only suggests an address, so the form also opens if it fails to load.
+  const { data: consignments, isFetched, isPaused } = useConsignments();
+  const defaultValues =
+    member && (isFetched || isPaused)
+      ? createDefaultValues(member, consignments?.[0]?.sender)
+      : undefined;
+
+  const movePrefillToDraft = useEffectEvent(() => {
+    if (!prefill || !defaultValues) return;
+    const values = { ...defaultValues, ...getDraft('consignment')?.values };
+    saveDraft('consignment', applyPrefill(values, prefill));
+    navigation.setParams({ prefill: undefined });
+  });
+  const canApplyPrefill = Boolean(prefill && defaultValues);
+  useEffect(() => {
+    if (canApplyPrefill) movePrefillToDraft();
+  }, [canApplyPrefill]);
+
+  if (defaultValues && !prefill) return <SendParcelFlow defaultValues={defaultValues} />;
+  return (
+    <Screen title={t('consignments.sendTitle')}>
+      <DetailSkeleton />
+    </Screen>
+  );
+}
