@@ -59,9 +59,9 @@ function openDraft(stepIndex: number, overrides: object = {}) {
   return openForm();
 }
 
-async function submitAtFee(fee: string, buttonName = 'Get barcode') {
+async function submitAtFee(fee: string) {
   await screen.findByText(fee);
-  await pressButton(buttonName);
+  await pressButton('Get barcode');
 }
 
 const chooseRadio = async (name: RegExp) =>

@@ -56,16 +56,12 @@ function toMeasurements({ parcel }: ConsignmentValues) {
   return { type, weightKg, dims };
 }
 
-export function toQuoteQuery(
-  values: ConsignmentValues,
-  pickupDate: string | undefined,
-): ConsignmentQuoteQuery {
+export function toQuoteQuery(values: ConsignmentValues): ConsignmentQuoteQuery {
   const toLocation = ({ country, province }: Address) => ({ country, province });
   return {
     origin: toLocation(values.sender),
     destination: toLocation(values.recipient),
     ...toMeasurements(values),
-    pickupDate,
   };
 }
 

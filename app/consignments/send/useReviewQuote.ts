@@ -6,21 +6,17 @@ import { toQuoteQuery, type StepProps } from './consignmentForm';
 
 /** The pickup day and the price on the review. Requests no quote while `isReview` is false. */
 export function useReviewQuote(form: StepProps['form'], isReview: boolean) {
-  // Earlier steps watch nothing, so that typing does not re-render the whole flow.
-  const values = useWatch({
-    control: form.control,
-    compute: (current) => (isReview ? current : null),
-  });
+  const { control } = form;
+  const [kind, chosenDate] = useWatch({ control, name: ['kind', 'pickupDate'] });
+  const quoteInput = useWatch({ control, compute: toQuoteQuery });
   const optionsQuery = usePickupOptions();
-  const isOrder = values?.kind === 'order';
+  const isOrder = kind === 'order';
   const dates = optionsQuery.data?.dates ?? [];
   // A day chosen in an older draft may no longer be on offer.
-  const pickupDate = isOrder
-    ? (dates.find((date) => date === values.pickupDate) ?? dates[0])
-    : undefined;
+  const pickupDate = isOrder ? (dates.find((date) => date === chosenDate) ?? dates[0]) : undefined;
   const isAwaitingOptions = isOrder && !pickupDate;
   const quoteQuery = useConsignmentQuote(
-    values && !isAwaitingOptions ? toQuoteQuery(values, pickupDate) : null,
+    isReview && !isAwaitingOptions ? { ...quoteInput, pickupDate } : null,
   );
   const { error, isPaused } = isAwaitingOptions ? optionsQuery : quoteQuery;
 
