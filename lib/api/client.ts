@@ -12,13 +12,21 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 
 export type ApiClient = Client<paths>;
 
+/** On Android, `text()` resolves with a truncated body when the connection drops or is aborted. */
+async function readCompleteText(response: Response): Promise<string> {
+  const text = await response.text();
+  const isJson = response.status !== 204 && response.headers.get('Content-Type')?.includes('json');
+  if (isJson) JSON.parse(text);
+  return text;
+}
+
 /** Fetches the whole response within the timeout, and reports whether the server answered. */
 async function fetchWithTimeout(request: Request): Promise<Response> {
   const abortController = new AbortController();
   const timer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
   try {
     const response = await fetch(request, { signal: abortController.signal });
-    const body = await response.text();
+    const body = await readCompleteText(response);
     setServerReachable(true);
     return new Response(body || null, { status: response.status, headers: response.headers });
   } catch (cause) {

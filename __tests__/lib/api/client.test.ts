@@ -36,6 +36,13 @@ describe('the API client', () => {
     expect(useConnectivityStore.getState().isServerReachable).toBe(false);
   });
 
+  it.each(['', '{"items":['])('treats the truncated body %p as a network failure', async (body) => {
+    const headers = { 'Content-Type': 'application/json' };
+    api.on('GET /archive', new Response(body, { headers }));
+
+    await expect(fetchArchive()).rejects.toBeInstanceOf(NetworkError);
+  });
+
   it("gives a proxy's HTML error page a readable message", async () => {
     api.on('GET /archive', new Response('<h1>Bad gateway</h1>', { status: 502 }));
 
