@@ -92,6 +92,7 @@ const config: ExpoConfig = {
         motionUsagePermission: permissionTexts.en.NSMotionUsageDescription,
       },
     ],
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

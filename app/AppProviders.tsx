@@ -2,7 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -13,7 +13,7 @@ import { ApiProvider } from '@/lib/api/ApiProvider';
 import { persistOptions } from '@/lib/api/queryClient';
 import { FormatContext, useCurrentFormatters } from '@/lib/format/useFormat';
 import type { AppServices } from '@/lib/services/AppServices';
-import { ServicesContext } from '@/lib/services/servicesContext';
+import { ServicesContext, useServices } from '@/lib/services/servicesContext';
 import { useSettingsStore } from '@/lib/settings/settingsStore';
 import { ColorSchemeContext } from '@/theme';
 
@@ -44,9 +44,11 @@ export function AppProviders({ services, apiUrl, queryClient, children }: Props)
 }
 
 function SettingsProviders({ children }: { children: ReactNode }) {
+  const { applyNativeTheme } = useServices();
   const theme = useSettingsStore((state) => state.theme);
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = theme === 'system' ? systemColorScheme : theme;
+  useEffect(() => applyNativeTheme(theme, colorScheme), [applyNativeTheme, theme, colorScheme]);
   return (
     <ColorSchemeContext value={colorScheme}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />

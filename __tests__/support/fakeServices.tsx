@@ -21,6 +21,7 @@ function createFakeView<Props extends object>(testID: string) {
 /** Services whose functions are Jest mocks that succeed. */
 export function createFakeServices(): AppServices {
   return {
+    applyNativeTheme: jest.fn(),
     barcodeCamera: {
       getPermission: jest.fn().mockResolvedValue('granted'),
       requestPermission: jest.fn().mockResolvedValue('granted'),

@@ -12,6 +12,9 @@ import { fakeShareSheet } from './fakeShareSheet';
 
 export function createBrowserServices(): AppServices {
   return {
+    applyNativeTheme(_theme, colorScheme) {
+      document.documentElement.style.colorScheme = colorScheme;
+    },
     barcodeCamera: fakeBarcodeCamera,
     datePicker: fakeDatePicker,
     locationProvider: fakeLocationProvider,

@@ -6,6 +6,7 @@ import { barcodeCamera } from './barcodeCamera';
 import { datePicker } from './datePicker';
 import { locationProvider } from './locationProvider';
 import { createMap } from './map/createMap';
+import { applyNativeTheme } from './nativeTheme';
 import { paymentBrowser } from './paymentBrowser';
 import { pushGateway } from './pushGateway';
 import { reminderScheduler } from './reminderScheduler';
@@ -15,6 +16,7 @@ import { shareSheet } from './shareSheet';
 
 export function createDeviceServices(): AppServices {
   return {
+    applyNativeTheme,
     barcodeCamera,
     datePicker,
     locationProvider,

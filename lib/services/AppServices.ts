@@ -1,9 +1,14 @@
 import type { ComponentType } from 'react';
 
+import type { ThemePreference } from '@/lib/settings/settingsStore';
+import type { ColorScheme } from '@/theme';
+
 import type { LocationProvider, MapService } from './mapServices';
 
 /** What only a phone can do. Each entry point hands in its own implementation. */
 export type AppServices = {
+  /** Themes what the system draws: dialogs, the share sheet, the root view, the navigation bar. */
+  applyNativeTheme: (theme: ThemePreference, colorScheme: ColorScheme) => void;
   barcodeCamera: BarcodeCamera;
   datePicker: DatePicker;
   locationProvider: LocationProvider;
@@ -38,7 +43,7 @@ export type DatePickerProps = {
   minDate: string;
   maxDate: string;
   language: 'en' | 'tr';
-  colorScheme: 'light' | 'dark';
+  colorScheme: ColorScheme;
   accentColor: string;
   onChange: (date: string) => void;
   /** Called when a dialog is closed without a choice. */
