@@ -16,8 +16,6 @@ type Props = {
   title?: string;
   /** Buttons at the end of the header. */
   actions?: ReactNode;
-  /** Replaces going back in the stack. */
-  onBack?: () => void;
   /** Stays under the header while the body scrolls: a search field, chips, a step indicator. */
   toolbar?: ReactNode;
   /** The primary action, pinned above the keyboard. */
@@ -34,7 +32,6 @@ type Props = {
 export function Screen({
   title,
   actions,
-  onBack,
   toolbar,
   footer,
   isScrollable = true,
@@ -59,7 +56,7 @@ export function Screen({
       <GridBackdrop />
       <View style={[styles.top, { paddingHorizontal: gutter }]}>
         <OfflineBanner updatedAt={updatedAt} />
-        {title !== undefined && <Header title={title} actions={actions} onBack={onBack} />}
+        {title !== undefined && <Header title={title} actions={actions} />}
         {toolbar}
       </View>
       <ScreenBottomContext value={screenBottom}>

@@ -12,7 +12,7 @@ import { Text } from './Text';
 // Headers do not scroll away, so they grow less than body text does.
 const MAX_HEADER_FONT_SCALE = 1.3;
 
-type Props = { title: string; actions?: ReactNode; onBack?: () => void };
+type Props = { title: string; actions?: ReactNode };
 
 export function TabHeader({ title, actions }: Props) {
   return (
@@ -31,7 +31,7 @@ export function TabHeader({ title, actions }: Props) {
   );
 }
 
-export function StackHeader({ title, actions, onBack }: Props) {
+export function StackHeader({ title, actions }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -39,7 +39,7 @@ export function StackHeader({ title, actions, onBack }: Props) {
       <IconButton
         icon="chevron-back"
         label={t('common.back')}
-        onPress={onBack ?? (() => navigation.goBack())}
+        onPress={() => navigation.goBack()}
       />
       <Text
         role="heading"

@@ -6,8 +6,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/form/SearchField';
 import { IconButton } from '@/components/IconButton';
 import { ParcelIllustration } from '@/components/illustrations/ParcelIllustration';
-import { SearchIllustration } from '@/components/illustrations/SearchIllustration';
 import { List } from '@/components/List';
+import { NoMatchesState } from '@/components/NoMatchesState';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { CardListSkeleton } from '@/components/Skeleton';
@@ -33,11 +33,7 @@ export function ArchiveScreen() {
   const hasEntries = entries.length > 0;
 
   const emptyState = hasEntries ? (
-    <EmptyState
-      illustration={<SearchIllustration />}
-      title={t('common.noMatchTitle')}
-      message={t('common.noMatchFor', { searchText })}
-    />
+    <NoMatchesState searchText={searchText} />
   ) : (
     <EmptyState
       illustration={<ParcelIllustration />}

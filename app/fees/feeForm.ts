@@ -21,7 +21,7 @@ export function toDistrictId(province: string, district: string): string {
   return `${province}/${district}`;
 }
 
-export function parseDistrictId(districtId: string) {
+function parseDistrictId(districtId: string) {
   const [province = '', ...districtParts] = districtId.split('/');
   return { province, district: districtParts.join('/') };
 }

@@ -9,7 +9,7 @@ import { SearchIllustration } from '@/components/illustrations/SearchIllustratio
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { DetailSkeleton } from '@/components/Skeleton';
-import { showErrorToast } from '@/components/Toast';
+import { useShareText } from '@/components/useShareText';
 import { useLockerParcels, type LockerParcel } from '@/lib/api/lockerParcels';
 import { cacheServicePoint } from '@/lib/api/servicePoints';
 import { useMember } from '@/lib/auth/authStore';
@@ -17,7 +17,6 @@ import { useFormat } from '@/lib/format/useFormat';
 import { useNow } from '@/lib/format/useNow';
 import { getCurrentStatus, isReady, type ReadyParcel } from '@/lib/lockers/expiry';
 import { usePickupStore, type Pickup } from '@/lib/lockers/pickupStore';
-import { useServices } from '@/lib/services/servicesContext';
 
 import { ParcelDetails } from './ParcelDetails';
 import { ParcelStatusHero } from './ParcelStatusHero';
@@ -38,9 +37,12 @@ export function LockerParcelScreen({ route, navigation }: ScreenProps<'LockerPar
 
   const parcel = parcelsQuery.data?.find((candidate) => candidate.trackingNo === trackingNo);
   if (!parcel) {
+    // The cached list may be older than the parcel that a link names.
+    const isAwaitingList = !parcelsQuery.isFetchedAfterMount && parcelsQuery.fetchStatus !== 'idle';
+    const query = isAwaitingList ? { ...parcelsQuery, data: undefined } : parcelsQuery;
     return (
       <Screen title={t('lockers.parcelTitle')}>
-        <QueryView query={parcelsQuery} skeleton={<DetailSkeleton />}>
+        <QueryView query={query} skeleton={<DetailSkeleton />}>
           {() => (
             <EmptyState
               illustration={<SearchIllustration />}
@@ -91,7 +93,7 @@ export function LockerParcelScreen({ route, navigation }: ScreenProps<'LockerPar
 function ShareCodeButton({ parcel, pickup }: { parcel: ReadyParcel; pickup: Pickup }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormat();
-  const { shareSheet } = useServices();
+  const shareText = useShareText();
   const message = t('lockers.shareMessage', {
     code: pickup.code,
     name: parcel.locker.name,
@@ -102,7 +104,7 @@ function ShareCodeButton({ parcel, pickup }: { parcel: ReadyParcel; pickup: Pick
     <IconButton
       icon="share-outline"
       label={t('lockers.shareCode')}
-      onPress={() => void shareSheet.shareText(message).catch(showErrorToast)}
+      onPress={() => shareText(message)}
     />
   );
 }

@@ -9,7 +9,7 @@ import type { IconName } from '@/components/Icon';
 
 import type { TabParams } from './types';
 
-export type TabDefinition = {
+type TabDefinition = {
   name: keyof TabParams;
   component: ComponentType;
   path: string;

@@ -5,15 +5,13 @@ import { Card } from '@/components/Card';
 import { copyText } from '@/components/copyText';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { showErrorToast } from '@/components/Toast';
+import { useShareText } from '@/components/useShareText';
 import type { Purchase } from '@/lib/payments/purchase';
-import { useServices } from '@/lib/services/servicesContext';
 
 export function PaidReferenceCard({ purchase: { kind, reference } }: { purchase: Purchase }) {
   const { t } = useTranslation();
-  const { shareSheet } = useServices();
-  const shareReference = () =>
-    void shareSheet.shareText(t('payments.shareTelegram', { reference })).catch(showErrorToast);
+  const shareText = useShareText();
+  const shareReference = () => shareText(t('payments.shareTelegram', { reference }));
 
   return (
     <Card>

@@ -5,8 +5,8 @@ import { RegionSheets, type Region, type RegionPicker } from '@/components/addre
 import { Chip, ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/form/SearchField';
-import { SearchIllustration } from '@/components/illustrations/SearchIllustration';
 import { List } from '@/components/List';
+import { NoMatchesState } from '@/components/NoMatchesState';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -47,10 +47,8 @@ export function PostalCodesScreen() {
       return <QueryFallback query={results.query} skeleton={<PostalCodeListSkeleton />} />;
     }
     return (
-      <EmptyState
-        illustration={<SearchIllustration />}
-        title={t('common.noMatchTitle')}
-        message={t('common.noMatchFor', { searchText })}
+      <NoMatchesState
+        searchText={searchText}
         action={place ? { label: t('postalCodes.widenSearch'), onPress: clearRegion } : undefined}
       />
     );

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/form/SearchField';
-import { SearchIllustration } from '@/components/illustrations/SearchIllustration';
 import { List } from '@/components/List';
+import { NoMatchesState } from '@/components/NoMatchesState';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { CardListSkeleton } from '@/components/Skeleton';
@@ -39,11 +39,7 @@ export function SavedItemList<Item extends { id: string }>({
 
   const emptyState =
     items.length > 0 ? (
-      <EmptyState
-        illustration={<SearchIllustration />}
-        title={t('common.noMatchTitle')}
-        message={t('common.noMatchFor', { searchText })}
-      />
+      <NoMatchesState searchText={searchText} />
     ) : (
       <EmptyState
         illustration={illustration}

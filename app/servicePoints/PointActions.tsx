@@ -5,9 +5,9 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Column, Row } from '@/components/Stack';
 import { showErrorToast } from '@/components/Toast';
+import { useShareText } from '@/components/useShareText';
 import type { ServicePoint } from '@/lib/api/servicePoints';
 import { estimateRoute, getDirectionsUrl, getMapsAppUrl } from '@/lib/servicePoints/routeEstimate';
-import { useServices } from '@/lib/services/servicesContext';
 
 import { RouteSummary } from './RouteSummary';
 import { StartPointPrompt } from './StartPointPrompt';
@@ -18,7 +18,7 @@ type Props = { point: ServicePoint; plan: RoutePlan };
 /** The distance to a point, with Route and Share. */
 export function PointActions({ point, plan }: Props) {
   const { t } = useTranslation();
-  const { shareSheet } = useServices();
+  const shareText = useShareText();
   const origin = plan.start ?? plan.userPosition;
   const estimate = origin && estimateRoute(origin, point);
 
@@ -29,7 +29,7 @@ export function PointActions({ point, plan }: Props) {
   const sharePoint = () => {
     const title = `${point.name} (${t(`servicePoints.types.${point.type}`)})`;
     const lines = [title, point.address, getDirectionsUrl(point)];
-    shareSheet.shareText(lines.join('\n')).catch(showErrorToast);
+    shareText(lines.join('\n'));
   };
 
   if (plan.prompt === 'map') {

@@ -6,7 +6,6 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchIllustration } from '@/components/illustrations/SearchIllustration';
 import { Separator } from '@/components/Separator';
-import { useDebouncedValue } from '@/components/useDebouncedValue';
 import {
   useNearestPoints,
   type NearestPoint,
@@ -14,6 +13,7 @@ import {
   type ServicePointType,
 } from '@/lib/api/servicePoints';
 import type { Coordinates } from '@/lib/services/mapServices';
+import { useDebouncedValue } from '@/lib/useDebouncedValue';
 import { space, useColors, useGutter } from '@/theme';
 
 import { PointListFallback } from './PointListFallback';

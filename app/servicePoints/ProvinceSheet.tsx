@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { OptionsFallback } from '@/components/address/OptionsFallback';
 import { PickerSheet } from '@/components/form/PickerSheet';
-import { QueryFallback } from '@/components/QueryView';
-import { CardListSkeleton } from '@/components/Skeleton';
 import { useProvinces } from '@/lib/api/postalCodes';
 import type { ProvinceCentre } from '@/lib/servicePoints/mapProvinceStore';
 
@@ -27,7 +26,7 @@ export function ProvinceSheet({ selectedName, onChange, onClose }: Props) {
       isOpen
       title={t('servicePoints.chooseProvince')}
       options={query.data?.map(({ name }) => ({ value: name, label: name }))}
-      fallback={<QueryFallback query={query} skeleton={<CardListSkeleton />} />}
+      fallback={<OptionsFallback query={query} />}
       value={selectedName}
       onChange={selectProvince}
       onClose={onClose}

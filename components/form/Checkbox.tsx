@@ -17,7 +17,7 @@ type Props = {
   error?: string;
 };
 
-export function Checkbox({ label, isChecked, onChange, error }: Props) {
+function Checkbox({ label, isChecked, onChange, error }: Props) {
   const uncheckedColor = error ? 'error' : 'textSecondary';
   return (
     <Column>

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { useApiUrl } from '@/lib/api/ApiProvider';
-import { useServices } from '@/lib/services/servicesContext';
 
-import { showErrorToast } from '../Toast';
+import { useShareText } from '../useShareText';
 
 /** Returns a function that shares the link to a shipment's public page. */
 export function useShareShipment(): (trackingNo: string) => void {
   const { t } = useTranslation();
   const apiUrl = useApiUrl();
-  const { shareSheet } = useServices();
+  const shareText = useShareText();
   return (trackingNo) => {
     const url = `${apiUrl}/track/${trackingNo}`;
-    shareSheet.shareText(t('tracking.shareMessage', { trackingNo, url })).catch(showErrorToast);
+    shareText(t('tracking.shareMessage', { trackingNo, url }));
   };
 }

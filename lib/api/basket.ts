@@ -9,7 +9,7 @@ import type { Schemas } from './types';
 export type Basket = Schemas['Basket'];
 export type BasketLine = Schemas['BasketLine'];
 export type PricedLine = Schemas['PricedLine'];
-export type LineInput = { productId: string; qty: number };
+type LineInput = { productId: string; qty: number };
 
 const mutationKey = ['basket'];
 

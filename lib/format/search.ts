@@ -1,5 +1,5 @@
 /** Drops case and accents, so that `igdir` matches Iğdır and `ISTANBUL` matches İstanbul. */
-export function foldText(text: string): string {
+function foldText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -1,9 +1,9 @@
-import { createContext, use, useEffect, useMemo, useState } from 'react';
+import { createContext, use, useMemo } from 'react';
 
-import { useIsForeground } from '@/lib/device/appState';
 import { useLanguage } from '@/lib/settings/settingsStore';
 
 import { createFormatters, toLocalDate, type Formatters } from './formatters';
+import { useNow } from './useNow';
 
 const DATE_CHECK_INTERVAL_MS = 30_000;
 
@@ -19,16 +19,7 @@ export function useFormat(): Formatters {
 /** The value of `FormatContext`. It changes at midnight, so that "Today" becomes "Yesterday". */
 export function useCurrentFormatters(): Formatters {
   const language = useLanguage();
-  const isForeground = useIsForeground();
-  const [today, setToday] = useState(() => toLocalDate(Date.now()));
-
-  useEffect(() => {
-    if (!isForeground) return;
-    const updateToday = () => setToday(toLocalDate(Date.now()));
-    updateToday();
-    const timer = setInterval(updateToday, DATE_CHECK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isForeground]);
+  const today = toLocalDate(useNow(DATE_CHECK_INTERVAL_MS));
 
   return useMemo(() => createFormatters(language, today), [language, today]);
 }

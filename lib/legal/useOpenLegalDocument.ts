@@ -5,7 +5,7 @@ import { useLanguage } from '@/lib/settings/settingsStore';
 
 export const LEGAL_DOCUMENT_NAMES = ['terms', 'privacy', 'distance-sales'] as const;
 
-export type LegalDocumentName = (typeof LEGAL_DOCUMENT_NAMES)[number];
+type LegalDocumentName = (typeof LEGAL_DOCUMENT_NAMES)[number];
 
 /** Returns a function that shows a document's current version in the system browser sheet. */
 export function useOpenLegalDocument(): (name: LegalDocumentName) => void {

@@ -1,6 +1,6 @@
 import { DIMENSIONS, type DimensionValues, type ParcelType } from './parcelForm';
 
-export type SizePreset = DimensionValues & {
+type SizePreset = DimensionValues & {
   name: 'envelope' | 'largeEnvelope' | 'folder' | 'small' | 'medium' | 'large';
 };
 

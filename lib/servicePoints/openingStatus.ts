@@ -1,12 +1,11 @@
 import type { ServicePoint } from '@/lib/api/servicePoints';
+import { toIstanbulTime } from '@/lib/format/istanbulTime';
 
 const DAY_MS = 86_400_000;
-/** Türkiye keeps UTC+3 all year. */
-const ISTANBUL_OFFSET_MS = 3 * 3_600_000;
 /** Longer than a weekend joined to the longest public holiday. */
 const SEARCH_DAY_COUNT = 14;
 
-export type OpeningStatus =
+type OpeningStatus =
   | { kind: 'alwaysOpen' }
   | { kind: 'open'; closesAt: string }
   | { kind: 'closed'; nextOpening?: { dayOffset: number; date: string; time: string } };
@@ -28,10 +27,10 @@ export function isAlwaysOpen({ openingHours: [group] }: Schedule): boolean {
 /** `now` is in epoch milliseconds. Offices and branches close on `holidays` (`YYYY-MM-DD`). */
 export function getOpeningStatus(point: Schedule, now: number, holidays: string[]): OpeningStatus {
   if (isAlwaysOpen(point)) return { kind: 'alwaysOpen' };
-  const time = new Date(now + ISTANBUL_OFFSET_MS).toISOString().slice(11, 16);
+  const { time } = toIstanbulTime(now);
 
   for (let dayOffset = 0; dayOffset < SEARCH_DAY_COUNT; dayOffset++) {
-    const date = new Date(now + ISTANBUL_OFFSET_MS + dayOffset * DAY_MS).toISOString().slice(0, 10);
+    const { date } = toIstanbulTime(now + dayOffset * DAY_MS);
     const period = getPeriods(point, date, holidays).find(
       ({ closesAt }) => dayOffset > 0 || time < closesAt,
     );

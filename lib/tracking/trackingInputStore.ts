@@ -34,7 +34,7 @@ export function submitTrackingText(text = useTrackingInputStore.getState().text)
   );
 }
 
-export type ScanOutcome = 'added' | 'duplicate' | 'invalid' | 'limitReached';
+type ScanOutcome = 'added' | 'duplicate' | 'invalid' | 'limitReached';
 
 /** Appends the tracking number in a barcode's content to the field. */
 export function addScannedBarcode(content: string): ScanOutcome {

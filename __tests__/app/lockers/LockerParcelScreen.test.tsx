@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { renderScreen, testMember } from '@/__tests__/support';
+import { api, createTestQueryClient, renderScreen, testMember } from '@/__tests__/support';
 import { createReadyParcel, HOUR_MS, stubLockerParcels } from '@/__tests__/support/lockerParcels';
 import { LockerParcelScreen } from '@/app/lockers/LockerParcelScreen';
 import { PICKUP_STORAGE_KEY } from '@/lib/lockers/pickupStore';
@@ -30,6 +30,16 @@ describe('LockerParcelScreen', () => {
     await renderReadyParcel();
 
     expect(screen.getByText('1 day 4 h left')).toBeVisible();
+  });
+
+  it('does not call a parcel unknown while an older list is being refreshed', async () => {
+    const queryClient = createTestQueryClient();
+    queryClient.setQueryData(['lockerParcels', testMember.id], [], { updatedAt: 1 });
+    api.stall('GET /locker-parcels');
+
+    await renderScreen(LockerParcelScreen, { ...options, queryClient });
+
+    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
   it('keeps the code in secure storage and out of the query cache', async () => {

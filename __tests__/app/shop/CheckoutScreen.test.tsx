@@ -1,6 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { api, createProblem, renderScreen, testMember } from '@/__tests__/support';
+import {
+  api,
+  createProblem,
+  createTestQueryClient,
+  renderScreen,
+  setOffline,
+  testMember,
+} from '@/__tests__/support';
 import { stubPostalCodeApi, testAddress } from '@/__tests__/support/postalCodes';
 import { createBasket, createOrder, createPage } from '@/__tests__/support/shop';
 import { CheckoutScreen } from '@/app/shop/checkout/CheckoutScreen';
@@ -47,6 +54,19 @@ it('starts a first order with the member’s name', async () => {
   await renderScreen(CheckoutScreen, { member: testMember });
 
   expect(await screen.findByDisplayValue(testMember.name)).toBeOnTheScreen();
+});
+
+it('keeps the form open when the connection returns', async () => {
+  const queryClient = createTestQueryClient();
+  queryClient.setQueryData(['basket', testMember.id], createBasket());
+  api.stall('GET /shop-orders');
+  await renderScreen(CheckoutScreen, { member: testMember, queryClient, isOffline: true });
+  await screen.findByDisplayValue(testMember.name);
+
+  await setOffline(false);
+
+  await waitFor(() => expect(api.getRequests('GET /shop-orders')).toHaveLength(1));
+  expect(screen.getByDisplayValue(testMember.name)).toBeOnTheScreen();
 });
 
 it('fills in a saved recipient', async () => {

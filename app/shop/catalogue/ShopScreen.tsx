@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/form/SearchField';
 import { IconButton } from '@/components/IconButton';
-import { SearchIllustration } from '@/components/illustrations/SearchIllustration';
+import { NoMatchesState } from '@/components/NoMatchesState';
 import { Screen } from '@/components/Screen';
 import { useCategories, type ProductSort } from '@/lib/api/catalogue';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
@@ -37,6 +37,7 @@ export function ShopScreen() {
     setCategoryId(undefined);
     setSearchText(null);
   };
+  const showAllAction = { label: t('shop.showEverything'), onPress: clearFilters };
 
   return (
     <Screen
@@ -82,16 +83,16 @@ export function ShopScreen() {
           />
         }
         emptyState={
-          <EmptyState
-            illustration={query ? <SearchIllustration /> : <StampIllustration />}
-            title={query ? t('common.noMatchTitle') : t('shop.emptyTitle')}
-            message={query ? t('common.noMatchFor', { searchText: query }) : t('shop.emptyMessage')}
-            action={
-              query || category
-                ? { label: t('shop.showEverything'), onPress: clearFilters }
-                : undefined
-            }
-          />
+          query ? (
+            <NoMatchesState searchText={query} action={showAllAction} />
+          ) : (
+            <EmptyState
+              illustration={<StampIllustration />}
+              title={t('shop.emptyTitle')}
+              message={t('shop.emptyMessage')}
+              action={category && showAllAction}
+            />
+          )
         }
       />
     </Screen>

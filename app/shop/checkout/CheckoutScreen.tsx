@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { DetailSkeleton } from '@/components/Skeleton';
 import { useBasket } from '@/lib/api/basket';
 import { useShopOrders } from '@/lib/api/shopOrders';
+import { useHasSettled } from '@/lib/api/useHasSettled';
 
 import { StampIllustration } from '../StampIllustration';
 import { CheckoutForm } from './CheckoutForm';
@@ -16,9 +17,10 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>) {
   const basketQuery = useBasket();
   // The latest order only suggests an address, so the form also opens if it fails to load.
   const ordersQuery = useShopOrders();
+  const hasOrdersSettled = useHasSettled(ordersQuery);
   const basket = basketQuery.data;
 
-  if (basket?.canCheckOut && (ordersQuery.isFetched || ordersQuery.isPaused)) {
+  if (basket?.canCheckOut && hasOrdersSettled) {
     return (
       <CheckoutForm basket={basket} previousAddress={ordersQuery.data?.[0]?.address ?? undefined} />
     );

@@ -7,7 +7,7 @@ import { CardListSkeleton } from '@/components/Skeleton';
 import { useShopOrders } from '@/lib/api/shopOrders';
 
 import { BrowseShopState } from '../BrowseShopState';
-import { OrderCard } from './OrderCard';
+import { ShopOrderCard } from './ShopOrderCard';
 
 export function ShopOrdersScreen() {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function ShopOrdersScreen() {
       <List
         data={ordersQuery.data}
         keyExtractor={(order) => order.id}
-        renderItem={({ item }) => <OrderCard order={item} />}
+        renderItem={({ item }) => <ShopOrderCard order={item} />}
         onRefresh={ordersQuery.refetch}
         nextPageQuery={ordersQuery}
         fallback={

@@ -8,11 +8,11 @@ import { SearchIllustration } from '@/components/illustrations/SearchIllustratio
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { DetailSkeleton } from '@/components/Skeleton';
-import { showErrorToast, showToast } from '@/components/Toast';
+import { showToast } from '@/components/Toast';
+import { useShareText } from '@/components/useShareText';
 import { ApiError } from '@/lib/api/errors';
 import { useTelegram, type Telegram } from '@/lib/api/telegrams';
 import { useMember } from '@/lib/auth/authStore';
-import { useServices } from '@/lib/services/servicesContext';
 import {
   forgetTelegram,
   rememberTelegram,
@@ -32,7 +32,7 @@ function renderAction(telegram: Telegram) {
 
 export function TelegramDetailScreen({ route, navigation }: ScreenProps<'TelegramDetail'>) {
   const { t } = useTranslation();
-  const { shareSheet } = useServices();
+  const shareText = useShareText();
   const { telegramId } = route.params;
   const member = useMember();
   const remembered = useRememberedTelegram(telegramId);
@@ -43,7 +43,7 @@ export function TelegramDetailScreen({ route, navigation }: ScreenProps<'Telegra
   const isNotFound = !telegram && (isRefused || (!member && !remembered));
 
   const shareReference = (reference: string) =>
-    void shareSheet.shareText(t('payments.shareTelegram', { reference })).catch(showErrorToast);
+    shareText(t('payments.shareTelegram', { reference }));
 
   const removeFromPhone = (entry: RememberedTelegram) => {
     navigation.goBack();

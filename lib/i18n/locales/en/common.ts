@@ -30,6 +30,7 @@ export const common = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
+  notYet: 'Not yet',
 
   offline: 'You’re offline',
   serverUnreachable: 'Can’t reach Turna',

@@ -118,6 +118,5 @@ export const telegrams = {
     delivered: 'Handed to the recipient',
     cancelled: 'Cancelled by the sender',
     failed: 'Not delivered',
-    upcoming: 'Not yet',
   },
 };

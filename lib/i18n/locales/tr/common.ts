@@ -32,6 +32,7 @@ export const common: typeof english = {
   today: 'Bugün',
   tomorrow: 'Yarın',
   yesterday: 'Dün',
+  notYet: 'Bekleniyor',
 
   offline: 'Çevrimdışısınız',
   serverUnreachable: 'Turna’ya ulaşılamıyor',

@@ -119,6 +119,5 @@ export const telegrams: typeof english = {
     delivered: 'Alıcıya teslim edildi',
     cancelled: 'Gönderici iptal etti',
     failed: 'Teslim edilemedi',
-    upcoming: 'Bekleniyor',
   },
 };

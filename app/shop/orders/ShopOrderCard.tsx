@@ -12,7 +12,7 @@ import { sizes } from '@/theme';
 import { ProductThumbnail } from '../ProductThumbnail';
 import { toneByStatus } from './statusTones';
 
-export function OrderCard({ order }: { order: ShopOrder }) {
+export function ShopOrderCard({ order }: { order: ShopOrder }) {
   const { t } = useTranslation();
   const { formatMoney, formatDateTime } = useFormat();
   const navigation = useNavigation();
