@@ -1,3 +1,4 @@
+import { pushGateway } from '@/lib/device/pushGateway';
 import type { AppServices } from '@/lib/services/AppServices';
 
 import { createFakePush } from '../fakePush';
@@ -25,7 +26,7 @@ export function createBrowserServices(): AppServices {
       return Promise.resolve();
     },
     paymentBrowser: fakePaymentBrowser,
-    pushGateway: createFakePush(),
+    pushGateway: localStorage.getItem('preview.push') === 'off' ? pushGateway : createFakePush(),
     reminderScheduler: fakeReminderScheduler,
     screenBrightness: fakeScreenBrightness,
     secureStorage: fakeSecureStorage,

@@ -6,7 +6,7 @@ import { generatePoints } from '../servicePoints/generatePoints.ts';
 import { MODA_LOCKER_ID, samplePoints } from '../servicePoints/samplePoints.ts';
 import type { DevFeature } from './devFeature.ts';
 
-const GENERATED_POINT_COUNT = 5000;
+const GENERATED_POINT_COUNT = Number(process.env.SERVICE_POINT_COUNT ?? 5000);
 
 export const servicePointsFeature: DevFeature = {
   async seed({ database }) {
