@@ -20,9 +20,6 @@ type Props = { services: AppServices; apiUrl: string };
 
 export function App({ services, apiUrl }: Props) {
   const [queryClient] = useState(createQueryClient);
-  const isReady = useStartup(services);
-  if (!isReady) return null;
-
   return (
     <AppProviders services={services} apiUrl={apiUrl} queryClient={queryClient}>
       <ErrorBoundary>
@@ -33,8 +30,12 @@ export function App({ services, apiUrl }: Props) {
 }
 
 function Navigation() {
+  const theme = useNavigationTheme();
+  const isReady = useStartup();
+  if (!isReady) return null;
+
   return (
-    <NavigationContainer linking={linking} theme={useNavigationTheme()} onReady={SplashScreen.hide}>
+    <NavigationContainer linking={linking} theme={theme} onReady={SplashScreen.hide}>
       <Overlays>
         <SheetUnderlay>
           <RootStack />

@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
@@ -5,12 +6,15 @@ import { restoreSession } from '@/lib/auth/session';
 import { useDraftStore } from '@/lib/drafts/draftStore';
 import { restorePickups } from '@/lib/lockers/pickupStore';
 import { restoreAttempt } from '@/lib/payments/attemptStore';
-import type { AppServices } from '@/lib/services/AppServices';
+import { useServices } from '@/lib/services/servicesContext';
 import { useSettingsStore } from '@/lib/settings/settingsStore';
 import { fontAssets } from '@/theme/fontAssets';
 
 /** Loads what the first screen depends on, behind the splash screen. Returns whether it is done. */
-export function useStartup(services: AppServices): boolean {
+export function useStartup(): boolean {
+  const services = useServices();
+  // Without the persisted query cache, the first frame would be a skeleton.
+  const isRestoringCache = useIsRestoring();
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
     // A step that fails leaves its default (system font, phone's language, signed out) in place.
@@ -23,5 +27,5 @@ export function useStartup(services: AppServices): boolean {
       ),
     ]).then(() => setIsReady(true));
   }, [services]);
-  return isReady;
+  return isReady && !isRestoringCache;
 }

@@ -1,23 +1,20 @@
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
 import { FeeEstimateCard } from '@/components/parcel/FeeEstimateCard';
-import type { QueryState } from '@/components/QueryView';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
-import type { FeeEstimate, FeeQuery } from '@/lib/api/fees';
 import { radius } from '@/theme';
+
+import type { FeeFormValues } from './feeForm';
+import { useLiveEstimate } from './useLiveEstimate';
 
 const CARD_HEIGHT = 170;
 
-type Props = {
-  /** `null` while the form is incomplete or invalid. */
-  feeQuery: FeeQuery | null;
-  estimateQuery: QueryState<FeeEstimate>;
-};
-
-export function EstimateResult({ feeQuery, estimateQuery }: Props) {
+export function EstimateResult({ control }: { control: Control<FeeFormValues> }) {
   const { t } = useTranslation();
+  const { feeQuery, estimateQuery } = useLiveEstimate(control);
   const { data: estimate, error, isPaused } = estimateQuery;
 
   if (!feeQuery) return <Notice icon="calculator" message={t('fees.prompt')} />;

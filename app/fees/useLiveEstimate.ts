@@ -9,9 +9,14 @@ import { createFeeSchema, toFeeQuery, type FeeFormValues } from './feeForm';
 /** The estimate for the form's current values. It is never one for earlier values. */
 export function useLiveEstimate(control: Control<FeeFormValues>) {
   const { t } = useTranslation();
-  const values = useWatch({ control });
-  const validValues = createFeeSchema(t).safeParse(values).data;
-  const feeQuery = validValues ? toFeeQuery(validValues) : null;
+  const schema = createFeeSchema(t);
+  const feeQuery = useWatch({
+    control,
+    compute: (values: FeeFormValues) => {
+      const validValues = schema.safeParse(values).data;
+      return validValues ? toFeeQuery(validValues) : null;
+    },
+  });
   const serializedQuery = JSON.stringify(feeQuery);
   const isSettled = useDebouncedValue(serializedQuery) === serializedQuery;
   return { feeQuery, estimateQuery: useFeeEstimate(isSettled ? feeQuery : null) };

@@ -28,23 +28,19 @@ export function ParcelFields<Values extends FieldValues, Output>(
   group: FormControlProps<Values, Output>,
 ) {
   const { t } = useTranslation();
-  const type = useGroupField(group, 'type');
-  const length = useGroupField(group, 'lengthCm');
-  const width = useGroupField(group, 'widthCm');
-  const height = useGroupField(group, 'heightCm');
-  const selectedType: ParcelType = type.value;
+  const { value: type, setValue: setType } = useGroupField(group, 'type');
+  const { value: lengthCm, setValue: setLength } = useGroupField(group, 'lengthCm');
+  const { value: widthCm, setValue: setWidth } = useGroupField(group, 'widthCm');
+  const { value: heightCm, setValue: setHeight } = useGroupField(group, 'heightCm');
+  const selectedType: ParcelType = type;
   const typeWidth = estimateSelectWidth([t(`fees.types.${selectedType}`), t('common.choose')]);
   const presets = SIZE_PRESETS[selectedType];
-  const activePreset = findSizePreset(selectedType, {
-    lengthCm: length.value,
-    widthCm: width.value,
-    heightCm: height.value,
-  });
+  const activePreset = findSizePreset(selectedType, { lengthCm, widthCm, heightCm });
 
-  const setDimensions = ({ lengthCm, widthCm, heightCm }: DimensionValues = EMPTY_PARCEL) => {
-    length.setValue(lengthCm);
-    width.setValue(widthCm);
-    height.setValue(heightCm);
+  const setDimensions = (dimensions: DimensionValues = EMPTY_PARCEL) => {
+    setLength(dimensions.lengthCm);
+    setWidth(dimensions.widthCm);
+    setHeight(dimensions.heightCm);
   };
 
   return (
@@ -64,7 +60,7 @@ export function ParcelFields<Values extends FieldValues, Output>(
               if (activePreset && chosenType !== selectedType) {
                 setDimensions(SIZE_PRESETS[chosenType][presets.indexOf(activePreset)]);
               }
-              type.setValue(chosenType);
+              setType(chosenType);
             }}
           />
         </FieldCell>

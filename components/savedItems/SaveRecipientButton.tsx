@@ -38,7 +38,7 @@ export function SaveRecipientButton<Values extends FieldValues, Output>({
   const saveRecipient = async () => {
     if (!(await form.trigger(name, { shouldFocus: true }))) return;
     saveMutation.mutate(
-      { address },
+      { address: toAddress(form.getValues(name)) },
       {
         onSuccess: () => showToast({ message: t('savedItems.recipients.saved') }),
         onError: showErrorToast,

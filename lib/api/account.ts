@@ -8,6 +8,8 @@ import { readBody } from './client';
 import { passwordMutationOptions } from './queryClient';
 import type { Schemas } from './types';
 
+const PROFILE_STALE_TIME_MS = 60 * 60_000;
+
 /** Keeps the stored profile current, and so finds out at launch that a token was revoked. */
 export function useProfileRefresh(): void {
   const api = useApi();
@@ -20,6 +22,7 @@ export function useProfileRefresh(): void {
       return user;
     },
     enabled: accountId !== null,
+    staleTime: PROFILE_STALE_TIME_MS,
   });
 }
 

@@ -1,12 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 
+import { createCachePersister } from './cachePersister';
 import { NetworkError } from './errors';
 
 const STALE_TIME_MS = 15_000;
-const PERSIST_THROTTLE_MS = 250;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -30,11 +28,7 @@ export const offlineQueryOptions = { meta: { isPersisted: true }, gcTime: Infini
 export const passwordMutationOptions = { gcTime: 0 };
 
 export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: 'queryCache',
-    throttleTime: PERSIST_THROTTLE_MS,
-  }),
+  persister: createCachePersister(),
   // Change it when the shape of a persisted response changes.
   buster: '1',
   maxAge: Infinity,

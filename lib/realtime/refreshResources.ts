@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 
 import type { PushMessage } from '@/lib/services/AppServices';
 
@@ -12,8 +12,12 @@ const resourcesByEventType: Record<LiveEventType, string[]> = {
 };
 
 /** Refetches what is on screen and marks the rest stale. */
-export function refreshResources(queryClient: QueryClient, eventTypes: LiveEventType[]): void {
+export function refreshResources(
+  queryClient: QueryClient,
+  eventTypes: LiveEventType[],
+  predicate?: QueryFilters['predicate'],
+): void {
   for (const resource of eventTypes.flatMap((eventType) => resourcesByEventType[eventType])) {
-    void queryClient.invalidateQueries({ queryKey: [resource] });
+    void queryClient.invalidateQueries({ queryKey: [resource], predicate });
   }
 }

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type Query } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { io } from 'socket.io-client';
 
@@ -15,6 +15,13 @@ export const SOCKET_EVENT_TYPES: LiveEventType[] = ['shipment:update', 'locker:u
 /** A burst of events, such as a sorted batch of the member's parcels, causes one refetch. */
 const REFRESH_DELAY_MS = 100;
 
+/** Well inside the 10 seconds of updates that the server replays to a socket that joins. */
+const REPLAY_COVERAGE_MS = 3000;
+
+function mayHaveMissedUpdates({ state }: Query): boolean {
+  return state.fetchStatus !== 'fetching' && Date.now() - state.dataUpdatedAt > REPLAY_COVERAGE_MS;
+}
+
 /** Keeps a socket open while the app is in the foreground. Returns whether it is connected. */
 export function useSocketUpdates(): boolean {
   const apiUrl = useApiUrl();
@@ -29,6 +36,7 @@ export function useSocketUpdates(): boolean {
   useEffect(() => {
     if (!isNeeded) return;
     const socket = io(apiUrl, { transports: ['websocket'], auth: token ? { token } : {} });
+    let hasConnected = false;
     const refreshTimers = new Map<LiveEventType, ReturnType<typeof setTimeout>>();
 
     const scheduleRefresh = (eventType: LiveEventType) => {
@@ -40,6 +48,8 @@ export function useSocketUpdates(): boolean {
       refreshTimers.set(eventType, setTimeout(refresh, REFRESH_DELAY_MS));
     };
     const refreshAll = () => SOCKET_EVENT_TYPES.forEach(scheduleRefresh);
+    const refreshOutdated = () =>
+      refreshResources(queryClient, SOCKET_EVENT_TYPES, mayHaveMissedUpdates);
     const subscribe = (onAcknowledged: () => void = () => undefined) => {
       if (socket.connected) {
         socket.emit('shipment:subscribe', getFollowedTrackingNumbers(), onAcknowledged);
@@ -51,8 +61,9 @@ export function useSocketUpdates(): boolean {
     }
     socket.on('connect', () => {
       setIsConnected(true);
-      // Events that were sent before the subscription took effect are not replayed.
-      subscribe(refreshAll);
+      // A reconnect can mean that the server itself missed updates, and so cannot replay them.
+      subscribe(hasConnected ? refreshAll : refreshOutdated);
+      hasConnected = true;
     });
     const handleConnectionLoss = () => {
       setIsConnected(false);

@@ -11,14 +11,21 @@ import { createAddressSchema, toAddress, toAddressValues } from '@/lib/address/a
 
 import type { CheckoutFormState } from './useCheckoutForm';
 
+type Props = { form: CheckoutFormState };
+
+/** Watches the address apart from the fields, which would otherwise all re-render on a keystroke. */
+function DeliveryAddressSummary({ form }: Props) {
+  const address = useWatch({ control: form.control, name: 'address' });
+  return <AddressSummary address={toAddress(address)} />;
+}
+
 /** A complete address shows as a summary until the buyer changes it or the server refuses it. */
-export function DeliveryAddressSection({ form }: { form: CheckoutFormState }) {
+export function DeliveryAddressSection({ form }: Props) {
   const { control } = form;
   const { t } = useTranslation();
-  const address = useWatch({ control, name: 'address' });
   const { errors } = useFormState({ control, name: 'address' });
   const [isEditing, setIsEditing] = useState(
-    () => !createAddressSchema(t).safeParse(address).success,
+    () => !createAddressSchema(t).safeParse(form.getValues('address')).success,
   );
   if (errors.address && !isEditing) setIsEditing(true);
 
@@ -44,7 +51,7 @@ export function DeliveryAddressSection({ form }: { form: CheckoutFormState }) {
           {isEditing ? (
             <AddressFields control={control} name="address" scope="domestic" />
           ) : (
-            <AddressSummary address={toAddress(address)} />
+            <DeliveryAddressSummary form={form} />
           )}
         </Card>
       </Section>

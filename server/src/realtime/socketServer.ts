@@ -7,6 +7,7 @@ import { findMemberByToken } from '../modules/auth/authTokens.ts';
 import { hashToken } from '../values/secrets.ts';
 import { startListener } from './listener.ts';
 import type { RealtimeMessage } from './publish.ts';
+import { createRecentUpdates, type RecentUpdates } from './recentUpdates.ts';
 
 const MAX_SUBSCRIPTION_COUNT = 150;
 const MAX_MESSAGE_BYTES = 16 * 1024;
@@ -29,27 +30,43 @@ async function authenticateSocket(dependencies: Dependencies, socket: Socket): P
   return true;
 }
 
+/** Repeats what the socket missed between its client's last request and joining `rooms`. */
+function replayUpdates(socket: Socket, rooms: Iterable<string>, recentUpdates: RecentUpdates) {
+  for (const room of rooms) {
+    const message = recentUpdates.findUpdate(room);
+    if (message) socket.emit(message.type, message.update);
+  }
+}
+
 /** Replaces the socket's subscriptions. An invalid list leaves them unchanged. */
-function replaceSubscriptions(socket: Socket, trackingNumbers: unknown) {
+function replaceSubscriptions(
+  socket: Socket,
+  trackingNumbers: unknown,
+  recentUpdates: RecentUpdates,
+) {
   const result = SubscriptionSchema.safeParse(trackingNumbers);
   if (!result.success) return { ok: false, maxCount: MAX_SUBSCRIPTION_COUNT };
   const rooms = new Set(result.data.map(getShipmentRoom));
   for (const room of socket.rooms) {
     if (room.startsWith(SHIPMENT_ROOM_PREFIX) && !rooms.has(room)) void socket.leave(room);
   }
-  void socket.join([...rooms]);
+  const addedRooms = [...rooms].filter((room) => !socket.rooms.has(room));
+  void socket.join(addedRooms);
+  replayUpdates(socket, addedRooms, recentUpdates);
   return { ok: true };
 }
 
-function deliverMessage(io: Server, message: RealtimeMessage): void {
+function deliverMessage(io: Server, message: RealtimeMessage, recentUpdates: RecentUpdates): void {
   switch (message.type) {
     case 'shipment:update': {
-      // Most shipments have no subscriber, and `emit` encodes its packet regardless.
       const room = getShipmentRoom(message.update.trackingNo);
+      recentUpdates.saveUpdate(room, message);
+      // Most shipments have no subscriber, and `emit` encodes its packet regardless.
       if (io.sockets.adapter.rooms.has(room)) io.to(room).emit(message.type, message.update);
       break;
     }
     case 'locker:update':
+      recentUpdates.saveUpdate(getMemberRoom(message.userId), message);
       io.to(getMemberRoom(message.userId)).emit(message.type, message.update);
       break;
     case 'disconnectMember':
@@ -74,6 +91,8 @@ export async function startRealtime(
     serveClient: false,
   });
 
+  const recentUpdates = createRecentUpdates();
+
   io.use((socket, next) => {
     authenticateSocket(dependencies, socket).then(
       (isAllowed) => next(isAllowed ? undefined : new Error('unauthenticated')),
@@ -86,14 +105,15 @@ export async function startRealtime(
   });
 
   io.on('connection', (socket) => {
+    replayUpdates(socket, socket.rooms, recentUpdates);
     socket.on('shipment:subscribe', (trackingNumbers: unknown, acknowledge: unknown) => {
-      const result = replaceSubscriptions(socket, trackingNumbers);
+      const result = replaceSubscriptions(socket, trackingNumbers, recentUpdates);
       if (typeof acknowledge === 'function') acknowledge(result);
     });
   });
 
   const listener = await startListener(dependencies, {
-    onMessage: (message) => deliverMessage(io, message),
+    onMessage: (message) => deliverMessage(io, message, recentUpdates),
     // Updates and revocations were missed. A client whose transport closes reconnects by itself,
     // which authenticates it again and makes it refetch.
     onReconnect: () => io.sockets.sockets.forEach((socket) => socket.conn.close()),
@@ -101,6 +121,7 @@ export async function startRealtime(
 
   return {
     async stop() {
+      recentUpdates.stop();
       await listener.stop();
       await io.close();
     },

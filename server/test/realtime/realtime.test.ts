@@ -136,6 +136,45 @@ describe('member sockets', () => {
   });
 });
 
+describe('an update from just before a socket joins', () => {
+  async function createDeliveredShipment() {
+    const trackingNo = generateTrackingNo();
+    const { listUpdatedNumbers } = await connectSubscriber([trackingNo]);
+    await createShipment(server, { trackingNo });
+    await expect.poll(listUpdatedNumbers, POLL_OPTIONS).toEqual([trackingNo]);
+    return trackingNo;
+  }
+
+  it('is replayed to a new subscriber', async () => {
+    const trackingNo = await createDeliveredShipment();
+
+    const { listUpdatedNumbers } = await connectSubscriber([trackingNo]);
+
+    expect(listUpdatedNumbers()).toEqual([trackingNo]);
+  });
+
+  it('is not replayed again when the subscription list grows', async () => {
+    const trackingNo = await createDeliveredShipment();
+    const { socket, listUpdatedNumbers } = await connectSubscriber([trackingNo]);
+
+    await socket.emitWithAck('shipment:subscribe', [trackingNo, generateTrackingNo()]);
+
+    expect(listUpdatedNumbers()).toEqual([trackingNo]);
+  });
+
+  it("is replayed to the locker parcel's owner only", async () => {
+    const [owner, other] = [await createMember(server), await createMember(server)];
+    const update = { trackingNo: generateTrackingNo(), status: 'ready' };
+    await publishRealtime(server.database, [{ type: 'locker:update', userId: owner.id, update }]);
+    await createDeliveredShipment();
+
+    const ownerClient = await connectSubscriber([], owner.token);
+    const otherClient = await connectSubscriber([], other.token);
+
+    expect([ownerClient.events, otherClient.events]).toEqual([[['locker:update', update]], []]);
+  });
+});
+
 describe('after the listener loses its connection', () => {
   it('makes clients reconnect, and delivers updates again', async () => {
     const trackingNo = generateTrackingNo();
