@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
+import { ListCell } from './ListCell';
 import { NextPageFooter, type NextPageQuery } from './NextPageFooter';
 import { ScreenScrollView, useContentPadding } from './ScreenScrollView';
 import { useRefreshControl } from './useRefreshControl';
@@ -47,6 +48,7 @@ export function List<Item>({
   return (
     <FlashList
       data={data}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={header && styles.header}
       ListFooterComponent={nextPageQuery && <NextPageFooter query={nextPageQuery} />}

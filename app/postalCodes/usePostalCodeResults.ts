@@ -33,6 +33,13 @@ function listRegionCodes(codes: ProvinceCodes, region: Region): PostalCode[] {
     );
 }
 
+/** A hook of its own keeps the items, and so their rows, unchanged while the user types. */
+function useRegionCodes(region: Region) {
+  const provinceQuery = useProvinceCodes(region.province);
+  const regionCodes = provinceQuery.data && listRegionCodes(provinceQuery.data, region);
+  return { provinceQuery, regionCodes };
+}
+
 /**
  * A chosen province is filtered on the phone, so that it works offline; without one the server
  * searches the whole country. `null` while there is neither a province nor enough text.
@@ -40,11 +47,10 @@ function listRegionCodes(codes: ProvinceCodes, region: Region): PostalCode[] {
 export function usePostalCodeResults(region: Region, searchText: string): PostalCodeResults | null {
   const trimmedText = searchText.trim();
   const debouncedText = useDebouncedValue(trimmedText);
-  const provinceQuery = useProvinceCodes(region.province);
+  const { provinceQuery, regionCodes } = useRegionCodes(region);
   const searchQuery = usePostalCodeSearch(
     !region.province && isSearchable(debouncedText) ? debouncedText : null,
   );
-  const regionCodes = provinceQuery.data && listRegionCodes(provinceQuery.data, region);
 
   if (region.province) {
     const getText = (item: PostalCode) => `${item.neighbourhood} ${item.district} ${item.code}`;

@@ -22,7 +22,6 @@ export function NearbyList() {
   const filter = useTypeFilter();
   const origin = useSearchOrigin();
   const plan = useRoutePlan();
-  const [searchText, setSearchText] = useState('');
   const [selectedPoint, setSelectedPoint] = useState<ServicePoint>();
 
   const closePoint = () => {
@@ -36,7 +35,7 @@ export function NearbyList() {
       isScrollable={false}
       toolbar={
         <>
-          <PointSearchField value={searchText} onChangeText={setSearchText} />
+          <PointSearchField />
           <TypeChips filter={filter} />
         </>
       }
@@ -44,7 +43,6 @@ export function NearbyList() {
       <PointList
         origin={origin.position}
         types={filter.types}
-        searchText={searchText}
         header={<OriginRow origin={origin} onLocate={() => void origin.locate()} />}
         onSelect={setSelectedPoint}
       />

@@ -39,7 +39,6 @@ export function NearbyMap() {
   const isFocused = useIsFocused();
   const filter = useTypeFilter();
   const origin = useSearchOrigin();
-  const [searchText, setSearchText] = useState('');
   const [selectedPoint, setSelectedPoint] = useState<ServicePoint>();
   const [pointPanelHeight, setPointPanelHeight] = useState(0);
   const camera = useNearbyCamera(origin, !selectedPoint);
@@ -113,7 +112,6 @@ export function NearbyMap() {
           collapsedHeight={listHeight}
           origin={isOriginVisible ? origin.position : getCentre(camera.bounds)}
           types={filter.types}
-          searchText={searchText}
           header={
             <OriginRow
               origin={origin}
@@ -121,7 +119,6 @@ export function NearbyMap() {
               onLocate={() => void showUserPosition()}
             />
           }
-          onSearchTextChange={setSearchText}
           onSelect={(point) => selectPoint(point, STREET_SPAN)}
         />
       )}

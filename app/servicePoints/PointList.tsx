@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { EmptyState } from '@/components/EmptyState';
 import { SearchIllustration } from '@/components/illustrations/SearchIllustration';
+import { ListCell } from '@/components/ListCell';
 import { Separator } from '@/components/Separator';
 import {
   useNearestPoints,
@@ -18,30 +19,23 @@ import { space, useColors, useGutter } from '@/theme';
 
 import { PointListFallback } from './PointListFallback';
 import { PointRow } from './PointRow';
+import { usePointSearchStore } from './pointSearchStore';
 
 type Props = Pick<FlashListProps<unknown>, 'renderScrollComponent'> & {
   origin: Coordinates;
   types: ServicePointType[];
-  searchText: string;
   header: ReactElement;
   isOnSurface?: boolean;
   onSelect: (point: ServicePoint) => void;
 };
 
 /** The points nearest to `origin`, nearest first. */
-export function PointList({
-  origin,
-  types,
-  searchText,
-  header,
-  isOnSurface,
-  onSelect,
-  ...listProps
-}: Props) {
+export function PointList({ origin, types, header, isOnSurface, onSelect, ...listProps }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const gutter = useGutter();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const { searchText } = usePointSearchStore();
   const query = useNearestPoints(origin, types, useDebouncedValue(searchText));
   // Offline, the previous results would pass for the answer to the new search.
   const items = query.isPaused && query.isPlaceholderData ? undefined : query.data;
@@ -54,6 +48,7 @@ export function PointList({
     <FlashList
       ref={listRef}
       data={items}
+      CellRendererComponent={ListCell}
       keyExtractor={({ point }) => point.id}
       renderItem={({ item }) => <PointRow {...item} onPress={() => onSelect(item.point)} />}
       ItemSeparatorComponent={RowSeparator}

@@ -17,11 +17,10 @@ import { PointSearchField } from './PointSearchField';
 
 type Props = ComponentProps<typeof PointList> & {
   collapsedHeight: number;
-  onSearchTextChange: (searchText: string) => void;
 };
 
 /** The search field and the list, in a sheet that slides up over the map. */
-export function PointListSheet({ collapsedHeight, onSearchTextChange, ...listProps }: Props) {
+export function PointListSheet({ collapsedHeight, ...listProps }: Props) {
   const { t } = useTranslation();
   const gutter = useGutter();
   const insets = useSafeAreaInsets();
@@ -56,12 +55,7 @@ export function PointListSheet({ collapsedHeight, onSearchTextChange, ...listPro
     >
       <Row gap="sm" style={[styles.toolbar, { paddingHorizontal: gutter }]}>
         <Column fill>
-          <PointSearchField
-            isOnSurface
-            value={listProps.searchText}
-            onChangeText={onSearchTextChange}
-            onFocus={expand}
-          />
+          <PointSearchField isOnSurface onFocus={expand} />
         </Column>
         <IconButton
           variant="secondary"

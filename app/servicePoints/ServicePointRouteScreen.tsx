@@ -9,7 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { DetailSkeleton } from '@/components/Skeleton';
-import { useServicePoint, type ServicePoint } from '@/lib/api/servicePoints';
+import { useHolidays, useServicePoint, type ServicePoint } from '@/lib/api/servicePoints';
 import { createBounds, createRouteBounds, STREET_SPAN } from '@/lib/servicePoints/bounds';
 import { useServices } from '@/lib/services/servicesContext';
 
@@ -23,6 +23,8 @@ import { useRoutePlan } from './useRoutePlan';
 export function ServicePointRouteScreen({ route }: ScreenProps<'ServicePointRoute'>) {
   const { t } = useTranslation();
   const query = useServicePoint(route.params.servicePointId);
+  // Loads with the point, whose opening hours depend on them, rather than after.
+  useHolidays();
   if (query.data) return <PointRoute key={query.data.id} point={query.data} />;
   return (
     <Screen title={t('servicePoints.route')}>

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { filterBySearch } from '@/lib/format/search';
 import { space, useGutter } from '@/theme';
 
+import { ListCell } from '../ListCell';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { OptionRow, type Option } from './OptionRow';
@@ -104,6 +105,7 @@ function SearchableOptions<Value extends string>({
       </View>
       <FlashList
         data={matches}
+        CellRendererComponent={ListCell}
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => renderOption(item)}
         renderScrollComponent={SheetScrollView}

@@ -14,11 +14,14 @@ export type Product = Schemas['Product'];
 export type ProductSort = 'newest' | 'price_asc' | 'price_desc';
 export type ProductFilter = { categoryId?: string; query?: string; sort?: ProductSort };
 
+const CATEGORIES_STALE_TIME_MS = 10 * 60_000;
+
 export function useCategories() {
   const api = useApi();
   return useQuery({
     queryKey: ['categories'],
     queryFn: async () => (await readBody(api.GET('/categories'))).items,
+    staleTime: CATEGORIES_STALE_TIME_MS,
   });
 }
 

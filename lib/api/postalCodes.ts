@@ -43,11 +43,12 @@ export function useProvinces() {
   });
 }
 
-export function useCountries() {
+export function useCountries({ isEnabled = true } = {}) {
   const api = useApi();
   return useQuery({
     queryKey: ['countries'],
     queryFn: async () => (await readBody(api.GET('/countries'))).items,
+    enabled: isEnabled,
     staleTime: STALE_TIME_MS,
     ...offlineQueryOptions,
   });

@@ -11,6 +11,7 @@ import type { Schemas } from './types';
 
 /** Points and holidays change only when the operator imports them. */
 const STALE_TIME_MS = 10 * 60_000;
+const HOLIDAYS_STALE_TIME_MS = 24 * 3_600_000;
 
 export type ServicePoint = Schemas['ServicePoint'];
 export type ServicePointType = Schemas['ServicePointType'];
@@ -71,7 +72,7 @@ export function useHolidays() {
   return useQuery({
     queryKey: ['holidays'],
     queryFn: async () => (await readBody(api.GET('/holidays'))).dates,
-    staleTime: STALE_TIME_MS,
+    staleTime: HOLIDAYS_STALE_TIME_MS,
     ...offlineQueryOptions,
   });
 }
