@@ -31,13 +31,13 @@ export function SaveRecipientButton<Values extends FieldValues, Output>({
   const { t } = useTranslation();
   const member = useMember();
   const { data: recipients = [] } = useSavedRecipients();
-  const saveMutation = useSaveRecipient();
+  const { mutate: saveAddress, isPending } = useSaveRecipient();
   const address = toAddress(useWatch({ control: form.control, name }));
   if (!member) return null;
 
   const saveRecipient = async () => {
     if (!(await form.trigger(name, { shouldFocus: true }))) return;
-    saveMutation.mutate(
+    saveAddress(
       { address: toAddress(form.getValues(name)) },
       {
         onSuccess: () => showToast({ message: t('savedItems.recipients.saved') }),
@@ -51,7 +51,7 @@ export function SaveRecipientButton<Values extends FieldValues, Output>({
       label={t('savedItems.recipients.saveForLater')}
       savedLabel={t('savedItems.recipients.alreadySaved')}
       isSaved={recipients.some((recipient) => isSameAddress(recipient.address, address))}
-      isLoading={saveMutation.isPending}
+      isLoading={isPending}
       onPress={() => void saveRecipient()}
     />
   );

@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 /** Scripted push messages would add requests and renders to a measurement. */
 export const PUSH_OFF = { 'preview.push': 'off' };
 
-const IDLE_TIMEOUT_MS = 1000;
+/** Shorter than the pickup screen's clock tick. */
+const IDLE_TIMEOUT_MS = 700;
 
 /** The fields of a React fiber that React DevTools also reads. */
 type Fiber = {

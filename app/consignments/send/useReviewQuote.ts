@@ -8,7 +8,8 @@ import { toQuoteQuery, type StepProps } from './consignmentForm';
 export function useReviewQuote(form: StepProps['form'], isReview: boolean) {
   const { control } = form;
   const [kind, chosenDate] = useWatch({ control, name: ['kind', 'pickupDate'] });
-  const quoteInput = useWatch({ control, compute: toQuoteQuery });
+  // Only other steps change these values; watching them would re-render the flow on each keystroke.
+  const quoteInput = isReview ? toQuoteQuery(form.getValues()) : null;
   const optionsQuery = usePickupOptions();
   const isOrder = kind === 'order';
   const dates = optionsQuery.data?.dates ?? [];
@@ -16,7 +17,7 @@ export function useReviewQuote(form: StepProps['form'], isReview: boolean) {
   const pickupDate = isOrder ? (dates.find((date) => date === chosenDate) ?? dates[0]) : undefined;
   const isAwaitingOptions = isOrder && !pickupDate;
   const quoteQuery = useConsignmentQuote(
-    isReview && !isAwaitingOptions ? { ...quoteInput, pickupDate } : null,
+    quoteInput && !isAwaitingOptions ? { ...quoteInput, pickupDate } : null,
   );
   const { error, isPaused } = isAwaitingOptions ? optionsQuery : quoteQuery;
 
