@@ -3,7 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { computeDestinationPoint } from 'geolib';
 import { z } from 'zod';
-import { CsvNumberSchema, readCsvFile } from '../../src/cli/csv.ts';
+import { readCsvFile } from '../../src/cli/csv.ts';
+import { CsvNumberSchema } from '../../src/cli/csvNumbers.ts';
 import { ALWAYS_OPEN } from '../../src/modules/servicePoints/openingHours.ts';
 import type {
   ServicePointInput,

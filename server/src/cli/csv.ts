@@ -4,20 +4,9 @@ import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 import { foldForSearch } from '../i18n/turkishText.ts';
 import { describeIssues, validationMessages } from '../i18n/validationMessages.ts';
-import { MoneyInputSchema } from '../values/money.ts';
 import { findUnstorableText } from '../values/text.ts';
 
 const MAX_REPORTED_ISSUE_COUNT = 50;
-
-const DecimalTextSchema = z.string().transform((text) => text.replace(',', '.'));
-
-/** A number with a decimal point or comma, and no thousands separator. */
-export const CsvNumberSchema = DecimalTextSchema.pipe(
-  z.string().regex(/^-?\d+(\.\d+)?$/),
-).transform(Number);
-
-/** An amount of lira with a decimal point or comma, parsed to kuruş. */
-export const CsvMoneySchema = DecimalTextSchema.pipe(MoneyInputSchema);
 
 export interface CsvIssue {
   /** As a spreadsheet shows it: the header is row 1. */
@@ -45,6 +34,9 @@ interface CsvOptions<Schema extends z.ZodObject> {
 /** Makes `Postal Code`, `POSTAL_CODE` and `postalCode` equal. */
 const normalizeHeader = (header: string) => foldForSearch(header).replace(/[ _-]/g, '');
 
+/** Copied text brings no-break spaces and decomposed letters, which look equal but do not match. */
+const normalizeCell = (cell: string) => cell.normalize().replaceAll('\u00A0', ' ').trim();
+
 /** Returns the non-empty rows. Turkish Excel writes `;`, and UTF-8 with a BOM or Windows-1254. */
 function splitRecords(content: Buffer) {
   const text = new TextDecoder(isUtf8(content) ? 'utf-8' : 'windows-1254').decode(content);
@@ -57,21 +49,27 @@ function splitRecords(content: Buffer) {
     relax_quotes: true,
   });
   return records
-    .map((cells, index) => ({ cells: cells.map((cell) => cell.trim()), rowNumber: index + 1 }))
+    .map((cells, index) => ({ cells: cells.map(normalizeCell), rowNumber: index + 1 }))
     .filter(({ cells }) => cells.some(Boolean));
 }
 
 function findColumnIndexes(rowSchema: z.ZodObject, headerCells: string[], rowNumber: number) {
   const headers = headerCells.map(normalizeHeader);
-  const columns = Object.entries(rowSchema.shape).map(([column, schema]) => ({
-    column,
-    index: headers.indexOf(normalizeHeader(column)),
-    isRequired: !z.safeParse(schema, undefined).success,
-  }));
-  const message = `The header has no such column. It must be the first row, which reads: ${headerCells.join(', ')}`;
-  const issues = columns
-    .filter(({ index, isRequired }) => index === -1 && isRequired)
-    .map(({ column }) => ({ rowNumber, column, message }));
+  const knownHeaders = Object.keys(rowSchema.shape).map(normalizeHeader);
+  // An unknown header may be a misspelled optional column, whose values would be lost.
+  const hasUnknownHeader = headers.some((header) => header && !knownHeaders.includes(header));
+  const missingMessage = `The header has no such column. It must be the first row, which reads: ${headerCells.join(', ')}`;
+  const issues: CsvIssue[] = [];
+
+  const columns = Object.entries(rowSchema.shape).map(([column, schema]) => {
+    const index = headers.indexOf(normalizeHeader(column));
+    const isRequired = hasUnknownHeader || !z.safeParse(schema, undefined).success;
+    if (index === -1 && isRequired) issues.push({ rowNumber, column, message: missingMessage });
+    if (index !== headers.lastIndexOf(normalizeHeader(column))) {
+      issues.push({ rowNumber, column, message: 'The header has this column twice.' });
+    }
+    return { column, index };
+  });
   if (issues.length > 0) throw new CsvImportError(issues);
   return columns;
 }

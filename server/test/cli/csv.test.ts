@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
-import { CsvMoneySchema, CsvNumberSchema, parseCsv } from '../../src/cli/csv.ts';
+import { parseCsv } from '../../src/cli/csv.ts';
+import { CsvDegreesSchema, CsvMoneySchema, CsvNumberSchema } from '../../src/cli/csvNumbers.ts';
 
 const RowSchema = z.object({
   city: z.string(),
@@ -33,6 +34,20 @@ describe('parseCsv', () => {
     expect(parseText(text)).toEqual([{ ...expectedRow, rowNumber: 2 }]);
   });
 
+  it('reads three decimals where they cannot be thousands', () => {
+    const schema = z.object({ weightKg: CsvNumberSchema, lat: CsvDegreesSchema });
+
+    expect(parseCsv(Buffer.from('weightKg;lat\n0,250;39,925'), schema)).toMatchObject([
+      { weightKg: 0.25, lat: 39.925 },
+    ]);
+  });
+
+  it('composes letters and replaces no-break spaces', () => {
+    const city = 'Iğdır\u00A0Merkez'.normalize('NFD');
+
+    expect(parseText(`${HEADER}${city},1,1`)).toMatchObject([{ city: 'Iğdır Merkez' }]);
+  });
+
   it('names the options of a column', () => {
     const content = Buffer.from('size\nhuge');
 
@@ -58,6 +73,10 @@ describe('parseCsv', () => {
     ['a title row', `Prices 2027\n${HEADER}Van,1,1`, 'first row, which reads: Prices 2027'],
     ['an unquoted decimal comma', `${HEADER}Van,1,412,50`, 'Row 2, column 4'],
     ['a thousands separator', `${HEADER}Van,1,"1.250,50"`, 'Row 2, column price'],
+    ['an ambiguous point', `${HEADER}Van,2.000,1`, 'maxWeightKg: Expected a number without'],
+    ['an ambiguous comma', `${HEADER}Van,"2,000",1`, 'maxWeightKg: Expected a number without'],
+    ['a repeated column', 'city,maxWeightKg,price,Price\nVan,1,1,2', 'has this column twice'],
+    ['a misspelled optional column', 'city,maxWeightKg,price,nte\nVan,1,1,x', 'Row 1, column note'],
     ['a NUL byte', `${HEADER}V\0an,1,1`, 'Row 2, column city'],
     ['a repeated key', `${HEADER}Van,1,1\nVan,2,2`, 'Row 3, column city: Repeats row 2.'],
     ['an unclosed quote', `${HEADER}"Van,1,1`, 'at line 2'],

@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { CsvMoneySchema, readCsvFile } from '../../cli/csv.ts';
+import { readCsvFile } from '../../cli/csv.ts';
+import { CsvMoneySchema } from '../../cli/csvNumbers.ts';
+import { withMessage } from '../../i18n/validationMessages.ts';
 import { DateSchema } from '../../values/dates.ts';
 import type { CliCommand } from '../serverModule.ts';
 import { replaceHolidays } from './holidays.ts';
@@ -11,7 +13,10 @@ import { readTariffFiles } from './tariffFiles.ts';
 const PriceRowSchema = z
   .object({ service: z.string().toLowerCase().pipe(PricedServiceSchema), fee: CsvMoneySchema })
   // The bank cannot charge zero, and a telegram has no other cost.
-  .refine(({ service, fee }) => service !== 'telegram' || fee > 0, { path: ['fee'] });
+  .refine(({ service, fee }) => service !== 'telegram' || fee > 0, {
+    path: ['fee'],
+    ...withMessage({ en: 'A telegram cannot be free.', tr: 'Telgraf ücretsiz olamaz.' }),
+  });
 
 /** Turkish Excel rewrites `2027-03-09` as `9.03.2027`. */
 function toIsoDate(text: string): string {
@@ -22,7 +27,18 @@ function toIsoDate(text: string): string {
   );
 }
 
-const HolidayRowSchema = z.object({ date: z.string().transform(toIsoDate).pipe(DateSchema) });
+const HolidayRowSchema = z.object({
+  date: z
+    .string()
+    .overwrite(toIsoDate)
+    .refine(
+      (date) => DateSchema.safeParse(date).success,
+      withMessage({
+        en: 'Expected a date such as 2031-04-23 or 23.04.2031.',
+        tr: '2031-04-23 veya 23.04.2031 biçiminde bir tarih girin.',
+      }),
+    ),
+});
 
 export const importTariffCommand: CliCommand = {
   usage: 'import-tariff <zones-file> <rates-file>',

@@ -1,12 +1,6 @@
 import { z } from 'zod';
-import {
-  CsvImportError,
-  CsvMoneySchema,
-  CsvNumberSchema,
-  readCsvFile,
-  type CsvIssue,
-  type CsvRow,
-} from '../../cli/csv.ts';
+import { CsvImportError, readCsvFile, type CsvIssue, type CsvRow } from '../../cli/csv.ts';
+import { CsvMoneySchema, CsvNumberSchema } from '../../cli/csvNumbers.ts';
 import { createLineSchema } from '../../values/text.ts';
 import { HOME_COUNTRY, isCountryCode } from '../postalCodes/countries.ts';
 import { PARCEL_TYPES, type ParcelType, type Rate } from './pricing.ts';

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { CsvImportError, CsvNumberSchema, parseCsv, type CsvRow } from '../../cli/csv.ts';
+import { CsvImportError, parseCsv, type CsvRow } from '../../cli/csv.ts';
+import { CsvDegreesSchema } from '../../cli/csvNumbers.ts';
 import type { Database } from '../../database/client.ts';
 import { withMessage } from '../../i18n/validationMessages.ts';
 import { createLineSchema } from '../../values/text.ts';
@@ -36,8 +37,8 @@ const RowSchema = z.object({
   district: createLineSchema(MAX_PLACE_NAME_LENGTH),
   province: ProvinceNameSchema,
   // The extent of Türkiye, which also catches most swapped coordinates.
-  lat: CsvNumberSchema.pipe(z.number().min(35.5).max(42.5)),
-  lng: CsvNumberSchema.pipe(z.number().min(25.5).max(45)),
+  lat: CsvDegreesSchema.pipe(z.number().min(35.5).max(42.5)),
+  lng: CsvDegreesSchema.pipe(z.number().min(25.5).max(45)),
   monday: DaySchema,
   tuesday: DaySchema,
   wednesday: DaySchema,
