@@ -1,7 +1,7 @@
 import pg from 'pg';
 import { connectClient } from '../src/database/client.ts';
 
-export function getDatabaseName(databaseUrl: string): string {
+function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 

@@ -1,5 +1,5 @@
 import type { Dependencies } from '../src/dependencies.ts';
-import { OPERATOR_SCOPES } from '../src/modules/operatorKeys/service.ts';
+import { OPERATOR_SCOPES } from '../src/modules/operatorKeys/keys.ts';
 import { operatorKeys } from '../src/modules/operatorKeys/tables.ts';
 import { hashToken } from '../src/values/secrets.ts';
 

@@ -10,7 +10,7 @@ import { startRealtime } from './realtime/socketServer.ts';
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CONNECTION_CHECK_MS = 50;
 
-export interface RunningServer extends Stoppable {
+interface RunningServer extends Stoppable {
   port: number;
 }
 

@@ -9,7 +9,7 @@ import { createLedger } from './ledger.ts';
 import { FaultsSchema, type BankState, type FaultsInput } from './state.ts';
 import { createXmlApi } from './xmlApi.ts';
 
-/** Lets a script in another process do what `FakeBank` offers to a test. */
+/** Lets a script in another process do what `startFakeBank` offers to a test. */
 function createControlApi(state: BankState) {
   return new Hono()
     .get('/ledger', (c) =>
@@ -62,5 +62,3 @@ export async function startFakeBank(port = 0) {
     },
   };
 }
-
-export type FakeBank = Awaited<ReturnType<typeof startFakeBank>>;

@@ -2,7 +2,7 @@ import { TEST_CARDS, type CardOutcome } from './testCards.ts';
 
 // The payer's browser, for tests and scripts: each step submits the form of the previous page.
 
-export interface PageForm {
+interface PageForm {
   actionUrl: string;
   fields: Record<string, string>;
 }

@@ -34,7 +34,7 @@ function createRefusal(response: 'Declined' | 'Error', errorCode: string, messag
 }
 
 /** The order's transactions, newest first. */
-function listTransactions(entry: LedgerEntry) {
+function listBankRecords(entry: LedgerEntry) {
   const sale = {
     chargeType: 'S',
     status: STATUS_CODES[entry.status],
@@ -51,7 +51,7 @@ function listTransactions(entry: LedgerEntry) {
 }
 
 function describeStatus(entry: LedgerEntry) {
-  const [latest] = listTransactions(entry);
+  const [latest] = listBankRecords(entry);
   const Extra = {
     CHARGE_TYPE_CD: latest?.chargeType,
     TRANS_STAT: latest?.status,
@@ -63,7 +63,7 @@ function describeStatus(entry: LedgerEntry) {
 }
 
 function describeHistory(entry: LedgerEntry) {
-  const rows = listTransactions(entry).map(({ chargeType, status, amountKurus, returnCode }) =>
+  const rows = listBankRecords(entry).map(({ chargeType, status, amountKurus, returnCode }) =>
     [chargeType, status, amountKurus, amountKurus, '', '', '', '', '', returnCode, 'T'].join('\t'),
   );
   const namedRows = Object.fromEntries(rows.map((row, index) => [`TRX${index + 1}`, row]));

@@ -1,13 +1,10 @@
 import { subHours } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import type { Dependencies } from '../../src/dependencies.ts';
-import {
-  announceParcel,
-  depositParcel,
-  expireOverdueParcels,
-  redeemPickup,
-} from '../../src/modules/lockers/operations.ts';
+import { expireLockerParcelsJob } from '../../src/modules/lockers/expiry.ts';
+import { announceParcel, depositParcel } from '../../src/modules/lockers/intake.ts';
 import { readPickup } from '../../src/modules/lockers/pickup.ts';
+import { redeemPickup } from '../../src/modules/lockers/redemption.ts';
 import { lockerParcels } from '../../src/modules/lockers/tables.ts';
 import { generateDigits } from '../../src/values/secrets.ts';
 import type { OperatorClient } from '../operatorClient.ts';
@@ -72,7 +69,7 @@ async function redeemSimulatedParcel(callOperatorApi: OperatorClient) {
 export const lockersFeature: DevFeature = {
   async seed(dependencies) {
     for (const sample of sampleParcels) await seedParcel(dependencies, sample);
-    await expireOverdueParcels(dependencies);
+    await expireLockerParcelsJob.run(dependencies);
   },
 
   /** Takes one new parcel from its announcement to its collection after each start. */

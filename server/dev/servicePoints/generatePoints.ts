@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { computeDestinationPoint } from 'geolib';
 import { z } from 'zod';
 import { readCsvFile } from '../../src/cli/csv.ts';
-import { CsvNumberSchema } from '../../src/cli/csvNumbers.ts';
+import { CsvDegreesSchema } from '../../src/cli/csvNumbers.ts';
 import { ALWAYS_OPEN } from '../../src/modules/servicePoints/openingHours.ts';
 import type {
   ServicePointInput,
@@ -42,8 +42,8 @@ const HOURS_BY_TYPE = {
 const DistrictSchema = z.object({
   province: z.string(),
   district: z.string(),
-  lat: CsvNumberSchema,
-  lng: CsvNumberSchema,
+  lat: CsvDegreesSchema,
+  lng: CsvDegreesSchema,
 });
 
 type District = z.output<typeof DistrictSchema>;

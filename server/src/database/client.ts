@@ -3,11 +3,9 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config.ts';
-import { unwrapQueryError } from '../logger.ts';
 
 const CASING = 'snake_case';
 const CONNECTION_TIMEOUT_MS = 10_000;
-const UNIQUE_VIOLATION = '23505';
 
 export type Database = ReturnType<typeof createDatabase>;
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -57,15 +55,6 @@ export async function connectClient(databaseUrl: string): Promise<pg.Client> {
     throw new Error(`Cannot connect to PostgreSQL at DATABASE_URL: ${reason}`, { cause: error });
   }
   return client;
-}
-
-export function isUniqueViolation(thrown: unknown, constraintName: string): boolean {
-  const error = unwrapQueryError(thrown);
-  return (
-    error instanceof pg.DatabaseError &&
-    error.code === UNIQUE_VIOLATION &&
-    error.constraint === constraintName
-  );
 }
 
 /** For a statement that always returns a row, such as `insert … returning`. */

@@ -1,7 +1,7 @@
 import type { Context } from 'hono';
 import { createMiddleware } from 'hono/factory';
 import { findMemberByToken, type Member } from '../modules/auth/authTokens.ts';
-import { findOperatorScopes, type OperatorScope } from '../modules/operatorKeys/service.ts';
+import { findOperatorScopes, type OperatorScope } from '../modules/operatorKeys/keys.ts';
 import { hashToken } from '../values/secrets.ts';
 import { ApiError, commonProblems } from './problems.ts';
 import type { AppEnv } from './router.ts';

@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { asc, desc, sql } from 'drizzle-orm';
+import { and, asc, desc, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { InstantSchema } from '../values/dates.ts';
 
@@ -32,30 +32,40 @@ export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
-/**
- * The clauses that select one page by a time and a UUID; the table needs an index that ends with
- * both columns. `limit` includes one extra row, from which `toPage` learns that more follow.
- */
-export function getPageClauses(
-  { cursor, limit }: PageQuery,
-  timeColumn: PgColumn,
-  idColumn: PgColumn,
-  order: 'newestFirst' | 'oldestFirst' = 'newestFirst',
-) {
-  const [direction, operator] = order === 'newestFirst' ? [desc, sql`<`] : [asc, sql`>`];
-  return {
-    where: cursor && sql`(${timeColumn}, ${idColumn}) ${operator} (${cursor.time}, ${cursor.id})`,
-    orderBy: [direction(timeColumn), direction(idColumn)],
-    limit: limit + 1,
+export type PageOrder = 'newestFirst' | 'oldestFirst';
+
+/** A Drizzle `select` that has no `where`, `orderBy` or `limit` yet. */
+interface UnfilteredSelect<Row> {
+  where(condition: SQL | undefined): {
+    orderBy(...columns: SQL[]): { limit(rowCount: number): PromiseLike<Row[]> };
   };
 }
 
-/** `getSortKey` returns a row's values of the columns given to `getPageClauses`. */
-export function toPage<Row>(
-  rows: Row[],
-  { limit }: PageQuery,
-  getSortKey: (row: Row) => [time: Date, id: string],
-): Page<Row> {
+interface PageOptions<Row> {
+  query: PageQuery;
+  filter?: SQL;
+  /** The table needs an index that ends with both columns. */
+  sortColumns: [time: PgColumn, id: PgColumn];
+  /** Returns a row's values of `sortColumns`. */
+  getSortKey: (row: NoInfer<Row>) => [time: Date, id: string];
+  order: PageOrder;
+}
+
+/** Runs `select` for one page. */
+export async function selectPage<Row>(
+  select: UnfilteredSelect<Row>,
+  { query: { cursor, limit }, filter, sortColumns, getSortKey, order }: PageOptions<Row>,
+): Promise<Page<Row>> {
+  const [timeColumn, idColumn] = sortColumns;
+  const [direction, operator] = order === 'newestFirst' ? [desc, sql`<`] : [asc, sql`>`];
+  const isAfterCursor =
+    cursor && sql`(${timeColumn}, ${idColumn}) ${operator} (${cursor.time}, ${cursor.id})`;
+  // The extra row shows whether another page follows.
+  const rows = await select
+    .where(and(filter, isAfterCursor))
+    .orderBy(direction(timeColumn), direction(idColumn))
+    .limit(limit + 1);
+
   const items = rows.slice(0, limit);
   const lastRow = items.at(-1);
   if (rows.length <= limit || !lastRow) return { items, nextCursor: null };

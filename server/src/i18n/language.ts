@@ -13,6 +13,15 @@ export function translate(text: LocalizedText, language: Language, parameters?: 
   );
 }
 
+/** Returns a function that translates the entries of `texts` by key. */
+export function createTranslator<Key extends string>(
+  texts: Record<Key, LocalizedText>,
+  language: Language,
+  parameters?: TextParameters,
+) {
+  return (key: Key) => translate(texts[key], language, parameters);
+}
+
 /** Returns the first supported language of an `Accept-Language` value, or English. */
 export function parseLanguage(acceptLanguage = ''): Language {
   const tag = /(?:^|,)\s*(en|tr)\b/i.exec(acceptLanguage)?.[1];

@@ -20,3 +20,8 @@ export function foldForSearch(text: string): string {
 export function createSearchPattern(query: string): string {
   return `%${foldForSearch(query).replace(/[\\%_]/g, '\\$&')}%`;
 }
+
+/** The distinct words of `text`, without case or diacritics. */
+export function splitWords(text: string): string[] {
+  return [...new Set(foldForSearch(text).match(/[\p{Letter}\p{Number}]+/gu))];
+}

@@ -5,7 +5,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { LOCALES, type Language } from '../i18n/language.ts';
 
 // A "date" is a `YYYY-MM-DD` string in this time zone; an "instant" is a `Date`.
-export const BUSINESS_TIME_ZONE = 'Europe/Istanbul';
+const BUSINESS_TIME_ZONE = 'Europe/Istanbul';
 
 // ISO 8601 allows years, such as 0000, that PostgreSQL rejects.
 const hasSupportedYear = (value: string) => value >= '1970' && value < '3000';

@@ -33,3 +33,8 @@ export function formatMoney(kurus: number, language: Language): string {
     currencyDisplay: 'narrowSymbol',
   });
 }
+
+/** The `fee` and `currency` fields of a response. */
+export function toPrice(feeKurus: number) {
+  return { fee: serializeMoney(feeKurus), currency: CURRENCY } as const;
+}

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { OPERATOR_SCOPES } from '../../src/modules/operatorKeys/service.ts';
+import { OPERATOR_SCOPES } from '../../src/modules/operatorKeys/keys.ts';
 import { createMember, createOperatorKey } from '../support/fixtures.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { publicRoutes } from './publicRoutes.ts';

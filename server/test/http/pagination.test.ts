@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { getPageClauses, PageQuerySchema, toPage } from '../../src/http/pagination.ts';
+import { PageQuerySchema, selectPage, type PageOrder } from '../../src/http/pagination.ts';
 import { users } from '../../src/modules/auth/tables.ts';
 import { createMember } from '../support/fixtures.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -14,16 +14,14 @@ const oldestFirstIds = members
   .toSorted((left, right) => +left.createdAt - +right.createdAt || (left.id < right.id ? -1 : 1))
   .map((member) => member.id);
 
-async function listAllIds(order: 'newestFirst' | 'oldestFirst', cursor?: string) {
+async function listAllIds(order: PageOrder, cursor?: string) {
   const query = PageQuerySchema.parse({ cursor, limit: '2' });
-  const page = getPageClauses(query, users.createdAt, users.id, order);
-  const rows = await server.database
-    .select()
-    .from(users)
-    .where(page.where)
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
-  const { items, nextCursor } = toPage(rows, query, (row) => [row.createdAt, row.id]);
+  const { items, nextCursor } = await selectPage(server.database.select().from(users), {
+    query,
+    sortColumns: [users.createdAt, users.id],
+    getSortKey: (row) => [row.createdAt, row.id],
+    order,
+  });
   const laterIds: string[] = nextCursor ? await listAllIds(order, nextCursor) : [];
   return [...items.map((item) => item.id), ...laterIds];
 }

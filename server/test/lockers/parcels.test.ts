@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { detachFinishedParcels } from '../../src/modules/lockers/memberParcels.ts';
-import { expireOverdueParcels } from '../../src/modules/lockers/operations.ts';
+import { detachFinishedParcels } from '../../src/modules/lockers/erasure.ts';
+import { expireLockerParcelsJob } from '../../src/modules/lockers/expiry.ts';
 import { lockerParcels } from '../../src/modules/lockers/tables.ts';
 import { createMember } from '../support/fixtures.ts';
 import { listQueuedJobs } from '../support/jobs.ts';
@@ -135,7 +135,7 @@ describe('expiry', () => {
     const parcel = await depositLockerParcel(server);
     server.clock.advance({ hours: 71, minutes: 59, seconds: 59 });
 
-    await expireOverdueParcels(server.dependencies);
+    await expireLockerParcelsJob.run(server.dependencies);
 
     expect((await parcel.read()).pickupCode).toBe(parcel.pickupCode);
   });
@@ -156,7 +156,7 @@ describe('expiry', () => {
     const parcel = await depositLockerParcel(server);
     server.clock.advance({ hours: 73 });
 
-    await expireOverdueParcels(server.dependencies);
+    await expireLockerParcelsJob.run(server.dependencies);
 
     expect(await parcel.track()).toMatchObject({
       status: 'returned',

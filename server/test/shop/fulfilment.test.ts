@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { ISTANBUL_ADDRESS } from '../../dev/sampleAddresses.ts';
 import { users } from '../../src/modules/auth/tables.ts';
-import { eraseMemberOrders } from '../../src/modules/shop/orders/accountDeletion.ts';
+import { deleteMemberOrders } from '../../src/modules/shop/orders/erasure.ts';
 import { shopOrders } from '../../src/modules/shop/tables.ts';
 import { installSampleTariffs } from '../support/fees.ts';
 import { createOperatorKey, generateTrackingNo } from '../support/fixtures.ts';
@@ -113,7 +113,7 @@ describe('cancellation', () => {
 describe('account deletion', () => {
   function deleteAccount(userId: string) {
     return server.database.transaction(async (transaction) => {
-      await eraseMemberOrders(transaction, userId);
+      await deleteMemberOrders(transaction, userId);
       await transaction.delete(users).where(eq(users.id, userId));
     });
   }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getFirstRow } from '../../src/database/client.ts';
 import { issueAuthToken } from '../../src/modules/auth/authTokens.ts';
 import { users } from '../../src/modules/auth/tables.ts';
-import { issueOperatorKey, type OperatorScope } from '../../src/modules/operatorKeys/service.ts';
+import { issueOperatorKey, type OperatorScope } from '../../src/modules/operatorKeys/keys.ts';
 import { recordShipments, type ShipmentReport } from '../../src/modules/tracking/ingestion.ts';
 import { generateDigits } from '../../src/values/secrets.ts';
 import type { TestServer } from './testServer.ts';

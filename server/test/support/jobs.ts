@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Dependencies } from '../../src/dependencies.ts';
 import { enqueueJob } from '../../src/jobs/job.ts';
 
-export type QueuedJob = { id: string; name: string; payload: unknown; isDue: boolean };
+type QueuedJob = { id: string; name: string; payload: unknown; isDue: boolean };
 
 export async function listQueuedJobs({ database, clock }: Dependencies): Promise<QueuedJob[]> {
   // The public view omits the payload. A job without `runAt` carries its transaction's own time.

@@ -11,7 +11,7 @@ import type { PaymentRequest } from '../../src/modules/payments/schemas.ts';
 import type { TestServer } from './testServer.ts';
 
 /** The body of `POST /payments`, and the bearer token if a member pays. */
-export type PayablePurchase = PaymentRequest & { token?: string };
+type PayablePurchase = PaymentRequest & { token?: string };
 
 export interface PaymentSession {
   id: string;

@@ -14,7 +14,7 @@ import {
 
 // Each item is centred on the origin.
 
-export const PAPER_COLOR = '#FDF8EC';
+const PAPER_COLOR = '#FDF8EC';
 export const STAMP_WIDTH = 468;
 export const STAMP_HEIGHT = 612;
 const PERFORATION_PITCH = 18;
@@ -34,7 +34,7 @@ export interface Album {
   stamps: Stamp[];
 }
 
-export function drawScene(scene: Scene, x: number, y: number, size: number): string {
+function drawScene(scene: Scene, x: number, y: number, size: number): string {
   const viewBox = `0 0 ${SCENE_SIZE} ${SCENE_SIZE}`;
   return `<svg x="${x}" y="${y}" width="${size}" height="${size}" viewBox="${viewBox}">${scene.layers.join('')}</svg>`;
 }

@@ -1,4 +1,4 @@
-import { translate, type LocalizedText, type TextParameters } from '../../i18n/language.ts';
+import { createTranslator, type LocalizedText } from '../../i18n/language.ts';
 import type { Mail } from '../../mail/mailer.ts';
 import type { Member } from './authTokens.ts';
 
@@ -25,12 +25,8 @@ const texts = {
   },
 } satisfies Record<string, LocalizedText>;
 
-function createTranslator({ language }: Member, parameters: TextParameters) {
-  return (key: keyof typeof texts) => translate(texts[key], language, parameters);
-}
-
 export function createVerificationMail(member: Member, code: string, lifetimeHours: number): Mail {
-  const t = createTranslator(member, { hours: lifetimeHours });
+  const t = createTranslator(texts, member.language, { hours: lifetimeHours });
   return {
     to: member.email,
     language: member.language,
@@ -46,7 +42,7 @@ export function createPasswordResetMail(
   url: string,
   lifetimeMinutes: number,
 ): Mail {
-  const t = createTranslator(member, { minutes: lifetimeMinutes });
+  const t = createTranslator(texts, member.language, { minutes: lifetimeMinutes });
   return {
     to: member.email,
     language: member.language,

@@ -2,7 +2,7 @@ import { createRoute, z } from '@hono/zod-openapi';
 import type { Context } from 'hono';
 import { html } from 'hono/html';
 import { createRouter, type AppEnv } from '../../http/router.ts';
-import { translate, type LocalizedText } from '../../i18n/language.ts';
+import { createTranslator, type LocalizedText } from '../../i18n/language.ts';
 import { renderPage } from '../../pages/layout.ts';
 import { findMemberByResetToken, RESET_PAGE_PATH, resetPassword } from './passwordReset.ts';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, NewPasswordSchema } from './schemas.ts';
@@ -40,14 +40,11 @@ const texts = {
 
 type TextKey = keyof typeof texts;
 
-function createTranslator(c: Context<AppEnv>) {
-  const parameters = { min: MIN_PASSWORD_LENGTH, max: MAX_PASSWORD_LENGTH };
-  return (key: TextKey) => translate(texts[key], c.var.language, parameters);
-}
+const textParameters = { min: MIN_PASSWORD_LENGTH, max: MAX_PASSWORD_LENGTH };
 
 /** The form has no `action`, so it posts to the link's own URL with its token and language. */
 function renderForm(c: Context<AppEnv>, email: string, errorKey?: TextKey) {
-  const t = createTranslator(c);
+  const t = createTranslator(texts, c.var.language, textParameters);
   const renderPasswordField = (name: 'password' | 'confirmation') =>
     html`<label for="${name}">${t(name)}</label>
       <input
@@ -73,7 +70,7 @@ function renderForm(c: Context<AppEnv>, email: string, errorKey?: TextKey) {
 }
 
 function renderOutcome(c: Context<AppEnv>, outcome: 'done' | 'expired') {
-  const t = createTranslator(c);
+  const t = createTranslator(texts, c.var.language, textParameters);
   return renderPage(c, {
     title: t(`${outcome}Title`),
     status: outcome === 'done' ? 200 : 410,

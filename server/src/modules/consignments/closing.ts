@@ -1,9 +1,8 @@
-import { and, eq, inArray, isNotNull, isNull, ne, type SQL } from 'drizzle-orm';
+import { inArray, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../database/client.ts';
 import { requestRefund } from '../payments/refunds.ts';
 import { ERASED_ADDRESS } from '../postalCodes/addressSchemas.ts';
 import { recordShipments } from '../tracking/ingestion.ts';
-import { lockRows } from './lookup.ts';
 import { consignments, type ConsignmentRow } from './tables.ts';
 
 const eventCodesByStatus = {
@@ -11,7 +10,7 @@ const eventCodesByStatus = {
   expired: 'PRE_ACCEPTANCE_EXPIRED',
 } as const;
 
-async function erasePersonalData(
+export async function erasePersonalData(
   transaction: Transaction,
   condition: SQL | undefined,
 ): Promise<void> {
@@ -63,24 +62,4 @@ export async function voidConsignments(
   );
   await recordShipments(transaction, reports, now);
   return closeConsignments(transaction, rows, status, now);
-}
-
-/**
- * Deletes the unpaid consignments. The paid ones, which include pre-acceptances paid at a branch,
- * stay for bookkeeping: an open order is still picked up, and is erased when it closes.
- */
-export async function deleteMemberConsignments(
-  transaction: Transaction,
-  userId: string,
-  now: Date,
-): Promise<void> {
-  const isOwn = eq(consignments.userId, userId);
-  const openRows = await lockRows(transaction, and(isOwn, isNull(consignments.closedAt)));
-  const unpaidRows = openRows.filter(({ paymentRef }) => paymentRef === null);
-  await voidConsignments(transaction, unpaidRows, 'cancelled', now);
-
-  await transaction
-    .delete(consignments)
-    .where(and(isOwn, isNull(consignments.paymentRef), ne(consignments.status, 'accepted')));
-  await erasePersonalData(transaction, and(isOwn, isNotNull(consignments.closedAt)));
 }

@@ -1,12 +1,11 @@
 import { and, isNull, lte } from 'drizzle-orm';
 import type { Transaction } from '../../database/client.ts';
+import { runInBatches } from '../../jobs/batches.ts';
 import type { RecurringJob } from '../../jobs/job.ts';
 import { voidConsignments } from './closing.ts';
 import { consignments } from './tables.ts';
 
 const BATCH_SIZE = 100;
-/** Bounds one run; the next run continues with the rest. */
-const MAX_BATCH_COUNT = 100;
 
 /** Skips locked rows: a cancellation, payment or acceptance is deciding those. */
 async function expireBatch(transaction: Transaction, now: Date): Promise<number> {
@@ -24,12 +23,5 @@ async function expireBatch(transaction: Transaction, now: Date): Promise<number>
 export const expireConsignmentsJob: RecurringJob = {
   name: 'expireConsignments',
   schedule: '*/5 * * * *',
-  async run({ database, clock }) {
-    for (let batchIndex = 0; batchIndex < MAX_BATCH_COUNT; batchIndex += 1) {
-      const rowCount = await database.transaction((transaction) =>
-        expireBatch(transaction, clock.now()),
-      );
-      if (rowCount < BATCH_SIZE) return;
-    }
-  },
+  run: (dependencies) => runInBatches(dependencies, BATCH_SIZE, expireBatch),
 };

@@ -1,14 +1,14 @@
 import type { ServerModule } from '../serverModule.ts';
-import { deleteMemberConsignments } from './closing.ts';
+import { deleteMemberConsignments } from './erasure.ts';
 import { expireConsignmentsJob } from './expiry.ts';
-import { memberRouter } from './memberRoutes.ts';
-import { operatorRouter } from './operatorRoutes.ts';
+import { consignmentsRouter } from './routes.ts';
+import { consignmentsOperatorRouter } from './operatorRoutes.ts';
 import { consignmentPurchaseHandler } from './purchaseHandler.ts';
-import { sendingRouter } from './sendingRoutes.ts';
+import { consignmentSendingRouter } from './sendingRoutes.ts';
 
 export const consignmentsModule: ServerModule = {
-  // `sendingRouter` is first, so that `/consignments/{id}` does not match its static paths.
-  routers: [sendingRouter, memberRouter, operatorRouter],
+  // The sending routes are first, so that `/consignments/{id}` does not match their static paths.
+  routers: [consignmentSendingRouter, consignmentsRouter, consignmentsOperatorRouter],
   purchaseHandler: consignmentPurchaseHandler,
   recurringJobs: [expireConsignmentsJob],
   deleteMemberData: ({ clock }, transaction, userId) =>

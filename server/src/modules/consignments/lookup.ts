@@ -1,7 +1,7 @@
 import { and, eq, or, type SQL } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../database/client.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { getPageClauses, toPage, type Page, type PageQuery } from '../../http/pagination.ts';
+import { selectPage, type Page, type PageOrder, type PageQuery } from '../../http/pagination.ts';
 import { ApiError, commonProblems } from '../../http/problems.ts';
 import { toIstanbulDate } from '../../values/dates.ts';
 import { getRefundsByPurchaseId } from '../payments/refunds.ts';
@@ -19,31 +19,28 @@ export function hasBarcodeOrReference(code: string): Condition {
   return or(eq(consignments.barcode, code), eq(consignments.reference, code));
 }
 
-export async function getRow(queryable: Queryable, condition: Condition): Promise<ConsignmentRow> {
+export async function getConsignmentRow(
+  queryable: Queryable,
+  condition: Condition,
+): Promise<ConsignmentRow> {
   const [row] = await queryable.select().from(consignments).where(condition);
   if (!row) throw new ApiError(commonProblems.not_found);
   return row;
 }
 
 /** Payment, cancellation, acceptance and deletion all take this lock before they decide. */
-export function lockRows(transaction: Transaction, condition: Condition) {
+export function lockConsignments(transaction: Transaction, condition: Condition) {
   return transaction.select().from(consignments).where(condition).for('update');
 }
 
-async function findPage(
-  queryable: Queryable,
-  condition: Condition,
-  query: PageQuery,
-  order: 'newestFirst' | 'oldestFirst',
-): Promise<Page<ConsignmentRow>> {
-  const page = getPageClauses(query, consignments.createdAt, consignments.id, order);
-  const rows = await queryable
-    .select()
-    .from(consignments)
-    .where(and(condition, page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
-  return toPage(rows, query, (row) => [row.createdAt, row.id]);
+function findPage(queryable: Queryable, filter: Condition, query: PageQuery, order: PageOrder) {
+  return selectPage(queryable.select().from(consignments), {
+    query,
+    filter,
+    sortColumns: [consignments.createdAt, consignments.id],
+    getSortKey: (row) => [row.createdAt, row.id],
+    order,
+  });
 }
 
 export async function listMemberConsignments(

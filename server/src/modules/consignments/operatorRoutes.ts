@@ -3,7 +3,7 @@ import { requireOperator } from '../../http/authentication.ts';
 import { jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { createRouter } from '../../http/router.ts';
-import { getRow, hasBarcodeOrReference, listPickups } from './lookup.ts';
+import { getConsignmentRow, hasBarcodeOrReference, listPickups } from './lookup.ts';
 import { toOperatorConsignment } from './responses.ts';
 import {
   AcceptanceSchema,
@@ -13,9 +13,9 @@ import {
 } from './schemas.ts';
 import { acceptConsignment } from './transitions.ts';
 
-export const operatorRouter = createRouter();
+export const consignmentsOperatorRouter = createRouter();
 
-operatorRouter.openapi(
+consignmentsOperatorRouter.openapi(
   createRoute({
     method: 'get',
     path: '/operator/pickups',
@@ -30,7 +30,7 @@ operatorRouter.openapi(
   async (c) => c.json(await listPickups(c.var.dependencies, c.req.valid('query')), 200),
 );
 
-operatorRouter.openapi(
+consignmentsOperatorRouter.openapi(
   createRoute({
     method: 'get',
     path: '/operator/consignments/{code}',
@@ -44,12 +44,12 @@ operatorRouter.openapi(
   }),
   async (c) => {
     const { code } = c.req.valid('param');
-    const row = await getRow(c.var.dependencies.database, hasBarcodeOrReference(code));
+    const row = await getConsignmentRow(c.var.dependencies.database, hasBarcodeOrReference(code));
     return c.json(toOperatorConsignment(row), 200);
   },
 );
 
-operatorRouter.openapi(
+consignmentsOperatorRouter.openapi(
   createRoute({
     method: 'post',
     path: '/operator/consignments/{code}/accept',

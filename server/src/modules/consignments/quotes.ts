@@ -1,9 +1,10 @@
 import type { Queryable } from '../../database/client.ts';
 import { createValidationError } from '../../http/problems.ts';
 import { addCalendarDays, toIstanbulDate } from '../../values/dates.ts';
+import { toPrice } from '../../values/money.ts';
 import { listBusinessDays, loadHolidays } from '../fees/businessDays.ts';
 import { getServicePrice } from '../fees/prices.ts';
-import { quoteParcel, toPrice } from '../fees/quotes.ts';
+import { quoteParcel } from '../fees/quotes.ts';
 import { consignmentMessages } from './problems.ts';
 import type { QuoteQuery } from './schemas.ts';
 

@@ -1,6 +1,6 @@
 import type { Queryable } from '../../database/client.ts';
-import { serializeMoney } from '../../values/money.ts';
-import { toFeeEstimate, toPrice, type Quote } from '../fees/quotes.ts';
+import { serializeMoney, toPrice } from '../../values/money.ts';
+import { toFeeEstimate, type Quote } from '../fees/quotes.ts';
 import { getRefundsByPurchaseId } from '../payments/refunds.ts';
 import type { Consignment, ConsignmentQuote, OperatorConsignment } from './schemas.ts';
 import type { ConsignmentRow } from './tables.ts';

@@ -24,9 +24,9 @@ export const CREATIONS_PER_MEMBER: RateLimit = {
   windowSeconds: 60 * 60,
 };
 
-export const sendingRouter = createRouter();
+export const consignmentSendingRouter = createRouter();
 
-sendingRouter.openapi(
+consignmentSendingRouter.openapi(
   createRoute({
     method: 'get',
     path: '/consignments/pickup-options',
@@ -43,7 +43,7 @@ sendingRouter.openapi(
   },
 );
 
-sendingRouter.openapi(
+consignmentSendingRouter.openapi(
   createRoute({
     method: 'post',
     path: '/consignments/quote',
@@ -62,7 +62,7 @@ sendingRouter.openapi(
   },
 );
 
-sendingRouter.openapi(
+consignmentSendingRouter.openapi(
   createRoute({
     method: 'post',
     path: '/consignments',

@@ -9,7 +9,7 @@ import { users } from '../auth/tables.ts';
 import { addBusinessDays, loadHolidays } from '../fees/businessDays.ts';
 import { recordShipments } from '../tracking/ingestion.ts';
 import { closeConsignments, voidConsignments } from './closing.ts';
-import { hasBarcodeOrReference, isOwnConsignment, lockRows } from './lookup.ts';
+import { hasBarcodeOrReference, isOwnConsignment, lockConsignments } from './lookup.ts';
 import { consignmentProblems } from './problems.ts';
 import { loadConsignment } from './responses.ts';
 import type { Consignment } from './schemas.ts';
@@ -22,7 +22,7 @@ export function cancelConsignment(
   id: string,
 ): Promise<Consignment> {
   return database.transaction(async (transaction) => {
-    const [row] = await lockRows(transaction, isOwnConsignment(userId, id));
+    const [row] = await lockConsignments(transaction, isOwnConsignment(userId, id));
     if (!row) throw new ApiError(commonProblems.not_found);
     const now = clock.now();
     if (row.status === 'cancelled') return loadConsignment(transaction, row, now);
@@ -34,14 +34,17 @@ export function cancelConsignment(
 }
 
 /** The archive locks the member. Account deletion locks the member first, so this must too. */
-async function lockSenderThenRow(transaction: Transaction, code: string): Promise<ConsignmentRow> {
+async function lockSenderAndConsignment(
+  transaction: Transaction,
+  code: string,
+): Promise<ConsignmentRow> {
   await transaction
     .select({ id: users.id })
     .from(users)
     .innerJoin(consignments, eq(consignments.userId, users.id))
     .where(hasBarcodeOrReference(code))
     .for('no key update', { of: users });
-  const [row] = await lockRows(transaction, hasBarcodeOrReference(code));
+  const [row] = await lockConsignments(transaction, hasBarcodeOrReference(code));
   if (!row) throw new ApiError(commonProblems.not_found);
   return row;
 }
@@ -53,7 +56,7 @@ export function acceptConsignment(
   place: string,
 ): Promise<ConsignmentRow> {
   return database.transaction(async (transaction) => {
-    const row = await lockSenderThenRow(transaction, code);
+    const row = await lockSenderAndConsignment(transaction, code);
     const { status, barcode: trackingNo, userId } = row;
     const now = clock.now();
     if (status === 'accepted') return row;

@@ -8,7 +8,7 @@ const SATURDAY = 6;
 // Several years of holidays: further than any delivery or pickup date.
 const MAX_LOADED_HOLIDAY_COUNT = 60;
 
-export type HolidayDates = ReadonlySet<string>;
+type HolidayDates = ReadonlySet<string>;
 
 /** A select field with the holidays from `fromDate` on, for a query that needs them as well. */
 export function getHolidaysField(fromDate: string) {
@@ -25,7 +25,7 @@ export async function loadHolidays(queryable: Queryable, fromDate: string): Prom
   return new Set(getFirstRow(rows).dates);
 }
 
-export function isBusinessDay(date: string, holidayDates: HolidayDates): boolean {
+function isBusinessDay(date: string, holidayDates: HolidayDates): boolean {
   const weekday = new Date(date).getUTCDay();
   return weekday !== SATURDAY && weekday !== SUNDAY && !holidayDates.has(date);
 }

@@ -2,8 +2,10 @@ import { createRoute, z } from '@hono/zod-openapi';
 import { jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createRouter } from '../../http/router.ts';
 import { toIstanbulDate } from '../../values/dates.ts';
+import { toPrice } from '../../values/money.ts';
+import { loadHolidays } from './businessDays.ts';
 import { getServicePrice } from './prices.ts';
-import { quoteParcel, toFeeEstimate, toPrice } from './quotes.ts';
+import { quoteParcel, toFeeEstimate } from './quotes.ts';
 import { FeeEstimateSchema, FeeQuerySchema, PricedServiceSchema, PriceSchema } from './schemas.ts';
 
 export const feesRouter = createRouter();
@@ -40,5 +42,21 @@ feesRouter.openapi(
   async (c) => {
     const { service } = c.req.valid('param');
     return c.json(toPrice(await getServicePrice(c.var.dependencies.database, service)), 200);
+  },
+);
+
+feesRouter.openapi(
+  createRoute({
+    method: 'get',
+    path: '/holidays',
+    summary: 'List the public holidays, on which offices and branches close',
+    responses: {
+      200: jsonResponse(z.object({ dates: z.array(z.iso.date()) }), 'From today on, in order.'),
+      ...problemResponses,
+    },
+  }),
+  async (c) => {
+    const { database, clock } = c.var.dependencies;
+    return c.json({ dates: [...(await loadHolidays(database, toIstanbulDate(clock.now())))] }, 200);
   },
 );

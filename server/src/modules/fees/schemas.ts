@@ -20,7 +20,7 @@ const MAX_DIMENSION_CM = 150;
 
 const DimensionSchema = z.number().min(MIN_DIMENSION_CM).max(MAX_DIMENSION_CM);
 
-export const ParcelTypeSchema = z.enum(PARCEL_TYPES).openapi('ParcelType');
+const ParcelTypeSchema = z.enum(PARCEL_TYPES).openapi('ParcelType');
 
 export const ParcelSchema = z
   .object({

@@ -1,16 +1,15 @@
 import type { ServerModule } from '../serverModule.ts';
+import { detachFinishedParcels } from './erasure.ts';
+import { expireLockerParcelsJob } from './expiry.ts';
 import { sendPickupMailJob } from './mails.ts';
-import { countReadyParcels, detachFinishedParcels } from './memberParcels.ts';
-import { expireOverdueParcels } from './operations.ts';
+import { countReadyParcels } from './memberParcels.ts';
 import { lockersOperatorRouter } from './operatorRoutes.ts';
 import { lockersRouter } from './routes.ts';
 
 export const lockersModule: ServerModule = {
   routers: [lockersRouter, lockersOperatorRouter],
   jobs: [sendPickupMailJob],
-  recurringJobs: [
-    { name: 'expireLockerParcels', schedule: '* * * * *', run: expireOverdueParcels },
-  ],
+  recurringJobs: [expireLockerParcelsJob],
   countDeletionWarnings: async (dependencies, member) => ({
     readyParcelCount: await countReadyParcels(dependencies, member),
   }),

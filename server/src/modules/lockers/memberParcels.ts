@@ -1,21 +1,17 @@
-import { and, desc, eq, gt, inArray, isNotNull } from 'drizzle-orm';
-import type { Transaction } from '../../database/client.ts';
+import { and, desc, eq, gt } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/problems.ts';
 import type { Language } from '../../i18n/language.ts';
 import type { Member } from '../auth/authTokens.ts';
-import { users } from '../auth/tables.ts';
 import { toServicePoint } from '../servicePoints/servicePoints.ts';
 import { servicePoints } from '../servicePoints/tables.ts';
+import { isFinished, isReady } from './conditions.ts';
 import { readPickup } from './pickup.ts';
 import { lockerProblems } from './problems.ts';
 import type { LockerParcel } from './schemas.ts';
 import { lockerParcels } from './tables.ts';
 
 const MAX_LIST_LENGTH = 100;
-
-const isReady = eq(lockerParcels.status, 'ready');
-const isFinished = inArray(lockerParcels.status, ['collected', 'expired_returned']);
 
 /** The parcels sent to the member's verified address: ready, then on the way, then finished. */
 export async function listMemberParcels(
@@ -58,16 +54,4 @@ export async function countReadyParcels({ database, clock }: Dependencies, membe
       gt(lockerParcels.expiresAt, clock.now()),
     ),
   );
-}
-
-/** An awaited parcel keeps the address, because its code is still to be mailed there. */
-export async function detachFinishedParcels(transaction: Transaction, userId: string) {
-  const verifiedEmail = transaction
-    .select({ email: users.email })
-    .from(users)
-    .where(and(eq(users.id, userId), isNotNull(users.emailVerifiedAt)));
-  await transaction
-    .update(lockerParcels)
-    .set({ recipientEmail: null })
-    .where(and(inArray(lockerParcels.recipientEmail, verifiedEmail), isFinished));
 }

@@ -5,7 +5,8 @@ import { jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts'
 import { createRouter } from '../../http/router.ts';
 import { ServicePointIdSchema } from '../servicePoints/schemas.ts';
 import { TrackingNoSchema } from '../tracking/schemas.ts';
-import { announceParcel, depositParcel, redeemPickup } from './operations.ts';
+import { announceParcel, depositParcel } from './intake.ts';
+import { redeemPickup } from './redemption.ts';
 import { AnnouncementSchema, ParcelStateSchema, RedemptionSchema } from './schemas.ts';
 
 export const lockersOperatorRouter = createRouter();

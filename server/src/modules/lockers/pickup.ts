@@ -5,7 +5,7 @@ const PICKUP_CODE_LENGTH = 6;
 /** Digits pack in pairs in Code 128, which keeps the bars wide on a phone's screen. */
 const PICKUP_BARCODE_LENGTH = 16;
 
-export interface Pickup {
+interface Pickup {
   pickupCode: string;
   pickupBarcode: string;
 }

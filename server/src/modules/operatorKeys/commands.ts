@@ -1,11 +1,6 @@
 import { z } from 'zod';
 import type { CliCommand } from '../serverModule.ts';
-import {
-  issueOperatorKey,
-  listOperatorKeys,
-  OPERATOR_SCOPES,
-  revokeOperatorKey,
-} from './service.ts';
+import { issueOperatorKey, listOperatorKeys, OPERATOR_SCOPES, revokeOperatorKey } from './keys.ts';
 
 const ScopesSchema = z.array(z.enum(OPERATOR_SCOPES));
 

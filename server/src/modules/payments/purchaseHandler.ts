@@ -1,5 +1,6 @@
 import type { Database, Transaction } from '../../database/client.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import type { GuestProof } from './schemas.ts';
 import type { PurchaseKind } from './tables.ts';
 
 export interface LockedPurchase {
@@ -7,11 +8,6 @@ export interface LockedPurchase {
   amountKurus: number;
   /** Whether its status is the one that awaits payment. */
   isPayable: boolean;
-}
-
-export interface GuestProof {
-  reference: string;
-  senderPhone: string;
 }
 
 export type FailureReason = 'declined' | 'timed_out';

@@ -1,21 +1,22 @@
 import { and, eq } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies.ts';
-import { getPageClauses, toPage, type PageQuery } from '../../http/pagination.ts';
+import { selectPage, type PageQuery } from '../../http/pagination.ts';
 import { ApiError, commonProblems } from '../../http/problems.ts';
 import { serializeMoney } from '../../values/money.ts';
 import { payments, refunds, type Refund } from './tables.ts';
 
 export async function listRejectedRefunds({ database }: Dependencies, query: PageQuery) {
-  const page = getPageClauses(query, refunds.createdAt, refunds.id, 'oldestFirst');
-  const rows = await database
+  const select = database
     .select({ refund: refunds, payment: payments })
     .from(refunds)
-    .innerJoin(payments, eq(payments.id, refunds.paymentId))
-    .where(and(eq(refunds.status, 'rejected'), page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
-
-  const { items, nextCursor } = toPage(rows, query, ({ refund }) => [refund.createdAt, refund.id]);
+    .innerJoin(payments, eq(payments.id, refunds.paymentId));
+  const { items, nextCursor } = await selectPage(select, {
+    query,
+    filter: eq(refunds.status, 'rejected'),
+    sortColumns: [refunds.createdAt, refunds.id],
+    getSortKey: ({ refund }) => [refund.createdAt, refund.id],
+    order: 'oldestFirst',
+  });
   return {
     nextCursor,
     items: items.map(({ refund, payment }) => ({

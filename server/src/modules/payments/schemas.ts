@@ -25,6 +25,7 @@ export const PaymentRequestSchema = z
   .openapi('PaymentRequest');
 
 export type PaymentRequest = z.infer<typeof PaymentRequestSchema>;
+export type GuestProof = NonNullable<PaymentRequest['guestProof']>;
 
 export const PaymentSessionSchema = z
   .object({

@@ -1,6 +1,6 @@
 import { like, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/client.ts';
-import { createSearchPattern, foldForSearch } from '../../i18n/turkishText.ts';
+import { createSearchPattern, foldForSearch, splitWords } from '../../i18n/turkishText.ts';
 import { MIN_QUERY_LENGTH, type PostalCode, type PostalCodeList } from './schemas.ts';
 import { postalCodes } from './tables.ts';
 
@@ -25,7 +25,7 @@ function buildNameSearch(query: string): SQL {
   const prefixSearch = sql`${SELECT_ROWS}
     where ${hasPrefix} order by search_text collate "C" limit ${ROW_LIMIT}`;
 
-  const words = foldedQuery.match(/[\p{Letter}\p{Number}]+/gu) ?? [];
+  const words = splitWords(query);
   if (words.every((word) => word.length < MIN_QUERY_LENGTH)) return prefixSearch;
   const hasWords = words.map((word) => like(postalCodes.searchText, createSearchPattern(word)));
   // `materialized` hides the limit from the planner, which would otherwise scan the table in the

@@ -17,7 +17,7 @@ export const OpeningHoursSchema = z
   .describe('In Istanbul time. The point is closed on a weekday that is not listed.')
   .openapi('OpeningHours');
 
-export type Period = z.infer<typeof PeriodSchema>;
+type Period = z.infer<typeof PeriodSchema>;
 export type OpeningHours = z.infer<typeof OpeningHoursSchema>;
 
 export const ALWAYS_OPEN: OpeningHours = [

@@ -2,8 +2,6 @@ import { createRoute, z } from '@hono/zod-openapi';
 import { jsonResponse, problemResponses } from '../../http/openApi.ts';
 import { ApiError, commonProblems } from '../../http/problems.ts';
 import { createRouter } from '../../http/router.ts';
-import { toIstanbulDate } from '../../values/dates.ts';
-import { loadHolidays } from '../fees/businessDays.ts';
 import { getCatalogue } from './catalogue.ts';
 import {
   MarkersSchema,
@@ -70,21 +68,5 @@ servicePointsRouter.openapi(
     const row = await findServicePoint(c.var.dependencies.database, c.req.valid('param').id);
     if (!row) throw new ApiError(commonProblems.not_found);
     return c.json(toServicePoint(row, c.var.language), 200);
-  },
-);
-
-servicePointsRouter.openapi(
-  createRoute({
-    method: 'get',
-    path: '/holidays',
-    summary: 'List the public holidays, on which offices and branches close',
-    responses: {
-      200: jsonResponse(z.object({ dates: z.array(z.iso.date()) }), 'From today on, in order.'),
-      ...problemResponses,
-    },
-  }),
-  async (c) => {
-    const { database, clock } = c.var.dependencies;
-    return c.json({ dates: [...(await loadHolidays(database, toIstanbulDate(clock.now())))] }, 200);
   },
 );

@@ -36,7 +36,7 @@ export type ServicePoint = z.infer<typeof ServicePointSchema>;
 const DEFAULT_LIST_LENGTH = 30;
 const MAX_LIST_LENGTH = 50;
 export const MAX_MARKER_COUNT = 100;
-export const MAX_SEARCH_LENGTH = 80;
+const MAX_SEARCH_LENGTH = 80;
 
 /** Unlike `z.coerce.number()`, refuses an empty parameter instead of reading it as 0. */
 function createDegreesSchema(limit: number) {

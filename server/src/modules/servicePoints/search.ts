@@ -1,4 +1,5 @@
 import type { Language } from '../../i18n/language.ts';
+import { splitWords } from '../../i18n/turkishText.ts';
 import type { Catalogue, ClusterIndex } from './catalogue.ts';
 import {
   MAX_MARKER_COUNT,
@@ -7,7 +8,6 @@ import {
   type ServicePoint,
   type ViewportQuery,
 } from './schemas.ts';
-import { splitWords } from './searchIndex.ts';
 import { toServicePoint } from './servicePoints.ts';
 import type { ServicePointRow } from './tables.ts';
 

@@ -1,4 +1,4 @@
-import { foldForSearch } from '../../i18n/turkishText.ts';
+import { splitWords } from '../../i18n/turkishText.ts';
 import { formatAddress } from './servicePoints.ts';
 import type { ServicePointRow } from './tables.ts';
 
@@ -14,11 +14,6 @@ interface SearchEntry {
 export interface SearchIndex {
   /** A superset of the entries in which each of `words` starts a word, from south to north. */
   getCandidates(words: string[]): SearchEntry[];
-}
-
-/** The distinct words of `text`, without case or diacritics. */
-export function splitWords(text: string): string[] {
-  return [...new Set(foldForSearch(text).match(/[\p{Letter}\p{Number}]+/gu))];
 }
 
 function listPrefixes(word: string): string[] {

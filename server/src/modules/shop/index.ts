@@ -4,8 +4,8 @@ import { categoryOperatorRouter } from './catalogue/categoryOperatorRoutes.ts';
 import { productOperatorRouter } from './catalogue/productOperatorRoutes.ts';
 import { catalogueRouter } from './catalogue/routes.ts';
 import { MAX_UPLOAD_BYTES } from './limits.ts';
-import { eraseMemberOrders } from './orders/accountDeletion.ts';
-import { sendOrderMailJob } from './orders/mail.ts';
+import { deleteMemberOrders } from './orders/erasure.ts';
+import { sendOrderMailJob } from './orders/mails.ts';
 import { orderOperatorRouter } from './orders/operatorRoutes.ts';
 import { shopOrderPurchaseHandler } from './orders/purchaseHandler.ts';
 import { orderRouter } from './orders/routes.ts';
@@ -22,5 +22,5 @@ export const shopModule: ServerModule = {
   bodyLimits: { '/operator/products/:id/images': MAX_UPLOAD_BYTES },
   jobs: [sendOrderMailJob],
   purchaseHandler: shopOrderPurchaseHandler,
-  deleteMemberData: (_dependencies, transaction, userId) => eraseMemberOrders(transaction, userId),
+  deleteMemberData: (_dependencies, transaction, userId) => deleteMemberOrders(transaction, userId),
 };

@@ -1,5 +1,5 @@
 import { getFirstRow, type Queryable, type Transaction } from '../../database/client.ts';
-import { CURRENCY, serializeMoney } from '../../values/money.ts';
+import { toPrice } from '../../values/money.ts';
 import { generateReference } from '../../values/secrets.ts';
 import { assertConfirmedPrice, getServicePrice } from '../fees/prices.ts';
 import { validateAddress } from '../postalCodes/addressValidation.ts';
@@ -20,8 +20,7 @@ export async function quoteTelegram(
   const deliverAt = resolveDeliverAt(choice, now);
   const cancelDeadline = getCancelDeadline(deliverAt);
   return {
-    fee: serializeMoney(await getServicePrice(database, 'telegram')),
-    currency: CURRENCY,
+    ...toPrice(await getServicePrice(database, 'telegram')),
     deliverAt: deliverAt.toISOString(),
     cancelDeadline: now < cancelDeadline ? cancelDeadline.toISOString() : null,
   };

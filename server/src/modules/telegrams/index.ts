@@ -1,13 +1,13 @@
 import type { ServerModule } from '../serverModule.ts';
 import { deleteMemberTelegrams, purgeUnpaidTelegramsJob } from './erasure.ts';
-import { followingRouter } from './followingRoutes.ts';
-import { operatorRouter } from './operatorRoutes.ts';
+import { telegramsRouter } from './routes.ts';
+import { telegramsOperatorRouter } from './operatorRoutes.ts';
 import { telegramPurchaseHandler } from './purchaseHandler.ts';
-import { sendingRouter } from './sendingRoutes.ts';
+import { telegramSendingRouter } from './sendingRoutes.ts';
 
 export const telegramsModule: ServerModule = {
-  // `sendingRouter` is first, so that `/telegrams/{id}` does not match its static paths.
-  routers: [sendingRouter, followingRouter, operatorRouter],
+  // The sending routes are first, so that `/telegrams/{id}` does not match their static paths.
+  routers: [telegramSendingRouter, telegramsRouter, telegramsOperatorRouter],
   purchaseHandler: telegramPurchaseHandler,
   recurringJobs: [purgeUnpaidTelegramsJob],
   deleteMemberData: (_dependencies, transaction, userId) =>

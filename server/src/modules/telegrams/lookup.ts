@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../database/client.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { getPageClauses, toPage, type Page, type PageQuery } from '../../http/pagination.ts';
+import { selectPage, type Page, type PageQuery } from '../../http/pagination.ts';
 import { ApiError, commonProblems } from '../../http/problems.ts';
 import type { RateLimit } from '../../http/rateLimiter.ts';
 import { getRefundsByPurchaseId } from '../payments/refunds.ts';
@@ -28,7 +28,7 @@ export const FAILURES_PER_IP: RateLimit = {
 };
 
 /** A wrong phone and an unknown reference give the same error. Only failures use up the limits. */
-export async function getRowByProof(
+export async function getTelegramRowByProof(
   { database, rateLimiter }: Dependencies,
   proof: GuestProof,
   clientIp: string,
@@ -48,7 +48,7 @@ export async function getRowByProof(
   return row;
 }
 
-export async function getMemberRow(
+export async function getMemberTelegramRow(
   { database }: Dependencies,
   userId: string,
   id: string,
@@ -62,7 +62,7 @@ export async function getMemberRow(
 }
 
 /** Payment, cancellation and the operator's reports all take this lock before they decide. */
-export async function lockRow(
+export async function lockTelegram(
   transaction: Transaction,
   id: string,
 ): Promise<TelegramRow | undefined> {
@@ -79,14 +79,13 @@ export async function listMemberTelegrams(
   userId: string,
   query: PageQuery,
 ): Promise<Page<Telegram>> {
-  const page = getPageClauses(query, telegrams.createdAt, telegrams.id);
-  const rows = await database
-    .select()
-    .from(telegrams)
-    .where(and(eq(telegrams.userId, userId), page.where))
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
-  const { items, nextCursor } = toPage(rows, query, (row) => [row.createdAt, row.id]);
+  const { items, nextCursor } = await selectPage(database.select().from(telegrams), {
+    query,
+    filter: eq(telegrams.userId, userId),
+    sortColumns: [telegrams.createdAt, telegrams.id],
+    getSortKey: (row) => [row.createdAt, row.id],
+    order: 'newestFirst',
+  });
   const refunds = await getRefundsByPurchaseId(
     database,
     items.map(({ id }) => id),

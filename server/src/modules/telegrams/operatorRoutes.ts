@@ -3,13 +3,13 @@ import { requireOperator } from '../../http/authentication.ts';
 import { IdParamsSchema, jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { createRouter } from '../../http/router.ts';
-import { listQueue } from './queue.ts';
+import { listQueuedTelegrams } from './queue.ts';
 import { OperatorTelegramSchema, QueueQuerySchema, StatusReportSchema } from './schemas.ts';
 import { recordStatusReport } from './transitions.ts';
 
-export const operatorRouter = createRouter();
+export const telegramsOperatorRouter = createRouter();
 
-operatorRouter.openapi(
+telegramsOperatorRouter.openapi(
   createRoute({
     method: 'get',
     path: '/operator/telegrams',
@@ -21,10 +21,10 @@ operatorRouter.openapi(
       ...problemResponses,
     },
   }),
-  async (c) => c.json(await listQueue(c.var.dependencies, c.req.valid('query')), 200),
+  async (c) => c.json(await listQueuedTelegrams(c.var.dependencies, c.req.valid('query')), 200),
 );
 
-operatorRouter.openapi(
+telegramsOperatorRouter.openapi(
   createRoute({
     method: 'post',
     path: '/operator/telegrams/{id}/status',

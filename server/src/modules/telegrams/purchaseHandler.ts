@@ -1,7 +1,7 @@
 import { and, eq, isNull, lt } from 'drizzle-orm';
 import { ApiError } from '../../http/problems.ts';
 import type { PurchaseHandler } from '../payments/purchaseHandler.ts';
-import { getRowByProof, lockRow } from './lookup.ts';
+import { getTelegramRowByProof, lockTelegram } from './lookup.ts';
 import { telegramProblems } from './problems.ts';
 import { telegrams } from './tables.ts';
 
@@ -9,7 +9,7 @@ export const telegramPurchaseHandler: PurchaseHandler = {
   kind: 'telegram',
 
   async lockPurchase(transaction, purchaseId) {
-    const row = await lockRow(transaction, purchaseId);
+    const row = await lockTelegram(transaction, purchaseId);
     if (!row) return undefined;
     return {
       userId: row.userId,
@@ -19,7 +19,7 @@ export const telegramPurchaseHandler: PurchaseHandler = {
   },
 
   async assertPaymentCanStart(transaction, purchaseId, now) {
-    const row = await lockRow(transaction, purchaseId);
+    const row = await lockTelegram(transaction, purchaseId);
     if (row && row.deliverAt <= now)
       throw new ApiError(telegramProblems.telegram_delivery_time_passed);
   },
@@ -55,6 +55,6 @@ export const telegramPurchaseHandler: PurchaseHandler = {
   },
 
   async findGuestPurchaseId(dependencies, proof, clientIp) {
-    return (await getRowByProof(dependencies, proof, clientIp)).id;
+    return (await getTelegramRowByProof(dependencies, proof, clientIp)).id;
   },
 };

@@ -1,6 +1,6 @@
 import type { Queryable } from '../../database/client.ts';
 import { toIstanbulDate } from '../../values/dates.ts';
-import { CURRENCY, serializeMoney } from '../../values/money.ts';
+import { toPrice } from '../../values/money.ts';
 import { getRefundsByPurchaseId } from '../payments/refunds.ts';
 import { getCancelDeadline } from './schedule.ts';
 import type { OperatorTelegram, Telegram } from './schemas.ts';
@@ -28,8 +28,7 @@ export function toOperatorTelegram(row: TelegramRow): OperatorTelegram {
 export function toTelegram(row: TelegramRow, now: Date, refund?: Telegram['refund']): Telegram {
   return {
     ...toOperatorTelegram(row),
-    fee: serializeMoney(row.feeKurus),
-    currency: CURRENCY,
+    ...toPrice(row.feeKurus),
     paymentRef: row.paymentRef,
     failureReason: row.failureReason,
     canCancel: isCancellable(row, now),

@@ -14,9 +14,9 @@ import {
   TelegramSchema,
 } from './schemas.ts';
 
-export const sendingRouter = createRouter();
+export const telegramSendingRouter = createRouter();
 
-sendingRouter.openapi(
+telegramSendingRouter.openapi(
   createRoute({
     method: 'get',
     path: '/telegrams/delivery-options',
@@ -29,7 +29,7 @@ sendingRouter.openapi(
   (c) => c.json(getDeliveryOptions(c.var.dependencies.clock.now()), 200),
 );
 
-sendingRouter.openapi(
+telegramSendingRouter.openapi(
   createRoute({
     method: 'post',
     path: '/telegrams/quote',
@@ -43,7 +43,7 @@ sendingRouter.openapi(
   },
 );
 
-sendingRouter.openapi(
+telegramSendingRouter.openapi(
   createRoute({
     method: 'post',
     path: '/telegrams',

@@ -4,7 +4,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, commonProblems } from '../../http/problems.ts';
 import { requestRefund } from '../payments/refunds.ts';
 import { eraseClosedTelegrams } from './erasure.ts';
-import { lockRow } from './lookup.ts';
+import { lockTelegram } from './lookup.ts';
 import { telegramProblems } from './problems.ts';
 import { isCancellable, loadTelegram } from './responses.ts';
 import type { StatusReport, Telegram } from './schemas.ts';
@@ -37,7 +37,7 @@ async function closeTelegram(
 /** The caller must have authorized `id`. Repeating it returns the same refund. */
 export function cancelTelegram({ database, clock }: Dependencies, id: string): Promise<Telegram> {
   return database.transaction(async (transaction) => {
-    const row = await lockRow(transaction, id);
+    const row = await lockTelegram(transaction, id);
     if (!row) throw new ApiError(commonProblems.not_found);
     const now = clock.now();
     if (row.status === 'cancelled') return loadTelegram(transaction, row, now);
@@ -56,7 +56,7 @@ export function recordStatusReport(
 ): Promise<void> {
   const { status } = report;
   return database.transaction(async (transaction) => {
-    const row = await lockRow(transaction, id);
+    const row = await lockTelegram(transaction, id);
     if (!row) throw new ApiError(commonProblems.not_found);
     if (row.status === status) return;
     if (!previousStatusesByReport[status].includes(row.status)) {

@@ -9,7 +9,7 @@ import { recordShipments } from '../../tracking/ingestion.ts';
 import { shopProblems } from '../problems.ts';
 import { releaseStock } from '../stock.ts';
 import { shopOrders } from '../tables.ts';
-import { sendOrderMailJob } from './mail.ts';
+import { sendOrderMailJob } from './mails.ts';
 import type { Cancellation } from './schemas.ts';
 import { changeOrderStatus, type StatusChange } from './transitions.ts';
 

@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import { getFirstRow, type Queryable } from '../../../database/client.ts';
 import type { Dependencies } from '../../../dependencies.ts';
-import { getPageClauses, toPage, type PageQuery } from '../../../http/pagination.ts';
+import { selectPage, type PageOrder, type PageQuery } from '../../../http/pagination.ts';
 import { ApiError, commonProblems } from '../../../http/problems.ts';
 import type { Language } from '../../../i18n/language.ts';
 import { getRefundsByPurchaseId } from '../../payments/refunds.ts';
@@ -10,7 +10,7 @@ import { imageIdsField } from '../catalogue/images.ts';
 import { products, shopOrderLines, shopOrders, type ShopOrderRow } from '../tables.ts';
 import type { OrderQueueQuery, ShopOrder } from './schemas.ts';
 
-export function listOrderLines(queryable: Queryable, orderIds: string[]) {
+function listOrderLines(queryable: Queryable, orderIds: string[]) {
   return queryable
     .select({ ...getTableColumns(shopOrderLines), imageIds: imageIdsField })
     .from(shopOrderLines)
@@ -61,17 +61,16 @@ async function getOrder(
 
 async function listOrders(
   { database, config }: Dependencies,
-  { filter, query, order }: { filter: SQL; query: PageQuery; order: 'newestFirst' | 'oldestFirst' },
+  { filter, query, order }: { filter: SQL; query: PageQuery; order: PageOrder },
   language: Language,
 ) {
-  const clauses = getPageClauses(query, shopOrders.createdAt, shopOrders.id, order);
-  const rows = await database
-    .select()
-    .from(shopOrders)
-    .where(and(filter, clauses.where))
-    .orderBy(...clauses.orderBy)
-    .limit(clauses.limit);
-  const page = toPage(rows, query, (row) => [row.createdAt, row.id]);
+  const page = await selectPage(database.select().from(shopOrders), {
+    query,
+    filter,
+    sortColumns: [shopOrders.createdAt, shopOrders.id],
+    getSortKey: (row) => [row.createdAt, row.id],
+    order,
+  });
   return {
     ...page,
     items: await loadOrderDetails(database, page.items, config.publicUrl, language),

@@ -3,7 +3,7 @@ import { enqueueJob } from '../../../jobs/job.ts';
 import type { PurchaseHandler } from '../../payments/purchaseHandler.ts';
 import { removePurchasedQuantities } from '../basket/basket.ts';
 import { shopOrders } from '../tables.ts';
-import { sendOrderMailJob } from './mail.ts';
+import { sendOrderMailJob } from './mails.ts';
 import { changeOrderStatus, failOrder } from './transitions.ts';
 
 export const shopOrderPurchaseHandler: PurchaseHandler = {

@@ -5,7 +5,7 @@ import { createPageSchema, PageQuerySchema } from '../../http/pagination.ts';
 import type { RateLimit } from '../../http/rateLimiter.ts';
 import { createRouter } from '../../http/router.ts';
 import { renderLabel } from './label.ts';
-import { getRow, isOwnConsignment, listMemberConsignments } from './lookup.ts';
+import { getConsignmentRow, isOwnConsignment, listMemberConsignments } from './lookup.ts';
 import { loadConsignment } from './responses.ts';
 import { ConsignmentSchema } from './schemas.ts';
 import { cancelConsignment } from './transitions.ts';
@@ -18,9 +18,9 @@ const LABELS_PER_MEMBER: RateLimit = {
   windowSeconds: 60,
 };
 
-export const memberRouter = createRouter();
+export const consignmentsRouter = createRouter();
 
-memberRouter.openapi(
+consignmentsRouter.openapi(
   createRoute({
     method: 'get',
     path: '/consignments',
@@ -38,7 +38,7 @@ memberRouter.openapi(
   },
 );
 
-memberRouter.openapi(
+consignmentsRouter.openapi(
   createRoute({
     method: 'get',
     path: '/consignments/{id}',
@@ -49,12 +49,15 @@ memberRouter.openapi(
   }),
   async (c) => {
     const { database, clock } = c.var.dependencies;
-    const row = await getRow(database, isOwnConsignment(c.var.member.id, c.req.valid('param').id));
+    const row = await getConsignmentRow(
+      database,
+      isOwnConsignment(c.var.member.id, c.req.valid('param').id),
+    );
     return c.json(await loadConsignment(database, row, clock.now()), 200);
   },
 );
 
-memberRouter.openapi(
+consignmentsRouter.openapi(
   createRoute({
     method: 'get',
     path: '/consignments/{id}/label',
@@ -72,7 +75,10 @@ memberRouter.openapi(
   async (c) => {
     const { database, rateLimiter } = c.var.dependencies;
     await rateLimiter.consume(LABELS_PER_MEMBER, c.var.member.id);
-    const row = await getRow(database, isOwnConsignment(c.var.member.id, c.req.valid('param').id));
+    const row = await getConsignmentRow(
+      database,
+      isOwnConsignment(c.var.member.id, c.req.valid('param').id),
+    );
     return c.body(new Uint8Array(await renderLabel(row)), 200, {
       'Content-Type': 'application/pdf',
       'Content-Disposition': `inline; filename="turna-${row.reference}.pdf"`,
@@ -80,7 +86,7 @@ memberRouter.openapi(
   },
 );
 
-memberRouter.openapi(
+consignmentsRouter.openapi(
   createRoute({
     method: 'post',
     path: '/consignments/{id}/cancel',

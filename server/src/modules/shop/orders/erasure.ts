@@ -4,7 +4,7 @@ import { shopOrders } from '../tables.ts';
 import { failOrder, FINAL_STATUSES, lockUnpaidOrderId } from './transitions.ts';
 
 /** Paid orders stay for bookkeeping. Deleting the `users` row detaches them and drops the basket. */
-export async function eraseMemberOrders(transaction: Transaction, userId: string) {
+export async function deleteMemberOrders(transaction: Transaction, userId: string) {
   const unpaidOrderId = await lockUnpaidOrderId(transaction, userId);
   const isOwnOrder = eq(shopOrders.userId, userId);
   // A concurrent delivery report would otherwise still see the buyer and keep the address.

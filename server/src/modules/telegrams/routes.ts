@@ -4,14 +4,14 @@ import { IdParamsSchema, jsonBody, jsonResponse, problemResponses } from '../../
 import { createPageSchema, PageQuerySchema } from '../../http/pagination.ts';
 import { ApiError, commonProblems } from '../../http/problems.ts';
 import { createRouter } from '../../http/router.ts';
-import { getMemberRow, getRowByProof, listMemberTelegrams } from './lookup.ts';
+import { getMemberTelegramRow, getTelegramRowByProof, listMemberTelegrams } from './lookup.ts';
 import { loadTelegram } from './responses.ts';
 import { CancelRequestSchema, GuestProofSchema, TelegramSchema } from './schemas.ts';
 import { cancelTelegram } from './transitions.ts';
 
-export const followingRouter = createRouter();
+export const telegramsRouter = createRouter();
 
-followingRouter.openapi(
+telegramsRouter.openapi(
   createRoute({
     method: 'get',
     path: '/telegrams',
@@ -29,7 +29,7 @@ followingRouter.openapi(
   },
 );
 
-followingRouter.openapi(
+telegramsRouter.openapi(
   createRoute({
     method: 'get',
     path: '/telegrams/{id}',
@@ -40,12 +40,12 @@ followingRouter.openapi(
   }),
   async (c) => {
     const { dependencies, member } = c.var;
-    const row = await getMemberRow(dependencies, member.id, c.req.valid('param').id);
+    const row = await getMemberTelegramRow(dependencies, member.id, c.req.valid('param').id);
     return c.json(await loadTelegram(dependencies.database, row, dependencies.clock.now()), 200);
   },
 );
 
-followingRouter.openapi(
+telegramsRouter.openapi(
   createRoute({
     method: 'post',
     path: '/telegrams/lookup',
@@ -55,12 +55,12 @@ followingRouter.openapi(
   }),
   async (c) => {
     const { dependencies, clientIp } = c.var;
-    const row = await getRowByProof(dependencies, c.req.valid('json'), clientIp);
+    const row = await getTelegramRowByProof(dependencies, c.req.valid('json'), clientIp);
     return c.json(await loadTelegram(dependencies.database, row, dependencies.clock.now()), 200);
   },
 );
 
-followingRouter.openapi(
+telegramsRouter.openapi(
   createRoute({
     method: 'post',
     path: '/telegrams/{id}/cancel',
@@ -80,8 +80,8 @@ followingRouter.openapi(
     const { id } = c.req.valid('param');
     const { guestProof } = c.req.valid('json');
     const authorizedRow = guestProof
-      ? await getRowByProof(dependencies, guestProof, clientIp)
-      : member && (await getMemberRow(dependencies, member.id, id));
+      ? await getTelegramRowByProof(dependencies, guestProof, clientIp)
+      : member && (await getMemberTelegramRow(dependencies, member.id, id));
     if (authorizedRow?.id !== id) throw new ApiError(commonProblems.not_found);
     return c.json(await cancelTelegram(dependencies, id), 200);
   },
