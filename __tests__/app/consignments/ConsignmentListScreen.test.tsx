@@ -16,7 +16,7 @@ const openList = () => renderScreen(ConsignmentListScreen, { member: testMember 
 beforeEach(stubPostalCodeApi);
 
 it.each([
-  ['Ready to drop off', createConsignment()],
+  ['Ready to send', createConsignment()],
   ['Pickup booked', paidOrder],
   ['Unpaid', draftOrder],
   ['Accepted', createConsignment({ status: 'accepted' })],
@@ -60,5 +60,5 @@ it('loads after a failure on retry', async () => {
 
   await pressButton('Try again');
 
-  expect(await screen.findByText('Ready to drop off')).toBeOnTheScreen();
+  expect(await screen.findByText('Ready to send')).toBeOnTheScreen();
 });

@@ -135,6 +135,20 @@ describe('customs', () => {
     expect(screen.getByText('Confirm this to send abroad.')).toBeOnTheScreen();
   });
 
+  it('drops its errors when the recipient becomes a domestic one', async () => {
+    api.on('GET /saved-recipients', { items: [{ id: 'recipient-1', address: testAddress }] });
+    await openDraft(PARCEL_STEP_INDEX, { recipient: berlinRecipient });
+    await pressButton('Continue');
+    await screen.findByText('Describe the contents for customs.');
+
+    await userEvent.press(screen.getAllByRole('button', { name: 'Back' })[1]);
+    await pressButton(testAddress.name);
+    await pressButton('Continue');
+
+    expect(await screen.findByLabelText('Contents (optional)')).toBeOnTheScreen();
+    expect(screen.queryByText('Describe the contents for customs.')).toBeNull();
+  });
+
   it('sends a value typed in Turkish notation as a decimal', async () => {
     await openDraft(PARCEL_STEP_INDEX, { recipient: berlinRecipient, hasNoProhibitedItems: true });
     await fillFields({ Contents: 'Cups', 'Declared value': '1.250,50' });

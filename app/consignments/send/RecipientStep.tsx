@@ -7,9 +7,9 @@ import { SavedRecipientPicker } from '@/components/savedItems/SavedRecipientPick
 import { SaveRecipientButton } from '@/components/savedItems/SaveRecipientButton';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import type { Scope } from '@/lib/address/address';
-import { createEmptyAddress, toAddressValues } from '@/lib/address/addressForm';
+import { createEmptyAddress, toAddressValues, type AddressValues } from '@/lib/address/addressForm';
 
-import { isAbroad, type StepProps } from './consignmentForm';
+import { CUSTOMS_FIELDS, isAbroad, type StepProps } from './consignmentForm';
 
 const SCOPES = ['domestic', 'international'] as const;
 
@@ -18,20 +18,23 @@ export function RecipientStep({ form }: StepProps) {
   const country = useWatch({ control: form.control, name: 'recipient.country' });
   const scope = isAbroad({ country }) ? 'international' : 'domestic';
 
+  const replaceRecipient = (values: AddressValues) => {
+    // Whether the customs fields are required depends on the recipient.
+    form.clearErrors(['recipient', ...CUSTOMS_FIELDS]);
+    form.setValue('recipient', values);
+  };
+
   const changeScope = (chosenScope: Scope) => {
     if (chosenScope === scope) return;
     const { name, phone, line } = form.getValues('recipient');
-    form.clearErrors('recipient');
-    form.setValue('recipient', { ...createEmptyAddress(chosenScope), name, phone, line });
+    replaceRecipient({ ...createEmptyAddress(chosenScope), name, phone, line });
   };
 
   return (
     <>
       <SavedRecipientPicker
         scope="any"
-        onPick={(address) =>
-          form.setValue('recipient', toAddressValues(address), { shouldValidate: true })
-        }
+        onPick={(address) => replaceRecipient(toAddressValues(address))}
       />
       <Card>
         <SegmentedControl

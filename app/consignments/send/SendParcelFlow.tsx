@@ -11,6 +11,7 @@ import { useFormat } from '@/lib/format/useFormat';
 import { OrderPaymentSheet } from '../OrderPaymentSheet';
 import {
   createConsignmentSchema,
+  CUSTOMS_FIELDS,
   toConsignmentInput,
   type ConsignmentValues,
 } from './consignmentForm';
@@ -34,7 +35,7 @@ export function SendParcelFlow({ defaultValues }: { defaultValues: ConsignmentVa
       {
         name: 'parcel',
         title: t('consignments.steps.parcel'),
-        fields: ['parcel', 'contentDesc', 'declaredValue', 'hasNoProhibitedItems'],
+        fields: ['parcel', ...CUSTOMS_FIELDS],
       },
       { name: 'review', title: t('consignments.steps.review'), fields: ['pickupDate'] },
     ],

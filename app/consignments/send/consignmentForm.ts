@@ -10,6 +10,7 @@ import { createMoneySchema, toMoney } from '@/lib/validation/decimals';
 import { limits } from '@/lib/validation/limits';
 
 export const KINDS = ['pre_acceptance', 'order'] as const;
+export const CUSTOMS_FIELDS = ['contentDesc', 'declaredValue', 'hasNoProhibitedItems'] as const;
 
 export function isAbroad({ country }: Pick<Address, 'country'>): boolean {
   return country !== HOME_COUNTRY;

@@ -40,7 +40,7 @@ export const consignments = {
 
   status: {
     draft: 'Unpaid',
-    submitted: 'Ready to drop off',
+    submitted: 'Ready to send',
     booked: 'Pickup booked',
     accepted: 'Accepted',
     cancelled: 'Cancelled',
