@@ -65,6 +65,12 @@ describe('GET /consignments/{id}/label', () => {
     );
   });
 
+  it('spells a letter that an earlier label embedded only as part of an accented one', async () => {
+    await openLabel(await sender.create({ recipient: { ...IZMIR_ADDRESS, name: 'Ĵ ŷ Ŵ' } }));
+    const consignment = await sender.create({ recipient: { ...IZMIR_ADDRESS, name: 'J y W' } });
+    expect(await readLabelText(consignment)).toContain('J y W');
+  });
+
   it('carries the country, contents and value abroad', async () => {
     const text = await readLabelText(await sender.create(INTERNATIONAL));
     expect(text).toMatch(/10999 Berlin Germany.*Contents: Çini fincan.*Value: ₺1,250\.50/);

@@ -1,4 +1,3 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import bwipjs from 'bwip-js';
 import PDFDocument from 'pdfkit';
@@ -6,16 +5,11 @@ import { ApiError } from '../../http/problems.ts';
 import { formatMoney } from '../../values/money.ts';
 import { formatAddressLines } from '../postalCodes/addressLines.ts';
 import type { Address } from '../postalCodes/addressSchemas.ts';
+import { BOLD_FONT, REGULAR_FONT, registerLabelFonts } from './labelFonts.ts';
 import { consignmentProblems } from './problems.ts';
 import type { ConsignmentRow } from './tables.ts';
 
 type Pdf = PDFKit.PDFDocument;
-
-// PDF's standard fonts lack ğ, ı, İ, ş and ₺.
-const require = createRequire(import.meta.url);
-const REGULAR_FONT =
-  require.resolve('@expo-google-fonts/montserrat/500Medium/Montserrat_500Medium.ttf');
-const BOLD_FONT = require.resolve('@expo-google-fonts/montserrat/700Bold/Montserrat_700Bold.ttf');
 
 // Lengths are in points. A6 is 297.64 × 419.53.
 const MARGIN = 16;
@@ -103,12 +97,8 @@ export function renderLabel(row: ConsignmentRow): Promise<Buffer> {
   if (row.status !== 'submitted' || !row.barcode) {
     throw new ApiError(consignmentProblems.label_unavailable);
   }
-  const pdf = new PDFDocument({
-    size: 'A6',
-    margin: 0,
-    font: REGULAR_FONT,
-    info: { Title: row.barcode },
-  });
+  const pdf = new PDFDocument({ size: 'A6', margin: 0, info: { Title: row.barcode } });
+  registerLabelFonts(pdf);
   drawHeader(pdf, row);
   const sections: Section[] = [
     {
