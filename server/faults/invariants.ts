@@ -18,6 +18,8 @@ async function listPurchases({ dependencies: { database } }: Outcome) {
       select id, status::text as state, total_kurus as amount_kurus from shop_orders
       union all
       select id, status::text, fee_kurus from telegrams
+      union all
+      select id, replace(status::text, 'submitted', 'paid'), fee_kurus from consignments
     ) as purchases`);
   return rows;
 }

@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DEV_OPERATOR_KEY } from '../dev/operatorKey.ts';
-import { ISTANBUL_ADDRESS } from '../dev/sampleAddresses.ts';
+import { ANKARA_ADDRESS, ISTANBUL_ADDRESS } from '../dev/sampleAddresses.ts';
 import { MODA_LOCKER_ID } from '../dev/servicePoints/samplePoints.ts';
+import type { Consignment, ConsignmentQuote } from '../src/modules/consignments/schemas.ts';
 import type { LockerParcel } from '../src/modules/lockers/schemas.ts';
 import type { Basket } from '../src/modules/shop/basket/schemas.ts';
 import type { ShopOrder } from '../src/modules/shop/orders/schemas.ts';
@@ -81,6 +82,32 @@ async function sendTelegram(actor: Actor) {
   await cancelPurchase(actor, id, () => member.request('POST', `/telegrams/${id}/cancel`, {}));
 }
 
+async function orderPickup(actor: Actor) {
+  const { member, random } = actor;
+  const { dates } = await member.request<{ dates: string[] }>(
+    'GET',
+    '/consignments/pickup-options',
+  );
+  const dims = { lengthCm: 30, widthCm: 20, heightCm: 10 };
+  const parcel = { type: 'parcel', weightKg: 2, dims, pickupDate: dates.at(-1) };
+  const { fee } = await member.request<ConsignmentQuote>('POST', '/consignments/quote', {
+    ...parcel,
+    origin: ANKARA_ADDRESS,
+    destination: ISTANBUL_ADDRESS,
+  });
+  const { id } = await member.request<Consignment>('POST', '/consignments', {
+    ...parcel,
+    kind: 'order',
+    sender: ANKARA_ADDRESS,
+    recipient: ISTANBUL_ADDRESS,
+    confirmedFee: fee,
+  });
+
+  const isPaid = await payPurchase(actor, { purchaseKind: 'consignment', purchaseId: id });
+  if (!isPaid || random.drawChance(50)) return;
+  await cancelPurchase(actor, id, () => member.request('POST', `/consignments/${id}/cancel`));
+}
+
 export async function announceParcel({ operator, email }: Actor): Promise<string> {
   const trackingNo = `KP${generateDigits(11)}`;
   const announcement = { trackingNo, lockerId: MODA_LOCKER_ID, recipientEmail: email };
@@ -104,7 +131,7 @@ async function receiveLockerParcel(actor: Actor) {
   journal.redemptionCounts.set(trackingNo, results.filter(Boolean).length);
 }
 
-const ACTIONS = [buyProducts, sendTelegram, receiveLockerParcel];
+const ACTIONS = [buyProducts, sendTelegram, orderPickup, receiveLockerParcel];
 
 /** Each actor finishes its current action after `signal` aborts, so every request gets an answer. */
 export async function runWorkload(actors: Actor[], signal: AbortSignal): Promise<void> {
