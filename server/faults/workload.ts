@@ -131,7 +131,9 @@ async function receiveLockerParcel(actor: Actor) {
   journal.redemptionCounts.set(trackingNo, results.filter(Boolean).length);
 }
 
-const ACTIONS = [buyProducts, sendTelegram, orderPickup, receiveLockerParcel];
+const FREQUENT_ACTIONS = [buyProducts, sendTelegram, receiveLockerParcel];
+/** Pickups are half as frequent, which keeps a member under the hourly limit on consignments. */
+const ACTIONS = [...FREQUENT_ACTIONS, ...FREQUENT_ACTIONS, orderPickup];
 
 /** Each actor finishes its current action after `signal` aborts, so every request gets an answer. */
 export async function runWorkload(actors: Actor[], signal: AbortSignal): Promise<void> {

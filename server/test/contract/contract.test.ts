@@ -68,38 +68,35 @@ function sampleRequests(arbitrary: fc.Arbitrary<GeneratedRequest>, count: number
   return [...new Map(requests.map((request) => [JSON.stringify(request), request])).values()];
 }
 
-describe.each(operations.map((operation) => [operation.name, operation] as const))(
-  '%s',
-  (name, operation) => {
-    it('answers valid and invalid requests as openapi.json declares', async () => {
-      const fixture = await createFixture(server, operation.path);
-      const validRequests = generateValidRequest(operation, fixture.knownValues);
-      const requests = [
-        ...sampleRequests(generateInvalidRequest(validRequests), SAMPLE_COUNT * 2),
-        ...sampleRequests(validRequests, SAMPLE_COUNT),
-        ...sampleRequests(generateValidRequest(operation, {}), SAMPLE_COUNT / 2),
-      ];
+describe.each(operations)('$name', (operation) => {
+  it('answers valid and invalid requests as openapi.json declares', async () => {
+    const fixture = await createFixture(server, operation.path);
+    const validRequests = generateValidRequest(operation, fixture.knownValues);
+    const requests = [
+      ...sampleRequests(generateInvalidRequest(validRequests), SAMPLE_COUNT * 2),
+      ...sampleRequests(validRequests, SAMPLE_COUNT),
+      ...sampleRequests(generateValidRequest(operation, {}), SAMPLE_COUNT / 2),
+    ];
 
-      let hasSucceeded = OPERATIONS_WITHOUT_SUCCESS.includes(name);
-      for (const request of requests) {
-        const response = await sendRequest(operation, fixture, request);
-        expect(await findViolation(operation, response), JSON.stringify(request)).toBeUndefined();
-        hasSucceeded ||= response.ok;
-      }
-      expect(hasSucceeded, 'No request succeeded: add the values to fixtures.ts').toBe(true);
-    });
-  },
-);
+    let hasSucceeded = OPERATIONS_WITHOUT_SUCCESS.includes(operation.name);
+    for (const request of requests) {
+      const response = await sendRequest(operation, fixture, request);
+      expect(await findViolation(operation, response), JSON.stringify(request)).toBeUndefined();
+      hasSucceeded ||= response.ok;
+    }
+    expect(hasSucceeded, 'No request succeeded: add the values to fixtures.ts').toBe(true);
+  });
+});
 
 describe.each(operations.filter((operation) => operation.requestBody))('$name', (operation) => {
-  async function getStatusForBody(body: string) {
+  it('refuses a deeply nested body', async () => {
     const fixture = await createFixture(server, '');
     const [request] = sampleRequests(generateValidRequest(operation, {}), 1);
-    return (await sendRequest(operation, fixture, request, body)).status;
-  }
+    const nestedArrays = '['.repeat(20_000) + ']'.repeat(20_000);
 
-  it('refuses a deeply nested body', async () => {
-    expect(await getStatusForBody('['.repeat(20_000) + ']'.repeat(20_000))).toBeOneOf([400, 415]);
+    const { status } = await sendRequest(operation, fixture, request, nestedArrays);
+
+    expect(status).toBeOneOf([400, 415]);
   });
 
   it('refuses an oversized body before it arrives', async () => {

@@ -1,4 +1,5 @@
 export const MAX_CATEGORY_COUNT = 200;
+export const MAX_SORT_ORDER = 1_000_000;
 export const MAX_STOCK = 1_000_000;
 export const MAX_IMAGES_PER_PRODUCT = 8;
 export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;

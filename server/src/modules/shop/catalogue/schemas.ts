@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { PageQuerySchema } from '../../../http/pagination.ts';
 import { MoneyInputSchema, MoneySchema } from '../../../values/money.ts';
 import { createLineSchema, createMultilineSchema } from '../../../values/text.ts';
-import { MAX_STOCK } from '../limits.ts';
+import { MAX_SORT_ORDER, MAX_STOCK } from '../limits.ts';
 
 export const CategorySchema = z
   .object({ id: z.uuid(), name: z.string(), parentId: z.uuid().nullable() })
@@ -47,7 +47,7 @@ function createLocalizedSchema(textSchema: z.ZodString) {
 export const CategoryInputSchema = z.strictObject({
   name: createLocalizedSchema(createLineSchema(60)),
   parentId: z.uuid().nullable().default(null).describe('A top-level category.'),
-  sortOrder: z.int32().default(0),
+  sortOrder: z.int().min(-MAX_SORT_ORDER).max(MAX_SORT_ORDER).default(0),
 });
 
 export const CategoryUpdateSchema = CategoryInputSchema.omit({ parentId: true });
