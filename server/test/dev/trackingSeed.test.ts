@@ -1,7 +1,10 @@
 import { describe, expect, it } from 'vitest';
+import { lockersFeature } from '../../dev/features/lockers.ts';
 import { trackingFeature } from '../../dev/features/tracking.ts';
 import { createOperatorClient } from '../../dev/operatorClient.ts';
 import { seedOperatorKey } from '../../dev/operatorKey.ts';
+import { samplePoints } from '../../dev/servicePoints/samplePoints.ts';
+import { saveServicePoints } from '../../src/modules/servicePoints/servicePoints.ts';
 import {
   shipments,
   shipmentStatusEnum,
@@ -14,7 +17,9 @@ const { database, dependencies } = server;
 
 describe('the development shipments', () => {
   it('cover every status', async () => {
+    await saveServicePoints(database, samplePoints);
     await trackingFeature.seed(dependencies);
+    await lockersFeature.seed(dependencies);
 
     const rows = await database.select().from(shipments);
 
