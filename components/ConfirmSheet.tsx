@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/lib/api/errors';
-
 import { Button } from './Button';
-import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -15,8 +12,8 @@ type Props = {
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm: () => void;
-  /** The request that `onConfirm` starts: shows its progress and error, and needs a connection. */
-  mutation?: { isPending: boolean; error: Error | null };
+  /** The request that `onConfirm` starts: shows its progress, and needs a connection. */
+  mutation?: { isPending: boolean };
 };
 
 /** Asks before a destructive action. */
@@ -32,7 +29,6 @@ export function ConfirmSheet({
   return (
     <Sheet {...sheetProps}>
       <Text color="textSecondary">{message}</Text>
-      {mutation?.error && <Notice tone="error" message={getErrorMessage(mutation.error)} />}
       <Button
         variant="destructive"
         label={confirmLabel}

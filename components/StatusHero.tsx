@@ -1,16 +1,22 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { copyText } from './copyText';
 import { HeroCard } from './HeroCard';
-import { IconButton } from './IconButton';
+import { HeroCopyRow } from './HeroCopyRow';
 import { Separator } from './Separator';
-import { Column, Row } from './Stack';
+import { Column } from './Stack';
 import { Text } from './Text';
 
-type Props = { title: string; explanation: string; reference: string };
+type Props = {
+  title: string;
+  explanation: string;
+  reference: string;
+  referenceLabel?: string;
+  children?: ReactNode;
+};
 
-/** The status of a telegram or a consignment, above its reference. */
-export function StatusHero({ title, explanation, reference }: Props) {
+/** The status of a purchase, above its reference. */
+export function StatusHero({ title, explanation, reference, referenceLabel, children }: Props) {
   const { t } = useTranslation();
   return (
     <HeroCard>
@@ -23,22 +29,12 @@ export function StatusHero({ title, explanation, reference }: Props) {
         </Text>
       </Column>
       <Separator color="heroOverlay" />
-      <Row gap="sm">
-        <Column fill>
-          <Text variant="caption" color="onHeroSecondary">
-            {t('common.reference')}
-          </Text>
-          <Text variant="bodyStrong" color="onHero">
-            {reference}
-          </Text>
-        </Column>
-        <IconButton
-          icon="copy-outline"
-          variant="onHero"
-          label={t('common.copyReference')}
-          onPress={() => copyText(reference)}
-        />
-      </Row>
+      <HeroCopyRow
+        label={referenceLabel ?? t('common.reference')}
+        value={reference}
+        copyLabel={t('common.copyReference')}
+      />
+      {children}
     </HeroCard>
   );
 }

@@ -34,19 +34,19 @@ export function AccountScreen() {
       <MenuGroup>
         <MenuItem
           icon="paper-plane-outline"
-          label={t('account.shipments')}
+          label={t('consignments.list.title')}
           onPress={() => navigate('Consignments')}
           {...lockProps}
         />
         <MenuItem
           icon="grid-outline"
-          label={t('account.lockers')}
+          label={t('lockers.title')}
           onPress={() => navigate('Lockers')}
           {...lockProps}
         />
         <MenuItem
           icon="bag-handle-outline"
-          label={t('account.orders')}
+          label={t('shop.ordersTitle')}
           onPress={() => navigate('ShopOrders')}
           {...lockProps}
         />
@@ -60,12 +60,12 @@ export function AccountScreen() {
         <MenuGroup>
           <MenuItem
             icon="document-text-outline"
-            label={t('account.savedTexts')}
+            label={t('savedItems.texts.title')}
             onPress={() => navigate('SavedTexts')}
           />
           <MenuItem
             icon="people-outline"
-            label={t('account.savedRecipients')}
+            label={t('savedItems.recipients.title')}
             onPress={() => navigate('SavedRecipients')}
           />
         </MenuGroup>

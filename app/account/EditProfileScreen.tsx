@@ -52,7 +52,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
         <FormTextField
           control={form.control}
           name="name"
-          label={t('auth.name')}
+          label={t('common.fullName')}
           autoComplete="name"
           autoCapitalize="words"
           returnKeyType="next"
@@ -61,7 +61,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
         <FormPhoneField
           control={form.control}
           name="phone"
-          label={t('auth.phone')}
+          label={t('common.phone')}
           returnKeyType="done"
           onSubmitEditing={submit}
         />

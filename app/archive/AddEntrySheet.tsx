@@ -46,7 +46,7 @@ export function AddEntrySheet({ isOpen, onClose }: { isOpen: boolean; onClose: (
       <FormTextField
         control={form.control}
         name="trackingNo"
-        label={t('home.trackingNumber')}
+        label={t('tracking.numberLabel')}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="next"

@@ -53,7 +53,7 @@ export function RegisterScreen() {
         <FormTextField
           control={control}
           name="name"
-          label={t('auth.name')}
+          label={t('common.fullName')}
           autoComplete="name"
           autoCapitalize="words"
           returnKeyType="next"
@@ -68,7 +68,7 @@ export function RegisterScreen() {
         <FormPhoneField
           control={control}
           name="phone"
-          label={t('auth.phone')}
+          label={t('common.phone')}
           returnKeyType="next"
           onSubmitEditing={() => setFocus('password')}
         />

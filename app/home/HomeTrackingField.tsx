@@ -24,7 +24,7 @@ export function HomeTrackingField() {
 
   return (
     <SearchField
-      label={t('home.trackingNumber')}
+      label={t('tracking.numberLabel')}
       autoCapitalize="characters"
       value={text}
       onChangeText={setText}

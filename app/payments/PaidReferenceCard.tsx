@@ -11,7 +11,7 @@ import type { Purchase } from '@/lib/payments/purchase';
 export function PaidReferenceCard({ purchase: { kind, reference } }: { purchase: Purchase }) {
   const { t } = useTranslation();
   const shareText = useShareText();
-  const shareReference = () => shareText(t('payments.shareTelegram', { reference }));
+  const shareReference = () => shareText(t('telegrams.shareMessage', { reference }));
 
   return (
     <Card>

@@ -10,7 +10,7 @@ export function TypeChips({ filter }: { filter: TypeFilter }) {
   return (
     <ChipRow>
       <Chip
-        label={t('servicePoints.allTypes')}
+        label={t('common.all')}
         isSelected={filter.selectedTypes.length === 0}
         onPress={filter.clearTypes}
       />

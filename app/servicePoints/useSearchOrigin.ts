@@ -24,7 +24,7 @@ export function useSearchOrigin() {
       setIsProvincePreferred(false);
       return position;
     }
-    const action = { label: t('servicePoints.settings'), onPress: () => void openSystemSettings() };
+    const action = { label: t('settings.title'), onPress: () => void openSystemSettings() };
     showToast({ kind: 'info', message: t(`servicePoints.locationFailures.${failure}`), action });
     setIsProvinceSheetOpen(true);
     return undefined;

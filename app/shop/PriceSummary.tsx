@@ -36,7 +36,7 @@ export function PriceSummary({ totals, lines }: Props) {
       <SummaryRow label={t('shop.subtotal')} value={formatMoney(totals.subtotal)} />
       <SummaryRow label={t('shop.shipping')} value={formatMoney(totals.shipping)} />
       <Separator />
-      <SummaryRow isTotal label={t('shop.totalWithVat')} value={formatMoney(totals.total)} />
+      <SummaryRow isTotal label={t('payments.totalWithVat')} value={formatMoney(totals.total)} />
     </Card>
   );
 }

@@ -56,7 +56,7 @@ export function LookupForm() {
       <FormPhoneField
         control={form.control}
         name="senderPhone"
-        label={t('telegrams.lookup.senderPhone')}
+        label={t('telegrams.senderPhone')}
         returnKeyType="search"
         onSubmitEditing={submit}
       />

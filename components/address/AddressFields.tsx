@@ -26,13 +26,13 @@ export function AddressFields<Values extends FieldValues, Output>({
     <>
       <FormTextField
         {...getGroupField(group, 'name')}
-        label={t('address.name')}
+        label={t('common.fullName')}
         autoCapitalize="words"
         autoComplete="name"
       />
       <FormPhoneField
         {...getGroupField(group, 'phone')}
-        label={t('address.phone')}
+        label={t('common.phone')}
         {...(!isDomestic && { placeholder: '+', hint: t('address.foreignPhoneHint') })}
       />
       {scope !== 'domestic' && (

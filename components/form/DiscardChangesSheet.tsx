@@ -26,10 +26,10 @@ export function DiscardChangesSheet<Values extends FieldValues, Output>({
     <ConfirmSheet
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
-      title={t('account.discard.title')}
-      message={t('account.discard.message')}
-      confirmLabel={t('account.discard.confirm')}
-      cancelLabel={t('account.discard.cancel')}
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.keepEditing')}
       onConfirm={discardChanges}
     />
   );

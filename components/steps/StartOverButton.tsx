@@ -32,7 +32,7 @@ export function StartOverButton({ draftName, onConfirm }: Props) {
         title={t('steps.startOverTitle')}
         message={t('steps.startOverMessage')}
         confirmLabel={t('steps.discardDraft')}
-        cancelLabel={t('steps.keepDraft')}
+        cancelLabel={t('common.keepEditing')}
         onConfirm={() => {
           setIsConfirming(false);
           onConfirm();

@@ -29,7 +29,7 @@ test('sign-in', async ({ app, page, api, network, t, capture }) => {
 
 test('registration', async ({ app, page, t, capture }) => {
   await app.openAsGuest({ path: 'register' });
-  await expect(getField(page, t('auth.name'))).toBeVisible();
+  await expect(getField(page, t('common.fullName'))).toBeVisible();
   await capture('register');
 
   await getField(page, t('auth.email')).fill('elif@');
@@ -39,7 +39,7 @@ test('registration', async ({ app, page, t, capture }) => {
   await capture('register-errors', { fullHeight: 1000 });
 
   await getButton(page, t('common.back')).click();
-  await expect(page.getByText(t('account.discard.title'))).toBeVisible();
+  await expect(page.getByText(t('common.discard.title'))).toBeVisible();
   await capture('register-discard');
 });
 

@@ -9,7 +9,7 @@ test('sheet', async ({ app, page, network, language, t, capture }) => {
   await app.openAsGuest({ path: 'telegram/new' });
   await composeTelegram(page, t);
   const amount = language === 'tr' ? '₺145,00' : '₺145.00';
-  await pressButton(page, t('telegrams.payAmount', { fee: amount }));
+  await pressButton(page, t('payments.payAmount', { fee: amount }));
   await expect(page.getByText(t('payments.securityNote'))).toBeVisible();
   await capture('sheet');
 

@@ -46,8 +46,8 @@ export async function chooseRegion(page: Page, t: TFunction, province: string, d
 }
 
 export async function fillAddress(page: Page, t: TFunction, address = KADIKOY_ADDRESS) {
-  await fillField(page, t('address.name'), address.name);
-  await fillField(page, t('address.phone'), address.phone);
+  await fillField(page, t('common.fullName'), address.name);
+  await fillField(page, t('common.phone'), address.phone);
   await chooseRegion(page, t, address.province, address.district);
   await chooseOption(page, t('address.neighbourhood'), address.neighbourhood);
   await fillField(page, t('address.line'), address.line);
@@ -57,8 +57,8 @@ export async function fillAddress(page: Page, t: TFunction, address = KADIKOY_AD
 export async function fillBerlinAddress(page: Page, t: TFunction, countryName = 'Germany') {
   await getSelectField(page, t('address.country')).click();
   await chooseOption(page, t('address.country'), countryName);
-  await fillField(page, t('address.name'), BERLIN_ADDRESS.name);
-  await fillField(page, t('address.phone'), BERLIN_ADDRESS.phone);
+  await fillField(page, t('common.fullName'), BERLIN_ADDRESS.name);
+  await fillField(page, t('common.phone'), BERLIN_ADDRESS.phone);
   await fillField(page, t('address.line'), BERLIN_ADDRESS.line);
   await fillField(page, t('address.city'), BERLIN_ADDRESS.district);
   await fillField(page, t('address.postalCode'), BERLIN_ADDRESS.postalCode);

@@ -60,7 +60,7 @@ export async function composeTelegram(page: Page, t: TFunction) {
   await fillAddress(page, t);
   await goForward();
   await getField(page, t('telegrams.composer.senderName')).fill(SENDER.senderName);
-  await getField(page, t('telegrams.composer.senderPhone')).fill(SENDER.senderPhone);
+  await getField(page, t('telegrams.senderPhone')).fill(SENDER.senderPhone);
   await goForward();
   await page.getByRole('radio', { name: t('common.tomorrow') }).click();
   await goForward();
@@ -73,6 +73,6 @@ export async function lookUpTelegram(
   phone = SENDER.senderPhone,
 ) {
   await getField(page, t('telegrams.reference')).fill(reference);
-  await getField(page, t('telegrams.lookup.senderPhone')).fill(phone);
+  await getField(page, t('telegrams.senderPhone')).fill(phone);
   await pressButton(page, t('telegrams.lookup.submit'));
 }

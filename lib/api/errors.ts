@@ -25,6 +25,11 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
 
+/** For a request by id. A 400 means that the id, which a link supplied, is malformed. */
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && [400, 404].includes(error.status);
+}
+
 /** The cause of a failure in the user's language. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return error.message;

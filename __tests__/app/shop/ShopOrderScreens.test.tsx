@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { api, renderScreen, testMember } from '@/__tests__/support';
+import { api, createProblem, renderScreen, testMember } from '@/__tests__/support';
 import { stubPostalCodeApi } from '@/__tests__/support/postalCodes';
 import { createOrder, createPage } from '@/__tests__/support/shop';
 import { ShopOrderScreen } from '@/app/shop/orders/ShopOrderScreen';
@@ -59,4 +59,16 @@ describe('an order', () => {
 
     expect(await screen.findByText(/RF7K2M9XQ4/)).toBeOnTheScreen();
   });
+});
+
+it('leads from the link of an unknown order to the list', async () => {
+  api.on('GET /shop-orders/{id}', createProblem(404, 'not_found'));
+  const { getCurrentRoute } = await renderScreen(ShopOrderScreen, {
+    member: testMember,
+    params: { orderId: 'unknown' },
+  });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'My orders' }));
+
+  expect(getCurrentRoute().name).toBe('ShopOrders');
 });

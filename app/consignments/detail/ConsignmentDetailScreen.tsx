@@ -7,7 +7,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { DetailSkeleton } from '@/components/Skeleton';
 import { useConsignment } from '@/lib/api/consignments';
-import { ApiError } from '@/lib/api/errors';
+import { isNotFoundError } from '@/lib/api/errors';
 import { useFollowedShipments } from '@/lib/realtime/followedShipments';
 
 import { ConsignmentDetails } from './ConsignmentDetails';
@@ -19,8 +19,6 @@ export function ConsignmentDetailScreen({ route, navigation }: ScreenProps<'Cons
   const query = useConsignment(consignmentId);
   const { data: consignment, error } = query;
   useFollowedShipments(consignment?.barcode ? [consignment.barcode] : []);
-  // A 400 means that the link holds no valid id.
-  const isNotFound = error instanceof ApiError && [400, 404].includes(error.status);
 
   return (
     <Screen
@@ -29,11 +27,11 @@ export function ConsignmentDetailScreen({ route, navigation }: ScreenProps<'Cons
       onRefresh={query.refetch}
       footer={consignment && <PrimaryAction consignment={consignment} />}
     >
-      {isNotFound ? (
+      {isNotFoundError(error) ? (
         <EmptyState
           illustration={<SearchIllustration />}
           title={t('consignments.detail.notFoundTitle')}
-          message={t('consignments.detail.notFoundMessage')}
+          message={t('common.unknownLinkMessage')}
           action={{
             label: t('consignments.list.title'),
             onPress: () => navigation.popTo('Consignments'),

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { PayButton } from '@/components/payment/PayButton';
 import type { Consignment } from '@/lib/api/consignments';
-import { useFormat } from '@/lib/format/useFormat';
 
 import { OrderPaymentSheet } from '../OrderPaymentSheet';
 
@@ -16,7 +15,14 @@ export function PrimaryAction({ consignment }: Props) {
   const navigation = useNavigation();
   const { status, kind, barcode } = consignment;
 
-  if (consignment.canPay) return <PayAction consignment={consignment} />;
+  if (consignment.canPay) {
+    return (
+      <PayButton
+        amount={consignment.fee}
+        renderSheet={(sheetProps) => <OrderPaymentSheet order={consignment} {...sheetProps} />}
+      />
+    );
+  }
   if (status === 'submitted') {
     return (
       <Button
@@ -49,22 +55,5 @@ export function PrimaryAction({ consignment }: Props) {
       label={t('consignments.list.send')}
       onPress={() => navigation.navigate('SendParcel')}
     />
-  );
-}
-
-function PayAction({ consignment }: Props) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormat();
-  const [isPaying, setIsPaying] = useState(false);
-  return (
-    <>
-      <Button
-        requiresConnection
-        icon="lock-closed"
-        label={t('consignments.payAmount', { fee: formatMoney(consignment.fee) })}
-        onPress={() => setIsPaying(true)}
-      />
-      <OrderPaymentSheet order={consignment} isOpen={isPaying} onClose={() => setIsPaying(false)} />
-    </>
   );
 }

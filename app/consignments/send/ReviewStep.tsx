@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { Separator } from '@/components/Separator';
+import { AddressReviewSection } from '@/components/steps/AddressReviewSection';
 import { ReviewSection } from '@/components/steps/ReviewSection';
-import { formatAddressLines, type Address } from '@/lib/address/address';
-import { useCountryName } from '@/lib/address/useCountryName';
 import { useFormat } from '@/lib/format/useFormat';
 import { toParcel } from '@/lib/parcel/parcelForm';
 import { toMoney } from '@/lib/validation/decimals';
@@ -43,7 +42,7 @@ export function ReviewStep({ form, reviewQuote, onEdit }: Props) {
       />
       <QuoteCard reviewQuote={reviewQuote} weightKg={parcel.weightKg} />
       <Card>
-        <AddressSection
+        <AddressReviewSection
           title={t('consignments.recipient')}
           address={values.recipient}
           onEdit={() => onEdit('recipient')}
@@ -56,7 +55,7 @@ export function ReviewStep({ form, reviewQuote, onEdit }: Props) {
           onEdit={() => onEdit('parcel')}
         />
         <Separator />
-        <AddressSection
+        <AddressReviewSection
           title={t('consignments.sender')}
           address={values.sender}
           onEdit={() => onEdit('sender')}
@@ -64,11 +63,4 @@ export function ReviewStep({ form, reviewQuote, onEdit }: Props) {
       </Card>
     </>
   );
-}
-
-type AddressSectionProps = { title: string; address: Address; onEdit: () => void };
-
-function AddressSection({ address, ...props }: AddressSectionProps) {
-  const lines = [...formatAddressLines(address, useCountryName(address.country)), address.phone];
-  return <ReviewSection value={address.name} detail={lines.join('\n')} {...props} />;
 }

@@ -64,8 +64,8 @@ export function SendParcelFlow({ defaultValues }: { defaultValues: ConsignmentVa
   };
 
   const payLabel = quote
-    ? t('consignments.payAmount', { fee: formatMoney(quote.fee) })
-    : t('consignments.pay');
+    ? t('payments.payAmount', { fee: formatMoney(quote.fee) })
+    : t('payments.pay');
 
   return (
     <>

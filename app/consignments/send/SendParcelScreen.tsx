@@ -5,6 +5,7 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { Screen } from '@/components/Screen';
 import { DetailSkeleton } from '@/components/Skeleton';
 import { useConsignments } from '@/lib/api/consignments';
+import { useHasSettled } from '@/lib/api/useHasSettled';
 import { useMember } from '@/lib/auth/authStore';
 import { getDraft, saveDraft } from '@/lib/drafts/draftStore';
 
@@ -17,10 +18,11 @@ export function SendParcelScreen({ route, navigation }: ScreenProps<'SendParcel'
   const member = useMember();
   const prefill = route.params?.prefill;
   // The last consignment only suggests an address, so the form also opens if it fails to load.
-  const { data: consignments, isFetched, isPaused } = useConsignments();
+  const consignmentsQuery = useConsignments();
+  const hasSettled = useHasSettled(consignmentsQuery);
   const defaultValues =
-    member && (isFetched || isPaused)
-      ? createDefaultValues(member, consignments?.[0]?.sender)
+    member && hasSettled
+      ? createDefaultValues(member, consignmentsQuery.data?.[0]?.sender)
       : undefined;
 
   const movePrefillToDraft = useEffectEvent(() => {

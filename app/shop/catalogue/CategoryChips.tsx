@@ -21,7 +21,7 @@ export function CategoryChips({ categories, selectedCategory, onSelect }: Props)
   return (
     <>
       <ChipRow>
-        {renderChip(undefined, t('shop.allCategories'), topLevelId)}
+        {renderChip(undefined, t('common.all'), topLevelId)}
         {categories
           .filter((category) => category.parentId === null)
           .map(({ id, name }) => renderChip(id, name, topLevelId))}

@@ -2,13 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AddressSummary } from '@/components/address/AddressSummary';
 import { Card } from '@/components/Card';
-import { copyText } from '@/components/copyText';
-import { HeroCard } from '@/components/HeroCard';
-import { IconButton } from '@/components/IconButton';
+import { HeroCopyRow } from '@/components/HeroCopyRow';
 import { RefundStatusRow } from '@/components/payment/RefundStatusRow';
 import { Section } from '@/components/Section';
-import { Column, Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { StatusHero } from '@/components/StatusHero';
 import type { ShopOrder } from '@/lib/api/shopOrders';
 
 import { PriceSummary } from '../PriceSummary';
@@ -19,37 +16,20 @@ export function OrderDetails({ order }: { order: ShopOrder }) {
   const { status, trackingNo, refund, address } = order;
   return (
     <>
-      <HeroCard>
-        <Column gap="xs">
-          <Text variant="caption" color="onHeroSecondary">
-            {t('shop.orderNumber', { reference: order.reference })}
-          </Text>
-          <Text role="heading" variant="title" color="onHero">
-            {t(`shop.status.${status}`)}
-          </Text>
-          <Text variant="small" color="onHeroSecondary">
-            {t(`shop.statusHint.${status}`)}
-          </Text>
-        </Column>
+      <StatusHero
+        title={t(`shop.status.${status}`)}
+        explanation={t(`shop.statusHint.${status}`)}
+        reference={order.reference}
+        referenceLabel={t('payments.kinds.shop_order.referenceLabel')}
+      >
         {trackingNo && (
-          <Row gap="sm">
-            <Column accessible fill>
-              <Text variant="caption" color="onHeroSecondary">
-                {t('shop.trackingNo')}
-              </Text>
-              <Text variant="bodyStrong" color="onHero">
-                {trackingNo}
-              </Text>
-            </Column>
-            <IconButton
-              icon="copy-outline"
-              variant="onHero"
-              label={t('common.copy')}
-              onPress={() => copyText(trackingNo)}
-            />
-          </Row>
+          <HeroCopyRow
+            label={t('tracking.numberLabel')}
+            value={trackingNo}
+            copyLabel={t('tracking.copyNumber')}
+          />
         )}
-      </HeroCard>
+      </StatusHero>
       {refund && (
         <Card>
           <RefundStatusRow refund={refund} />

@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { SearchIllustration } from '@/components/illustrations/SearchIllustration';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { DetailSkeleton } from '@/components/Skeleton';
+import { isNotFoundError } from '@/lib/api/errors';
 import { useShopOrder } from '@/lib/api/shopOrders';
 
 import { OrderPaymentSheet } from '../OrderPaymentSheet';
@@ -43,9 +46,18 @@ export function ShopOrderScreen({ route, navigation }: ScreenProps<'ShopOrder'>)
       onRefresh={orderQuery.refetch}
       footer={footer}
     >
-      <QueryView query={orderQuery} skeleton={<DetailSkeleton />}>
-        {(loadedOrder) => <OrderDetails order={loadedOrder} />}
-      </QueryView>
+      {isNotFoundError(orderQuery.error) ? (
+        <EmptyState
+          illustration={<SearchIllustration />}
+          title={t('shop.orderNotFoundTitle')}
+          message={t('common.unknownLinkMessage')}
+          action={{ label: t('shop.ordersTitle'), onPress: () => navigation.popTo('ShopOrders') }}
+        />
+      ) : (
+        <QueryView query={orderQuery} skeleton={<DetailSkeleton />}>
+          {(loadedOrder) => <OrderDetails order={loadedOrder} />}
+        </QueryView>
+      )}
       <OrderPaymentSheet order={isPaying ? order : undefined} onClose={() => setIsPaying(false)} />
     </Screen>
   );

@@ -6,7 +6,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { useProduct } from '@/lib/api/catalogue';
-import { hasErrorCode } from '@/lib/api/errors';
+import { isNotFoundError } from '@/lib/api/errors';
 import { radius } from '@/theme';
 
 import { BasketButton } from '../BasketButton';
@@ -19,7 +19,7 @@ import { RelatedProducts } from './RelatedProducts';
 export function ProductScreen({ route, navigation }: ScreenProps<'Product'>) {
   const { t } = useTranslation();
   const productQuery = useProduct(route.params.productId);
-  const isUnlisted = hasErrorCode(productQuery.error, 'not_found');
+  const isUnlisted = isNotFoundError(productQuery.error);
 
   return (
     <Screen

@@ -70,7 +70,7 @@ export function ComposerScreen() {
         }}
         submitButton={{
           icon: 'lock-closed',
-          label: fee ? t('telegrams.payAmount', { fee: formatMoney(fee) }) : t('telegrams.pay'),
+          label: fee ? t('payments.payAmount', { fee: formatMoney(fee) }) : t('payments.pay'),
           disabled: !fee,
           isLoading: createMutation.isPending,
         }}

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { Separator } from '@/components/Separator';
+import { AddressReviewSection } from '@/components/steps/AddressReviewSection';
 import { ReviewSection } from '@/components/steps/ReviewSection';
-import { formatAddressLines } from '@/lib/address/address';
 import type { TelegramQuote } from '@/lib/api/telegrams';
 import { useFormat } from '@/lib/format/useFormat';
 
@@ -52,10 +52,9 @@ export function ReviewStep({ form, quoteQuery, onEdit }: Props) {
           onEdit={() => onEdit('text')}
         />
         <Separator />
-        <ReviewSection
+        <AddressReviewSection
           title={t('telegrams.recipient')}
-          value={recipient.name}
-          detail={[...formatAddressLines(recipient), recipient.phone].join('\n')}
+          address={recipient}
           onEdit={() => onEdit('recipient')}
         />
         <Separator />

@@ -40,7 +40,7 @@ export function SenderStep({ form }: StepProps) {
         <FormPhoneField
           control={form.control}
           name="senderPhone"
-          label={t('telegrams.composer.senderPhone')}
+          label={t('telegrams.senderPhone')}
           hint={t('telegrams.composer.senderPhoneHint')}
         />
       </Card>

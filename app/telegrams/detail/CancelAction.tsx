@@ -1,10 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { CancelPurchaseButton } from '@/components/payment/CancelPurchaseButton';
 import { Text } from '@/components/Text';
-import { showErrorToast, showToast } from '@/components/Toast';
 import { useCancelTelegram, type Telegram } from '@/lib/api/telegrams';
 import { useFormat } from '@/lib/format/useFormat';
 
@@ -16,14 +13,6 @@ export function CancelAction({ telegram }: { telegram: Telegram }) {
   const { formatMoney } = useFormat();
   const { formatDayAndTime } = useTelegramTime();
   const cancelMutation = useCancelTelegram(telegram.id);
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  // Toasts, because a change of status removes this component whichever side wins.
-  const cancelTelegram = () =>
-    void cancelMutation
-      .mutateAsync()
-      .then(() => showToast({ message: t('telegrams.cancel.done') }), showErrorToast)
-      .finally(() => setIsConfirming(false));
 
   return (
     <>
@@ -32,22 +21,11 @@ export function CancelAction({ telegram }: { telegram: Telegram }) {
           ? `${t('telegrams.cancelDeadline')}: ${formatDayAndTime(telegram.cancelDeadline)}`
           : t('telegrams.cancel.tooLate')}
       </Text>
-      <Button
-        requiresConnection
-        variant="destructive"
-        label={t('telegrams.cancel.action')}
-        disabled={!telegram.canCancel}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={t('telegrams.cancel.title')}
+      <CancelPurchaseButton
+        labels={t('telegrams.cancel', { returnObjects: true })}
         message={t('telegrams.cancel.message', { fee: formatMoney(telegram.fee) })}
-        confirmLabel={t('telegrams.cancel.confirm')}
-        cancelLabel={t('telegrams.cancel.keep')}
-        mutation={{ isPending: cancelMutation.isPending, error: null }}
-        onConfirm={cancelTelegram}
+        mutation={cancelMutation}
+        disabled={!telegram.canCancel}
       />
     </>
   );

@@ -5,12 +5,13 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { SearchIllustration } from '@/components/illustrations/SearchIllustration';
+import { PayButton } from '@/components/payment/PayButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { DetailSkeleton } from '@/components/Skeleton';
 import { showToast } from '@/components/Toast';
 import { useShareText } from '@/components/useShareText';
-import { ApiError } from '@/lib/api/errors';
+import { isNotFoundError } from '@/lib/api/errors';
 import { useTelegram, type Telegram } from '@/lib/api/telegrams';
 import { useMember } from '@/lib/auth/authStore';
 import {
@@ -20,12 +21,19 @@ import {
   type RememberedTelegram,
 } from '@/lib/telegrams/rememberedTelegramsStore';
 
+import { TelegramPaymentSheet } from '../TelegramPaymentSheet';
 import { CancelAction } from './CancelAction';
-import { PayAction } from './PayAction';
 import { TelegramDetails } from './TelegramDetails';
 
 function renderAction(telegram: Telegram) {
-  if (telegram.status === 'pending_payment') return <PayAction telegram={telegram} />;
+  if (telegram.status === 'pending_payment') {
+    return (
+      <PayButton
+        amount={telegram.fee}
+        renderSheet={(sheetProps) => <TelegramPaymentSheet telegram={telegram} {...sheetProps} />}
+      />
+    );
+  }
   if (telegram.status === 'paid') return <CancelAction telegram={telegram} />;
   return null;
 }
@@ -38,12 +46,10 @@ export function TelegramDetailScreen({ route, navigation }: ScreenProps<'Telegra
   const remembered = useRememberedTelegram(telegramId);
   const telegramQuery = useTelegram(telegramId);
   const { data: telegram, error } = telegramQuery;
-  // A 400 means that the link holds no valid id.
-  const isRefused = error instanceof ApiError && [400, 404].includes(error.status);
-  const isNotFound = !telegram && (isRefused || (!member && !remembered));
+  const isNotFound = !telegram && (isNotFoundError(error) || (!member && !remembered));
 
   const shareReference = (reference: string) =>
-    shareText(t('payments.shareTelegram', { reference }));
+    shareText(t('telegrams.shareMessage', { reference }));
 
   const removeFromPhone = (entry: RememberedTelegram) => {
     navigation.goBack();

@@ -3,12 +3,7 @@ export const account = {
   guestTitle: 'You’re using Turna as a guest',
   guestMessage: 'Members can save shipments, send parcels, open lockers and shop for stamps.',
   verificationReason: 'Needed to see your locker parcels',
-  shipments: 'My shipments',
-  lockers: 'Lockers',
-  orders: 'My orders',
   telegrams: 'Telegrams',
-  savedTexts: 'Saved texts',
-  savedRecipients: 'Saved recipients',
 
   editProfile: 'Edit profile',
   addPhone: 'Add your phone number',
@@ -16,12 +11,6 @@ export const account = {
   verified: 'Verified',
   unverified: 'Not verified',
   emailIsFixed: 'Your locker parcels are tied to this address, so it can’t be changed.',
-  discard: {
-    title: 'Discard what you typed?',
-    message: 'It hasn’t been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
 
   changePassword: 'Change password',
   currentPassword: 'Current password',

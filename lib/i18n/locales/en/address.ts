@@ -1,6 +1,4 @@
 export const address = {
-  name: 'Full name',
-  phone: 'Phone',
   foreignPhoneHint: 'Start with + and the country code.',
   country: 'Country',
   province: 'Province',

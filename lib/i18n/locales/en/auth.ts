@@ -15,9 +15,7 @@ export const auth = {
   forgotPassword: 'Forgot password',
   legacyLink: 'Sign in with existing telegram/philately account',
 
-  name: 'Full name',
   email: 'E-mail',
-  phone: 'Phone',
   password: 'Password',
   repeatPassword: 'Repeat password',
   passwordHint: 'At least {{minLength}} characters.',

@@ -1,5 +1,5 @@
 export const common = {
-  add: 'Add',
+  all: 'All',
   back: 'Back',
   cancel: 'Cancel',
   choose: 'Choose',
@@ -8,10 +8,10 @@ export const common = {
   continue: 'Continue',
   copy: 'Copy',
   copied: 'Copied',
-  delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
+  keepEditing: 'Keep editing',
   loading: 'Loading',
   openSettings: 'Open settings',
   reference: 'Reference number',
@@ -23,9 +23,17 @@ export const common = {
   share: 'Share',
   total: 'Total',
   undo: 'Undo',
+  discard: {
+    title: 'Discard what you typed?',
+    message: 'It hasn’t been saved.',
+    confirm: 'Discard',
+  },
   membersOnly: 'Sign-in required',
+  fullName: 'Full name',
+  phone: 'Phone',
   noMatchTitle: 'No matches',
   noMatchFor: 'Nothing matches “{{searchText}}”.',
+  unknownLinkMessage: 'It may belong to another account, or the link may be incomplete.',
 
   today: 'Today',
   tomorrow: 'Tomorrow',
@@ -46,7 +54,6 @@ export const common = {
 
   phonePlaceholder: '+90 5__ ___ __ __',
   required: 'Fill in this field.',
-  choiceRequired: 'Choose one.',
   tooLong: 'Use at most {{maxLength}} characters.',
   invalidPhone: 'Enter the full number, like 0532 123 45 67. Outside Türkiye, start with +.',
 };

@@ -11,8 +11,6 @@ export const consignments = {
   postage: 'Postage',
   pickupFee: 'Pickup fee',
   dueAtBranch: 'To pay at the branch',
-  pay: 'Pay',
-  payAmount: 'Pay {{fee}}',
 
   steps: {
     sender: 'Who is sending?',
@@ -80,7 +78,6 @@ export const consignments = {
     findBranch: 'Find the nearest branch',
     track: 'Track',
     notFoundTitle: 'Shipment not found',
-    notFoundMessage: 'It may belong to another account, or the link may be incomplete.',
   },
 
   cancel: {

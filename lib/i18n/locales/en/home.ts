@@ -2,7 +2,6 @@ export const home = {
   tabs: { Home: 'Home', Archive: 'Archive', Shop: 'Shop', Nearby: 'Nearby', Account: 'Account' },
   guestGreeting: 'Hello',
   memberGreeting: 'Hello, {{firstName}}',
-  trackingNumber: 'Tracking number',
   trackTyped: 'Track this number',
   tiles: {
     track: 'Track',

@@ -1,12 +1,13 @@
 export const payments = {
   sheetTitle: 'Payment',
   totalWithVat: 'Total, VAT included',
+  pay: 'Pay',
+  payAmount: 'Pay {{fee}}',
   securityNote: 'You enter your card on the bank’s 3-D Secure page. Turna never sees its details.',
   payByCard: 'Pay {{amount}} by card',
 
   paidMessage: 'We’ve received your payment of {{amount}}.',
   nextSteps: 'What happens next',
-  shareTelegram: 'My Turna telegram’s reference is {{reference}}.',
   payAgain: 'Try paying again',
   notNow: 'Not now',
   reviewAndRetry: 'Review and try again',

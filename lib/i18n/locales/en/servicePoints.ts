@@ -1,6 +1,5 @@
 export const servicePoints = {
   title: 'Nearest point',
-  allTypes: 'All',
   types: { locker: 'Locker', branch: 'Branch', office: 'Head office', atm: 'Cash machine' },
   cluster: '{{pointCount}} service points, zoom in',
   search: 'Name or address',
@@ -17,7 +16,6 @@ export const servicePoints = {
   useLocation: 'Use my location',
   showLocation: 'Show my location',
   yourLocation: 'Your location',
-  settings: 'Settings',
   locationFailures: {
     denied: 'Location access is off for Turna.',
     unavailable: 'We couldn’t find your location.',

@@ -8,5 +8,4 @@ export const steps = {
   startOverTitle: 'Start over?',
   startOverMessage: 'Everything you’ve entered in this draft will be deleted.',
   discardDraft: 'Delete draft',
-  keepDraft: 'Keep editing',
 };

@@ -1,5 +1,6 @@
 export const tracking = {
   title: 'Track',
+  numberLabel: 'Tracking number',
   numbersLabel: 'Tracking numbers',
   numbersPlaceholder: 'Tracking numbers, one per line',
   paste: 'Paste',

@@ -6,12 +6,7 @@ export const account: typeof english = {
   guestMessage:
     'Üye olun; gönderilerinizi kaydedin, kargo gönderin, dolaptan teslim alın, pul satın alın.',
   verificationReason: 'Kargo dolabı gönderileri için gerekli',
-  shipments: 'Gönderilerim',
-  lockers: 'Kargo dolabı',
-  orders: 'Siparişlerim',
   telegrams: 'Telgraflar',
-  savedTexts: 'Kayıtlı metinler',
-  savedRecipients: 'Kayıtlı alıcılar',
 
   editProfile: 'Profili düzenle',
   addPhone: 'Telefon numaranızı ekleyin',
@@ -19,12 +14,6 @@ export const account: typeof english = {
   verified: 'Doğrulandı',
   unverified: 'Doğrulanmadı',
   emailIsFixed: 'Kargo dolabı gönderileriniz bu adrese bağlı olduğu için adres değiştirilemez.',
-  discard: {
-    title: 'Yazdıklarınız silinsin mi?',
-    message: 'Değişiklikler henüz kaydedilmedi.',
-    confirm: 'Kaydetmeden çık',
-    cancel: 'Düzenlemeye devam et',
-  },
 
   changePassword: 'Şifre değiştir',
   currentPassword: 'Mevcut şifre',

@@ -1,8 +1,6 @@
 import type { address as english } from '../en/address';
 
 export const address: typeof english = {
-  name: 'Ad soyad',
-  phone: 'Telefon',
   foreignPhoneHint: '+ ve ülke koduyla başlayın.',
   country: 'Ülke',
   province: 'İl',

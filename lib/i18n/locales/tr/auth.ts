@@ -20,9 +20,7 @@ export const auth: typeof english = {
   forgotPassword: 'Şifremi unuttum',
   legacyLink: 'Mevcut telgraf/filateli hesabımla giriş yap',
 
-  name: 'Ad soyad',
   email: 'E-posta',
-  phone: 'Telefon',
   password: 'Şifre',
   repeatPassword: 'Şifre (tekrar)',
   passwordHint: 'En az {{minLength}} karakter.',

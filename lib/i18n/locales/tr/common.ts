@@ -1,7 +1,7 @@
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
-  add: 'Ekle',
+  all: 'Tümü',
   back: 'Geri',
   cancel: 'Vazgeç',
   choose: 'Seçin',
@@ -10,10 +10,10 @@ export const common: typeof english = {
   continue: 'Devam et',
   copy: 'Kopyala',
   copied: 'Kopyalandı',
-  delete: 'Sil',
   dismiss: 'Pencereden çık',
   done: 'Bitti',
   edit: 'Düzenle',
+  keepEditing: 'Düzenlemeye devam et',
   loading: 'Yükleniyor',
   openSettings: 'Ayarları aç',
   reference: 'Referans numarası',
@@ -25,9 +25,17 @@ export const common: typeof english = {
   share: 'Paylaş',
   total: 'Toplam',
   undo: 'Geri al',
+  discard: {
+    title: 'Yazdıklarınız silinsin mi?',
+    message: 'Değişiklikler henüz kaydedilmedi.',
+    confirm: 'Kaydetmeden çık',
+  },
   membersOnly: 'Giriş yapmanız gerekir',
+  fullName: 'Ad soyad',
+  phone: 'Telefon',
   noMatchTitle: 'Sonuç bulunamadı',
   noMatchFor: '“{{searchText}}” ile eşleşen bir sonuç yok.',
+  unknownLinkMessage: 'Başka bir hesaba ait olabilir ya da bağlantı eksik olabilir.',
 
   today: 'Bugün',
   tomorrow: 'Yarın',
@@ -48,7 +56,6 @@ export const common: typeof english = {
 
   phonePlaceholder: '+90 5__ ___ __ __',
   required: 'Bu alanı doldurun.',
-  choiceRequired: 'Bir seçim yapın.',
   tooLong: 'En fazla {{maxLength}} karakter yazabilirsiniz.',
   invalidPhone: 'Numarayı 0532 123 45 67 gibi eksiksiz yazın. Yurt dışı için + ile başlayın.',
 };

@@ -13,8 +13,6 @@ export const consignments: typeof english = {
   postage: 'Gönderi ücreti',
   pickupFee: 'Adresten alım ücreti',
   dueAtBranch: 'Şubede ödenecek',
-  pay: 'Öde',
-  payAmount: '{{fee}} öde',
 
   steps: {
     sender: 'Kim gönderiyor?',
@@ -82,7 +80,6 @@ export const consignments: typeof english = {
     findBranch: 'En yakın şubeyi bul',
     track: 'Takip et',
     notFoundTitle: 'Gönderi bulunamadı',
-    notFoundMessage: 'Başka bir hesaba ait olabilir ya da bağlantı eksik olabilir.',
   },
 
   cancel: {

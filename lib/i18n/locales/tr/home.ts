@@ -10,7 +10,6 @@ export const home: typeof english = {
   },
   guestGreeting: 'Merhaba',
   memberGreeting: 'Merhaba, {{firstName}}',
-  trackingNumber: 'Takip numarası',
   trackTyped: 'Bu numarayı sorgula',
   tiles: {
     track: 'Gönderi takibi',

@@ -3,13 +3,14 @@ import type { payments as english } from '../en/payments';
 export const payments: typeof english = {
   sheetTitle: 'Ödeme',
   totalWithVat: 'Toplam (KDV dâhil)',
+  pay: 'Öde',
+  payAmount: '{{fee}} öde',
   securityNote:
     'Kart bilgilerinizi bankanın 3D Secure sayfasında girersiniz. Turna bu bilgileri görmez.',
   payByCard: 'Kartla {{amount}} öde',
 
   paidMessage: '{{amount}} tutarındaki ödemenizi aldık.',
   nextSteps: 'Sırada ne var?',
-  shareTelegram: 'Turna telgrafımın referans numarası: {{reference}}',
   payAgain: 'Ödemeyi tekrar dene',
   notNow: 'Şimdi değil',
   reviewAndRetry: 'Kontrol et ve tekrar dene',

@@ -2,7 +2,6 @@ import type { servicePoints as english } from '../en/servicePoints';
 
 export const servicePoints: typeof english = {
   title: 'En yakın nokta',
-  allTypes: 'Tümü',
   types: { locker: 'Kargo dolabı', branch: 'Şube', office: 'Başmüdürlük', atm: 'ATM' },
   cluster: '{{pointCount}} hizmet noktası, yakınlaştır',
   search: 'Ad veya adres',
@@ -19,7 +18,6 @@ export const servicePoints: typeof english = {
   useLocation: 'Konumumu kullan',
   showLocation: 'Konumumu göster',
   yourLocation: 'Konumunuz',
-  settings: 'Ayarlar',
   locationFailures: {
     denied: 'Turna için konum izni kapalı.',
     unavailable: 'Konumunuzu bulamadık.',

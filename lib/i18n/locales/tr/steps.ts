@@ -10,5 +10,4 @@ export const steps: typeof english = {
   startOverTitle: 'Baştan başlansın mı?',
   startOverMessage: 'Bu taslağa girdiğiniz tüm bilgiler silinecek.',
   discardDraft: 'Taslağı sil',
-  keepDraft: 'Düzenlemeye devam et',
 };

@@ -2,6 +2,7 @@ import type { tracking as english } from '../en/tracking';
 
 export const tracking: typeof english = {
   title: 'Gönderi takibi',
+  numberLabel: 'Takip numarası',
   numbersLabel: 'Takip numaraları',
   numbersPlaceholder: 'Her satıra bir takip numarası',
   paste: 'Yapıştır',
