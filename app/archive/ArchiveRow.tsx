@@ -24,14 +24,14 @@ export function ArchiveRow({ entry }: { entry: ArchiveEntry }) {
   // The list recycles rows, so one that was swiped open may come back holding another entry.
   useEffect(() => swipeableRef.current?.reset(), [entry.id]);
 
-  const remove = () => void removeEntry(entry).then(() => swipeableRef.current?.close());
+  const removeRow = () => void removeEntry(entry).then(() => swipeableRef.current?.close());
 
   return (
     <Swipeable
       ref={swipeableRef}
       enabled={isOnline}
       rightThreshold={ACTION_WIDTH * 0.75}
-      onSwipeableWillOpen={remove}
+      onSwipeableWillOpen={removeRow}
       containerStyle={styles.container}
       renderRightActions={() => (
         <View aria-hidden style={styles.action}>
@@ -46,7 +46,7 @@ export function ArchiveRow({ entry }: { entry: ArchiveEntry }) {
         shipment={entry.shipment}
         label={entry.label}
         accessibilityActions={isOnline ? [{ name: 'remove', label: t('common.remove') }] : []}
-        onAccessibilityAction={remove}
+        onAccessibilityAction={removeRow}
       />
     </Swipeable>
   );

@@ -12,12 +12,12 @@ export function HomeTrackingField() {
   const [text, setText] = useState('');
   const hasText = text.trim() !== '';
 
-  const track = () => {
+  const trackTypedNumber = () => {
     submitTrackingText(text);
     setText('');
     navigation.navigate('Track');
   };
-  const scan = () => {
+  const openScanner = () => {
     resetTrackingInput();
     navigation.navigate('Scanner');
   };
@@ -28,13 +28,13 @@ export function HomeTrackingField() {
       autoCapitalize="characters"
       value={text}
       onChangeText={setText}
-      onSubmitEditing={track}
+      onSubmitEditing={trackTypedNumber}
       trailing={
         <IconButton
           variant="primary"
           icon={hasText ? 'arrow-forward' : 'barcode-outline'}
           label={hasText ? t('home.trackTyped') : t('tracking.scan')}
-          onPress={hasText ? track : scan}
+          onPress={hasText ? trackTypedNumber : openScanner}
         />
       }
     />

@@ -43,7 +43,10 @@ function ShipmentCards() {
 
   const entriesOnTheWay = entries
     .filter(({ lastStatus }) => isOnTheWay(lastStatus))
-    .sort((a, b) => Date.parse(b.shipment.lastUpdate) - Date.parse(a.shipment.lastUpdate))
+    .sort(
+      (first, second) =>
+        Date.parse(second.shipment.lastUpdate) - Date.parse(first.shipment.lastUpdate),
+    )
     .slice(0, MAX_CARD_COUNT);
 
   if (entriesOnTheWay.length === 0) {

@@ -15,13 +15,13 @@ type Props = { plan: RoutePlan; onOpenMapsApp: () => void };
 export function StartPointPrompt({ plan, onOpenMapsApp }: Props) {
   const { t } = useTranslation();
   const { map, openSystemSettings } = useServices();
-  const close = () => plan.setPrompt(undefined);
+  const closePrompt = () => plan.setPrompt(undefined);
 
   if (plan.prompt === 'province') {
     return (
       <ProvinceSheet
         onChange={(province) => plan.chooseStart({ ...province, source: 'province' })}
-        onClose={close}
+        onClose={closePrompt}
       />
     );
   }
@@ -29,7 +29,7 @@ export function StartPointPrompt({ plan, onOpenMapsApp }: Props) {
     <Sheet
       isOpen={plan.prompt === 'options'}
       title={t('servicePoints.start.title')}
-      onClose={close}
+      onClose={closePrompt}
     >
       {plan.failure && (
         <Text variant="small" color="textSecondary">
@@ -54,7 +54,7 @@ export function StartPointPrompt({ plan, onOpenMapsApp }: Props) {
           label={t('servicePoints.start.continueInMaps')}
           trailingIcon="open-outline"
           onPress={() => {
-            close();
+            closePrompt();
             onOpenMapsApp();
           }}
         />

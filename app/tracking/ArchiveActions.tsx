@@ -13,7 +13,7 @@ import { LabelSheet } from './LabelSheet';
 export function AddToArchiveButton({ trackingNo }: { trackingNo: string }) {
   const { t } = useTranslation();
   const { mutateAsync: addEntry, isPending } = useAddArchiveEntry();
-  const save = useMemberAction(() => {
+  const addToArchive = useMemberAction(() => {
     addEntry({ trackingNo }).then(() => showToast({ message: t('archive.saved') }), showErrorToast);
   });
   return (
@@ -22,7 +22,7 @@ export function AddToArchiveButton({ trackingNo }: { trackingNo: string }) {
       icon="bookmark-outline"
       label={t('archive.add')}
       isLoading={isPending}
-      onPress={save}
+      onPress={addToArchive}
     />
   );
 }

@@ -47,7 +47,7 @@ export function TrackingForm({ onSubmitUnchanged }: { onSubmitUnchanged: () => v
     else submitTrackingText();
   };
 
-  const paste = async () => {
+  const pasteNumbers = async () => {
     const pastedText = (await Clipboard.getStringAsync()).trim();
     if (pastedText === '') showToast({ kind: 'info', message: t('tracking.clipboardEmpty') });
     else submitTrackingText(`${text}\n${pastedText}`.trim());
@@ -87,7 +87,7 @@ export function TrackingForm({ onSubmitUnchanged }: { onSubmitUnchanged: () => v
                 size="small"
                 icon="clipboard-outline"
                 label={t('tracking.paste')}
-                onPress={() => void paste().catch(showErrorToast)}
+                onPress={() => void pasteNumbers().catch(showErrorToast)}
               />
             </Row>
           </Row>

@@ -8,7 +8,7 @@ import { Code128 } from './Code128';
 
 const MAX_QR_SIZE = 180;
 /** Leaves room for the digits under the panel on a short phone. */
-const QR_SHARE_OF_WINDOW_HEIGHT = 0.22;
+const QR_WINDOW_HEIGHT_RATIO = 0.22;
 
 type Props = {
   value: string;
@@ -23,7 +23,7 @@ export function BarcodePanel({ value, label, hasQrCode = false }: Props) {
   const colors = useColors();
   const windowHeight = useWindowDimensions().height;
   const [width, setWidth] = useState(0);
-  const qrSize = Math.min(MAX_QR_SIZE, Math.round(windowHeight * QR_SHARE_OF_WINDOW_HEIGHT));
+  const qrSize = Math.min(MAX_QR_SIZE, Math.round(windowHeight * QR_WINDOW_HEIGHT_RATIO));
 
   return (
     <View

@@ -7,7 +7,8 @@ import { fakeDatePicker } from './fakeDatePicker';
 import { fakeLocationProvider, resetLocationPermission } from './fakeLocationProvider';
 import { createFakeMap } from './fakeMap';
 import { fakePaymentBrowser } from './fakePaymentBrowser';
-import { fakeReminderScheduler, fakeScreenBrightness } from './fakeLockerServices';
+import { fakeReminderScheduler } from './fakeReminderScheduler';
+import { fakeScreenBrightness } from './fakeScreenBrightness';
 import { fakeSecureStorage } from './fakeSecureStorage';
 import { fakeShareSheet } from './fakeShareSheet';
 

@@ -7,6 +7,7 @@ import {
 
 import { useApi } from './ApiProvider';
 import { readBody } from './client';
+import { createPagingOptions } from './paging';
 import type { Schemas } from './types';
 
 export type Category = Schemas['Category'];
@@ -29,11 +30,9 @@ export function useProducts(filter: ProductFilter) {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: ['products', filter],
-    queryFn: ({ pageParam }) =>
-      readBody(api.GET('/products', { params: { query: { ...filter, cursor: pageParam } } })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    ...createPagingOptions((cursor) =>
+      readBody(api.GET('/products', { params: { query: { ...filter, cursor } } })),
+    ),
   });
 }
 

@@ -12,6 +12,7 @@ import { useServices } from '@/lib/services/servicesContext';
 
 import { useApi, useApiUrl } from './ApiProvider';
 import { readBody } from './client';
+import { createPagingOptions } from './paging';
 import { offlineQueryOptions } from './queryClient';
 import type { Schemas } from './types';
 
@@ -52,11 +53,9 @@ export function useConsignments() {
   return useInfiniteQuery({
     ...offlineQueryOptions,
     queryKey: ['consignments', accountId, 'list'],
-    queryFn: ({ pageParam: cursor }) =>
+    ...createPagingOptions((cursor) =>
       readBody(api.GET('/consignments', { params: { query: { cursor } } })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    ),
     enabled: accountId !== null,
   });
 }

@@ -10,6 +10,7 @@ import {
 import { useApi } from './ApiProvider';
 import type { Basket } from './basket';
 import { readBody, type ApiClient } from './client';
+import { createPagingOptions } from './paging';
 import type { Schemas } from './types';
 
 export type ShopOrder = Schemas['ShopOrder'];
@@ -36,11 +37,9 @@ export function useShopOrders() {
   const accountId = useAccountId();
   return useInfiniteQuery({
     queryKey: ['shopOrders', accountId],
-    queryFn: ({ pageParam }) =>
-      readBody(api.GET('/shop-orders', { params: { query: { cursor: pageParam } } })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    ...createPagingOptions((cursor) =>
+      readBody(api.GET('/shop-orders', { params: { query: { cursor } } })),
+    ),
     enabled: accountId !== null,
   });
 }

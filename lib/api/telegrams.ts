@@ -11,6 +11,7 @@ import { rememberTelegram, useRememberedTelegram } from '@/lib/telegrams/remembe
 import { useApi } from './ApiProvider';
 import { readBody, type ApiClient } from './client';
 import { hasErrorCode } from './errors';
+import { createPagingOptions } from './paging';
 import type { Schemas } from './types';
 
 export type Telegram = Schemas['Telegram'];
@@ -88,11 +89,9 @@ export function useMemberTelegrams() {
   const accountId = useAccountId();
   return useInfiniteQuery({
     queryKey: ['telegrams', accountId, 'list'],
-    queryFn: ({ pageParam: cursor }) =>
+    ...createPagingOptions((cursor) =>
       readBody(api.GET('/telegrams', { params: { query: { cursor } } })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    ),
     enabled: accountId !== null,
   });
 }

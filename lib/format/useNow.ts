@@ -8,9 +8,9 @@ export function useNow(intervalMs: number): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     if (!isForeground) return;
-    const update = () => setNow(Date.now());
-    update();
-    const timer = setInterval(update, intervalMs);
+    const updateNow = () => setNow(Date.now());
+    updateNow();
+    const timer = setInterval(updateNow, intervalMs);
     return () => clearInterval(timer);
   }, [isForeground, intervalMs]);
   return now;

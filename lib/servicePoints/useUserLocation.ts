@@ -12,12 +12,12 @@ type Reading = { position?: Coordinates; failure?: LocationFailure };
 
 function readPosition(locationProvider: LocationProvider): Promise<Reading> {
   return new Promise((resolve) => {
-    const fail = () => resolve({ failure: 'unavailable' });
+    const resolveUnavailable = () => resolve({ failure: 'unavailable' });
     // Indoors, a phone can wait for a fix indefinitely.
-    const timer = setTimeout(fail, POSITION_TIMEOUT_MS);
+    const timer = setTimeout(resolveUnavailable, POSITION_TIMEOUT_MS);
     void locationProvider
       .getPosition()
-      .then((position) => resolve({ position }), fail)
+      .then((position) => resolve({ position }), resolveUnavailable)
       .finally(() => clearTimeout(timer));
   });
 }

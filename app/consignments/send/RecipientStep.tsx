@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { AddressFields } from '@/components/address/AddressFields';
 import { Card } from '@/components/Card';
+import { ScopeControl } from '@/components/parcel/ScopeControl';
 import { SavedRecipientPicker } from '@/components/savedItems/SavedRecipientPicker';
 import { SaveRecipientButton } from '@/components/savedItems/SaveRecipientButton';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import type { Scope } from '@/lib/address/address';
 import { createEmptyAddress, toAddressValues, type AddressValues } from '@/lib/address/addressForm';
 
 import { CUSTOMS_FIELDS, isAbroad, type StepProps } from './consignmentForm';
-
-const SCOPES = ['domestic', 'international'] as const;
 
 export function RecipientStep({ form }: StepProps) {
   const { t } = useTranslation();
@@ -37,12 +35,7 @@ export function RecipientStep({ form }: StepProps) {
         onPick={(address) => replaceRecipient(toAddressValues(address))}
       />
       <Card>
-        <SegmentedControl
-          label={t('fees.scope')}
-          options={SCOPES.map((value) => ({ value, label: t(`fees.scopes.${value}`) }))}
-          value={scope}
-          onChange={changeScope}
-        />
+        <ScopeControl value={scope} onChange={changeScope} />
         <AddressFields control={form.control} name="recipient" scope={scope} />
         <SaveRecipientButton form={form} name="recipient" />
       </Card>

@@ -13,7 +13,7 @@ import { createThemedStyles, radius, space, useGutter } from '@/theme';
 import { ImageSelector } from './ImageSelector';
 
 /** Leaves room for the title and the price on a short screen. */
-const MAX_SCREEN_HEIGHT_SHARE = 0.42;
+const MAX_SCREEN_HEIGHT_RATIO = 0.42;
 
 export function ProductGallery({ product: { id, images, thumbnailUrl } }: { product: Product }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function ProductGallery({ product: { id, images, thumbnailUrl } }: { prod
   const screenSize = useWindowDimensions();
   const side = Math.min(
     screenSize.width - 2 * useGutter(),
-    screenSize.height * MAX_SCREEN_HEIGHT_SHARE,
+    screenSize.height * MAX_SCREEN_HEIGHT_RATIO,
   );
   const pagerRef = useRef<ScrollView>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);

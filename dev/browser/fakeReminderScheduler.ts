@@ -1,14 +1,8 @@
-import type { ReminderScheduler, ScreenBrightness } from '@/lib/services/AppServices';
-
-// Both record their state in localStorage, where end-to-end tests read it.
+import type { ReminderScheduler } from '@/lib/services/AppServices';
 
 const PERMISSION_KEY = 'preview.notificationPermission';
 
-export const fakeScreenBrightness: ScreenBrightness = {
-  raise: () => localStorage.setItem('preview.brightness', 'raised'),
-  restore: () => localStorage.setItem('preview.brightness', 'restored'),
-};
-
+/** Records its reminders in localStorage, where end-to-end tests read them. */
 export const fakeReminderScheduler: ReminderScheduler = {
   getPermission: () =>
     Promise.resolve(localStorage.getItem(PERMISSION_KEY) ? 'granted' : 'undetermined'),
