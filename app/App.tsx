@@ -1,4 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { useIsRestoring } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { useState } from 'react';
 
@@ -20,6 +21,9 @@ type Props = { services: AppServices; apiUrl: string };
 
 export function App({ services, apiUrl }: Props) {
   const [queryClient] = useState(createQueryClient);
+  const isReady = useStartup(services);
+  if (!isReady) return null;
+
   return (
     <AppProviders services={services} apiUrl={apiUrl} queryClient={queryClient}>
       <ErrorBoundary>
@@ -31,8 +35,9 @@ export function App({ services, apiUrl }: Props) {
 
 function Navigation() {
   const theme = useNavigationTheme();
-  const isReady = useStartup();
-  if (!isReady) return null;
+  // Without the persisted query cache, the first screen would start as a skeleton.
+  const isRestoringCache = useIsRestoring();
+  if (isRestoringCache) return null;
 
   return (
     <NavigationContainer linking={linking} theme={theme} onReady={SplashScreen.hide}>
