@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AddressFields } from '@/components/address/AddressFields';
 import { Card } from '@/components/Card';
@@ -12,7 +11,6 @@ import { createEmptyAddress, toAddressValues, type AddressValues } from '@/lib/a
 import { CUSTOMS_FIELDS, isAbroad, type StepProps } from './consignmentForm';
 
 export function RecipientStep({ form }: StepProps) {
-  const { t } = useTranslation();
   const country = useWatch({ control: form.control, name: 'recipient.country' });
   const scope = isAbroad({ country }) ? 'international' : 'domestic';
 
