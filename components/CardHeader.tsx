@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Tone } from '@/theme';
+import { useIsLargeText, type Tone } from '@/theme';
 
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -18,11 +18,12 @@ type Props = {
 };
 
 export function CardHeader({ icon, tone, title, subtitle, trailing }: Props) {
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="md" align="flex-start">
       <IconTile icon={icon} tone={tone} />
       <Row fill wrap gap="xs" justify="space-between" style={styles.content}>
-        <Column style={styles.titles}>
+        <Column style={[styles.titles, isLargeText && styles.fullWidth]}>
           <Text variant="smallStrong">{title}</Text>
           {subtitle ? (
             <Text variant="caption" color="textSecondary">
@@ -39,4 +40,5 @@ export function CardHeader({ icon, tone, title, subtitle, trailing }: Props) {
 const styles = StyleSheet.create({
   content: { alignSelf: 'center' },
   titles: { flexGrow: 1, flexBasis: 132, gap: 2 },
+  fullWidth: { flexBasis: '100%' },
 });

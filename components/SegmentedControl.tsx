@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { playHaptic } from '@/lib/device/haptics';
-import { createThemedStyles, radius, sizes, space } from '@/theme';
+import { createThemedStyles, radius, sizes, space, useIsLargeText } from '@/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -21,8 +21,9 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: Props<Value>) {
   const styles = useStyles();
+  const isStacked = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, !isStacked && styles.row]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -34,7 +35,7 @@ export function SegmentedControl<Value extends string>({
               playHaptic('selection');
               onChange(option.value);
             }}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, !isStacked && styles.equalWidth, isSelected && styles.selected]}
           >
             <Text
               variant="smallStrong"
@@ -52,13 +53,13 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createThemedStyles((colors) => ({
   track: {
-    flexDirection: 'row',
     padding: space.xs,
     borderRadius: radius.card,
     backgroundColor: colors.field,
   },
+  row: { flexDirection: 'row' },
+  equalWidth: { flex: 1 },
   segment: {
-    flex: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: space.sm,

@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { MAX_FONT_SCALE, typeScale, useColors, type ColorName, type TextVariant } from '@/theme';
+import { getMaxFontScale, typeScale, useColors, type ColorName, type TextVariant } from '@/theme';
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -12,7 +12,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[typeScale[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -7,7 +7,7 @@ import {
 
 import {
   createThemedStyles,
-  MAX_FONT_SCALE,
+  getMaxFontScale,
   typeScale,
   useActiveColorScheme,
   useColors,
@@ -28,9 +28,10 @@ export function TextInput({ style, ...props }: TextInputProps) {
   const Input = isInSheet ? SheetTextInput : NativeTextInput;
   return (
     <Input
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale('body')}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.brand}
+      selectionHandleColor={colors.brand}
       keyboardAppearance={colorScheme}
       style={[styles.input, style]}
       {...props}

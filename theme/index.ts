@@ -3,3 +3,4 @@ export * from './palettes';
 export * from './themeContext';
 export * from './typeScale';
 export * from './useGutter';
+export * from './useIsLargeText';

@@ -22,5 +22,17 @@ export const typeScale = {
 
 export type TextVariant = keyof typeof typeScale;
 
-/** Text follows the system text size up to 200%. */
-export const MAX_FONT_SCALE = 2;
+/** Body text follows the system text size up to 200%. */
+const MAX_FONT_SCALE = 2;
+
+const maxFontScaleByTitle: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.5,
+  subtitle: 1.6,
+  heading: 1.8,
+};
+
+/** Titles grow less than body text, as the platforms' own do, so that long words still fit. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return maxFontScaleByTitle[variant] ?? MAX_FONT_SCALE;
+}

@@ -31,7 +31,7 @@ export function PickupCard({ pickup: { code, barcode }, expiresAt, now }: Props)
         <Text variant="caption" color="textSecondary">
           {t('lockers.pickupCode')}
         </Text>
-        <Text variant="display" maxFontSizeMultiplier={1.3} style={styles.code}>
+        <Text variant="display" style={styles.code}>
           {`${code.slice(0, 3)} ${code.slice(3)}`}
         </Text>
       </Column>

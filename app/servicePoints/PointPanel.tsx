@@ -5,7 +5,7 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { ServicePoint } from '@/lib/api/servicePoints';
-import { createThemedStyles, radius, sizes, space, useGutter } from '@/theme';
+import { createThemedStyles, radius, sizes, space, useGutter, useIsLargeText } from '@/theme';
 
 import { PointActions } from './PointActions';
 import { PointDetails } from './PointDetails';
@@ -24,6 +24,9 @@ export function PointPanel({ point, plan, bottomInset = 0, onHeightChange, onClo
   const { t } = useTranslation();
   const styles = useStyles();
   const gutter = useGutter();
+  // Pinned actions in large text would leave no room for the address.
+  const areActionsPinned = !useIsLargeText();
+  const actions = <PointActions point={point} plan={plan} />;
   return (
     <View
       role="region"
@@ -41,8 +44,9 @@ export function PointPanel({ point, plan, bottomInset = 0, onHeightChange, onClo
           )}
         </Row>
         {plan.prompt !== 'map' && <PointDetails point={point} />}
+        {!areActionsPinned && <View style={styles.scrollingActions}>{actions}</View>}
       </ScrollView>
-      <PointActions point={point} plan={plan} />
+      {areActionsPinned && actions}
     </View>
   );
 }
@@ -63,4 +67,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   header: { minHeight: sizes.touchTarget },
   title: { flex: 1 },
+  scrollingActions: { marginTop: space.md },
 }));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { List } from '@/components/List';
@@ -8,11 +8,9 @@ import { QueryFallback } from '@/components/QueryView';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { Row } from '@/components/Stack';
 import { useProducts, type ProductFilter } from '@/lib/api/catalogue';
-import { radius, space } from '@/theme';
+import { radius, space, useIsLargeText } from '@/theme';
 
 import { ProductCard } from '../ProductCard';
-
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
 
 type Props = {
   filter: ProductFilter;
@@ -24,7 +22,7 @@ type Props = {
 export function ProductGrid({ filter, header, emptyState, onRefresh }: Props) {
   const navigation = useNavigation();
   const productsQuery = useProducts(filter);
-  const columnCount = useWindowDimensions().fontScale >= SINGLE_COLUMN_FONT_SCALE ? 1 : 2;
+  const columnCount = useIsLargeText() ? 1 : 2;
 
   return (
     <List
