@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { ANKARA_ADDRESS, ISTANBUL_ADDRESS } from '../../dev/sampleAddresses.ts';
 import { hashPassword } from '../../src/modules/auth/passwordHashing.ts';
-import { OPERATOR_SCOPES } from '../../src/modules/operatorKeys/service.ts';
+import { OPERATOR_SCOPES } from '../../src/modules/operatorKeys/keys.ts';
 import { ORDER, PRE_ACCEPTANCE } from '../consignments/support.ts';
 import { createMember, createOperatorKey, createShipment } from '../support/fixtures.ts';
 import { payPurchase } from '../support/payments.ts';
