@@ -10,8 +10,15 @@ import {
 } from '@/__tests__/support/servicePoints';
 import { ServicePointRouteScreen } from '@/app/servicePoints/ServicePointRouteScreen';
 
-const renderRoute = (options?: Parameters<typeof renderScreen>[1]) =>
-  renderScreen(ServicePointRouteScreen, { params: { servicePointId: modaLocker.id }, ...options });
+const params = { servicePointId: modaLocker.id };
+
+/** With the point cached, the location request that follows it starts and ends inside act(). */
+function renderRoute(options?: Parameters<typeof renderScreen>[1]) {
+  const queryClient = createTestQueryClient();
+  queryClient.setQueryData(['servicePoints', 'detail', modaLocker.id], modaLocker);
+  return renderScreen(ServicePointRouteScreen, { params, queryClient, ...options });
+}
+
 const renderWithLocationDenied = () =>
   renderRoute({ services: { locationProvider: createPromptingLocationProvider('denied') } });
 const pressButton = async (name: string) =>
@@ -32,10 +39,7 @@ it('asks for the location and draws the route with an approximate time', async (
 });
 
 it('shows a cached point offline', async () => {
-  const queryClient = createTestQueryClient();
-  queryClient.setQueryData(['servicePoints', 'detail', modaLocker.id], modaLocker);
-
-  await renderRoute({ queryClient, isOffline: true });
+  await renderRoute({ isOffline: true });
 
   expect(await screen.findByRole('button', { name: 'Open in Maps' })).toBeOnTheScreen();
 });
@@ -92,7 +96,7 @@ it('asks for a start point when location services are off', async () => {
 it('shows the error for an unknown point', async () => {
   api.on('GET /service-points/{id}', createProblem(404, 'not_found', { detail: 'Not found.' }));
 
-  await renderRoute();
+  await renderScreen(ServicePointRouteScreen, { params });
 
   expect(await screen.findByText('Not found.')).toBeOnTheScreen();
 });
