@@ -13,15 +13,13 @@ import { useNow } from '@/lib/format/useNow';
 import { formatTimeLeft, listReadyParcels } from '@/lib/lockers/expiry';
 import { space, useColors } from '@/theme';
 
-const CLOCK_INTERVAL_MS = 30_000;
-
 /** Puts the code of the most urgent ready parcel one tap away. */
 export function ReadyParcelBanner() {
   const { t } = useTranslation();
   const colors = useColors();
   const { navigate } = useNavigation();
   const { data: parcels = [] } = useLockerParcels();
-  const now = useNow(CLOCK_INTERVAL_MS);
+  const now = useNow();
   const readyParcels = listReadyParcels(parcels, now);
   const [parcel] = readyParcels;
   if (!parcel) return null;

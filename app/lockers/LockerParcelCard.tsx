@@ -14,15 +14,13 @@ import { formatTimeLeft, getCurrentStatus, isReady } from '@/lib/lockers/expiry'
 import { appearanceByStatus } from './statusAppearance';
 import { useParcelLabel } from './useParcelLabel';
 
-const CLOCK_INTERVAL_MS = 30_000;
-
 export function LockerParcelCard({ parcel }: { parcel: LockerParcel }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const navigation = useNavigation();
   const { trackingNo, locker, updatedAt } = parcel;
   const label = useParcelLabel(trackingNo);
-  const now = useNow(CLOCK_INTERVAL_MS);
+  const now = useNow();
   const status = getCurrentStatus(parcel, now);
   const { icon, tone } = appearanceByStatus[status];
 

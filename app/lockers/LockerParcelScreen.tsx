@@ -23,8 +23,6 @@ import { ParcelStatusHero } from './ParcelStatusHero';
 import { PickupCard } from './PickupCard';
 import { VerificationPrompt } from './VerificationPrompt';
 
-const CLOCK_INTERVAL_MS = 1000;
-
 export function LockerParcelScreen({ route, navigation }: ScreenProps<'LockerParcel'>) {
   const { t } = useTranslation();
   const { trackingNo } = route.params;
@@ -32,10 +30,10 @@ export function LockerParcelScreen({ route, navigation }: ScreenProps<'LockerPar
   const queryClient = useQueryClient();
   const parcelsQuery = useLockerParcels();
   const pickup = usePickupStore((state) => state.pickups[trackingNo]);
-  const now = useNow(CLOCK_INTERVAL_MS);
+  const parcel = parcelsQuery.data?.find((candidate) => candidate.trackingNo === trackingNo);
+  const now = useNow(parcel?.expiresAt);
   if (member && !member.emailVerified) return <VerificationPrompt email={member.email} />;
 
-  const parcel = parcelsQuery.data?.find((candidate) => candidate.trackingNo === trackingNo);
   if (!parcel) {
     // The cached list may be older than the parcel that a link names.
     const isAwaitingList = !parcelsQuery.isFetchedAfterMount && parcelsQuery.fetchStatus !== 'idle';

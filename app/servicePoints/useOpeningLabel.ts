@@ -5,8 +5,6 @@ import { useFormat } from '@/lib/format/useFormat';
 import { useNow } from '@/lib/format/useNow';
 import { getOpeningStatus } from '@/lib/servicePoints/openingStatus';
 
-const REFRESH_INTERVAL_MS = 30_000;
-
 /** Whether the point is open now, and in `detail` when that changes. */
 export function useOpeningLabel(point: ServicePoint): {
   isOpen: boolean;
@@ -16,7 +14,7 @@ export function useOpeningLabel(point: ServicePoint): {
   const { t } = useTranslation();
   const { formatWeekdayDate } = useFormat();
   const holidays = useHolidays().data ?? [];
-  const status = getOpeningStatus(point, useNow(REFRESH_INTERVAL_MS), holidays);
+  const status = getOpeningStatus(point, useNow(), holidays);
 
   if (status.kind === 'alwaysOpen') return { isOpen: true, label: t('servicePoints.alwaysOpen') };
   if (status.kind === 'open') {

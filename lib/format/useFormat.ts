@@ -5,8 +5,6 @@ import { useLanguage } from '@/lib/settings/settingsStore';
 import { createFormatters, toLocalDate, type Formatters } from './formatters';
 import { useNow } from './useNow';
 
-const DATE_CHECK_INTERVAL_MS = 30_000;
-
 export const FormatContext = createContext<Formatters | null>(null);
 
 /** Dates, numbers and money in the user's language. */
@@ -19,7 +17,7 @@ export function useFormat(): Formatters {
 /** The value of `FormatContext`. It changes at midnight, so that "Today" becomes "Yesterday". */
 export function useCurrentFormatters(): Formatters {
   const language = useLanguage();
-  const today = toLocalDate(useNow(DATE_CHECK_INTERVAL_MS));
+  const today = toLocalDate(useNow());
 
   return useMemo(() => createFormatters(language, today), [language, today]);
 }

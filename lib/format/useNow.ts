@@ -2,16 +2,34 @@ import { useEffect, useState } from 'react';
 
 import { useIsForeground } from '@/lib/device/appState';
 
-/** Epoch milliseconds, updated every `intervalMs` and when the app returns to the foreground. */
-export function useNow(intervalMs: number): number {
+const INTERVAL_MS = 30_000;
+const DEADLINE_CHECK_MS = 1000;
+
+/**
+ * Epoch milliseconds, updated twice a minute, when the app returns to the foreground, and at
+ * `deadline`, an ISO 8601 instant.
+ */
+export function useNow(deadline?: string | null): number {
   const isForeground = useIsForeground();
   const [now, setNow] = useState(Date.now);
+
   useEffect(() => {
     if (!isForeground) return;
     const updateNow = () => setNow(Date.now());
     updateNow();
-    const timer = setInterval(updateNow, intervalMs);
+    const timer = setInterval(updateNow, INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isForeground, intervalMs]);
+  }, [isForeground]);
+
+  useEffect(() => {
+    const deadlineMs = deadline ? Date.parse(deadline) : 0;
+    if (deadlineMs <= now) return;
+    // One long timeout would miss the deadline if the phone's clock changed meanwhile.
+    const timer = setInterval(() => {
+      if (Date.now() >= deadlineMs) setNow(Date.now());
+    }, DEADLINE_CHECK_MS);
+    return () => clearInterval(timer);
+  }, [deadline, now]);
+
   return now;
 }
