@@ -1,5 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type Logger } from 'pino';
+
+// While standard output is blocked, further lines are dropped.
+const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
 
 /** Drizzle's wrapper lists the query's parameters, which can be secrets; its cause does not. */
 export function unwrapQueryError(error: unknown): unknown {
@@ -19,7 +22,17 @@ function serializeError(thrown: unknown) {
   };
 }
 
+/** Saves a system call per request. A line waits at most a second, and is flushed at exit. */
+function createBufferedOutput(): DestinationStream {
+  return destination({
+    sync: false,
+    minLength: 8192,
+    periodicFlush: 1000,
+    maxLength: MAX_BUFFERED_BYTES,
+  });
+}
+
 /** Log errors as `logger.error({ error }, 'What failed')`. */
-export function createLogger(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, errorKey: 'error', serializers: { error: serializeError } }, destination);
+export function createLogger(level: string, output = createBufferedOutput()): Logger {
+  return pino({ level, errorKey: 'error', serializers: { error: serializeError } }, output);
 }

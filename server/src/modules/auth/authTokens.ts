@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns';
-import { and, eq, getTableColumns, gt, ne } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, ne, sql } from 'drizzle-orm';
 import type { Queryable } from '../../database/client.ts';
+import { memoizeByDatabase } from '../../database/memoize.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { publishRealtime } from '../../realtime/publish.ts';
 import { generateToken, hashToken } from '../../values/secrets.ts';
@@ -18,17 +19,28 @@ export async function issueAuthToken(queryable: Queryable, userId: string, now: 
   return token;
 }
 
+const getMemberQuery = memoizeByDatabase((database) =>
+  database
+    .select(getTableColumns(users))
+    .from(authTokens)
+    .innerJoin(users, eq(users.id, authTokens.userId))
+    .where(
+      and(
+        eq(authTokens.tokenHash, sql.placeholder('tokenHash')),
+        gt(authTokens.expiresAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare('find_member_by_token'),
+);
+
 export async function findMemberByToken(
   { database, clock }: Dependencies,
   token: string,
 ): Promise<Member | undefined> {
-  const [member] = await database
-    .select(getTableColumns(users))
-    .from(authTokens)
-    .innerJoin(users, eq(users.id, authTokens.userId))
-    .where(and(eq(authTokens.tokenHash, hashToken(token)), gt(authTokens.expiresAt, clock.now())))
-    .prepare('find_member_by_token')
-    .execute();
+  const [member] = await getMemberQuery(database).execute({
+    tokenHash: hashToken(token),
+    now: clock.now(),
+  });
   return member;
 }
 

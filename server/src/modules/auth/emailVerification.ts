@@ -17,7 +17,7 @@ import { users, verificationCodes } from './tables.ts';
 const CODE_LIFETIME_HOURS = 24;
 const MAX_ATTEMPT_COUNT = 5;
 
-function hashCode(appSecret: string, userId: string, code: string): string {
+export function hashCode(appSecret: string, userId: string, code: string): string {
   return hashWithSecret(appSecret, 'verificationCode', `${userId}:${code}`);
 }
 

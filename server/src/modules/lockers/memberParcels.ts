@@ -1,4 +1,5 @@
-import { and, desc, eq, gt } from 'drizzle-orm';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { memoizeByDatabase } from '../../database/memoize.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/problems.ts';
 import type { Language } from '../../i18n/language.ts';
@@ -13,6 +14,17 @@ import { lockerParcels } from './tables.ts';
 
 const MAX_LIST_LENGTH = 100;
 
+const getParcelsQuery = memoizeByDatabase((database) =>
+  database
+    .select({ parcel: lockerParcels, locker: servicePoints })
+    .from(lockerParcels)
+    .innerJoin(servicePoints, eq(servicePoints.id, lockerParcels.lockerId))
+    .where(eq(lockerParcels.recipientEmail, sql.placeholder('email')))
+    .orderBy(desc(isReady), isFinished, desc(lockerParcels.updatedAt))
+    .limit(MAX_LIST_LENGTH)
+    .prepare('list_locker_parcels'),
+);
+
 /** The parcels sent to the member's verified address: ready, then on the way, then finished. */
 export async function listMemberParcels(
   { database, clock, config }: Dependencies,
@@ -20,13 +32,7 @@ export async function listMemberParcels(
   language: Language,
 ): Promise<LockerParcel[]> {
   if (!member.emailVerifiedAt) throw new ApiError(lockerProblems.email_not_verified);
-  const rows = await database
-    .select({ parcel: lockerParcels, locker: servicePoints })
-    .from(lockerParcels)
-    .innerJoin(servicePoints, eq(servicePoints.id, lockerParcels.lockerId))
-    .where(eq(lockerParcels.recipientEmail, member.email))
-    .orderBy(desc(isReady), isFinished, desc(lockerParcels.updatedAt))
-    .limit(MAX_LIST_LENGTH);
+  const rows = await getParcelsQuery(database).execute({ email: member.email });
 
   return rows.map(({ parcel, locker }) => {
     const pickup = readPickup(config.appSecret, parcel, clock.now());

@@ -1,5 +1,10 @@
 import type { Database } from '../../database/client.ts';
+import { memoizeByDatabase } from '../../database/memoize.ts';
 import { postalCodeRevision } from './tables.ts';
+
+const getRevisionQuery = memoizeByDatabase((database) =>
+  database.select().from(postalCodeRevision).prepare('get_postal_code_revision'),
+);
 
 /**
  * Keeps values that were read from the postal code list in this process until the next import, by
@@ -13,7 +18,7 @@ export function createRevisionCache<Value>() {
     key: string,
     read: () => Promise<Value>,
   ): Promise<Value> {
-    const [revision] = await database.select().from(postalCodeRevision);
+    const [revision] = await getRevisionQuery(database).execute();
     const entry = entries.get(key);
     if (entry && entry.revisionId === revision?.id) return entry.value;
 

@@ -1,6 +1,7 @@
 import { eq, max } from 'drizzle-orm';
 import Supercluster from 'supercluster';
 import { getFirstRow, type Database } from '../../database/client.ts';
+import { memoizeByDatabase } from '../../database/memoize.ts';
 import { buildSearchIndex, type SearchIndex } from './searchIndex.ts';
 import { servicePoints, type ServicePointRow, type ServicePointType } from './tables.ts';
 
@@ -15,6 +16,13 @@ export interface Catalogue {
 }
 
 const cache = new WeakMap<Database, { revision: number | null; catalogue: Promise<Catalogue> }>();
+
+const getRevisionQuery = memoizeByDatabase((database) =>
+  database
+    .select({ revision: max(servicePoints.revision) })
+    .from(servicePoints)
+    .prepare('get_service_point_revision'),
+);
 
 function buildClusterIndex(rows: ServicePointRow[]): ClusterIndex {
   const index: ClusterIndex = new Supercluster(CLUSTER_OPTIONS);
@@ -51,10 +59,7 @@ async function loadCatalogue(database: Database): Promise<Catalogue> {
 
 /** Costs one index lookup while the table is unchanged, and reloads after any write. */
 export async function getCatalogue(database: Database): Promise<Catalogue> {
-  const { revision } = await database
-    .select({ revision: max(servicePoints.revision) })
-    .from(servicePoints)
-    .then(getFirstRow);
+  const { revision } = getFirstRow(await getRevisionQuery(database).execute());
   const cached = cache.get(database);
   if (cached?.revision === revision) return cached.catalogue;
 

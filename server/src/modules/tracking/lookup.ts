@@ -1,4 +1,7 @@
+import DataLoader from 'dataloader';
 import { sql } from 'drizzle-orm';
+import type { Database } from '../../database/client.ts';
+import { memoizeByDatabase } from '../../database/memoize.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getCountryName } from '../../i18n/countries.ts';
 import type { Language } from '../../i18n/language.ts';
@@ -7,6 +10,8 @@ import { isTrackingNo, type Shipment } from './schemas.ts';
 import type { ShipmentStatus } from './tables.ts';
 
 const MAX_EVENT_COUNT = 200;
+// Larger batches would keep a single PostgreSQL process busy while the others wait.
+const MAX_NUMBERS_PER_QUERY = 40;
 
 interface EventRecord {
   time: string;
@@ -93,20 +98,36 @@ export function toShipment(record: ShipmentRecord, language: Language): Shipment
   };
 }
 
-/** One result per distinct number, in input order, from one query. */
-export async function trackShipments(
+async function findRecords(database: Database, trackingNumbers: readonly string[]) {
+  const { rows } = await database.$client.query<{ record: ShipmentRecord }>({
+    ...FIND_SHIPMENTS_QUERY,
+    values: [trackingNumbers.filter(isTrackingNo)],
+  });
+  const records = new Map(rows.map(({ record }) => [record.trackingNo, record]));
+  return trackingNumbers.map((trackingNo) => records.get(trackingNo));
+}
+
+/** Requests that arrive in the same turn of the event loop share a query. Nothing is cached. */
+const getRecordLoader = memoizeByDatabase(
+  (database) =>
+    new DataLoader((trackingNumbers: readonly string[]) => findRecords(database, trackingNumbers), {
+      cache: false,
+      maxBatchSize: MAX_NUMBERS_PER_QUERY,
+      batchScheduleFn: setImmediate,
+    }),
+);
+
+/** One result per distinct number, in input order. */
+export function trackShipments(
   { database }: Dependencies,
   trackingNumbers: string[],
   language: Language,
 ): Promise<{ trackingNo: string; shipment: Shipment | null }[]> {
-  const distinctNumbers = [...new Set(trackingNumbers)];
-  const { rows } = await database.$client.query<{ record: ShipmentRecord }>({
-    ...FIND_SHIPMENTS_QUERY,
-    values: [distinctNumbers.filter(isTrackingNo)],
-  });
-  const records = new Map(rows.map(({ record }) => [record.trackingNo, record]));
-  return distinctNumbers.map((trackingNo) => {
-    const record = records.get(trackingNo);
-    return { trackingNo, shipment: record ? toShipment(record, language) : null };
-  });
+  const loader = getRecordLoader(database);
+  return Promise.all(
+    [...new Set(trackingNumbers)].map(async (trackingNo) => {
+      const record = await loader.load(trackingNo);
+      return { trackingNo, shipment: record ? toShipment(record, language) : null };
+    }),
+  );
 }
