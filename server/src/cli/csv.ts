@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
@@ -7,6 +6,8 @@ import { describeIssues, validationMessages } from '../i18n/validationMessages.t
 import { findUnstorableText } from '../values/text.ts';
 
 const MAX_REPORTED_ISSUE_COUNT = 50;
+/** What decoding leaves in place of bytes that are not UTF-8. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
 
 export interface CsvIssue {
   /** As a spreadsheet shows it: the header is row 1. */
@@ -37,9 +38,9 @@ const normalizeHeader = (header: string) => foldForSearch(header).replace(/[ _-]
 /** Copied text brings no-break spaces and decomposed letters, which look equal but do not match. */
 const normalizeCell = (cell: string) => cell.normalize().replaceAll('\u00A0', ' ').trim();
 
-/** Returns the non-empty rows. Turkish Excel writes `;`, and UTF-8 with a BOM or Windows-1254. */
+/** Returns the non-empty rows. Turkish Excel separates cells with `;`. */
 function splitRecords(content: Buffer) {
-  const text = new TextDecoder(isUtf8(content) ? 'utf-8' : 'windows-1254').decode(content);
+  const text = new TextDecoder().decode(content);
   const records = parse(text, {
     delimiter: /[;,\t]/.exec(text)?.[0] ?? ',',
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -101,6 +102,13 @@ export function parseCsv<Schema extends z.ZodObject>(
     const values = Object.fromEntries(
       columns.map(({ column, index }) => [column, cells[index] || undefined]),
     );
+    const undecodedColumn = columns.find(({ index }) =>
+      cells[index]?.includes(REPLACEMENT_CHARACTER),
+    );
+    if (undecodedColumn) {
+      addIssue(undecodedColumn.column, 'The text is not UTF-8. Save the file as "CSV UTF-8".');
+      continue;
+    }
     const unstorablePath = findUnstorableText(values);
     if (unstorablePath) addIssue(unstorablePath.join(), validationMessages.invalidCharacters.en);
 

@@ -56,10 +56,10 @@ describe('parseCsv', () => {
     );
   });
 
-  it('reads Windows-1254', () => {
+  it('refuses Windows-1254 and says how to save the file', () => {
     const content = Buffer.from(`${HEADER}I\xF0d\xFDr,1.5,412.50`, 'latin1');
 
-    expect(parseCsv(content, RowSchema)).toMatchObject([expectedRow]);
+    expect(() => parseCsv(content, RowSchema)).toThrow(/Row 2, column city: .*"CSV UTF-8"/);
   });
 
   it('names the row and column of every error', () => {

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { users } from '../../src/modules/auth/tables.ts';
 import { detachFinishedParcels } from '../../src/modules/lockers/erasure.ts';
 import { expireLockerParcelsJob } from '../../src/modules/lockers/expiry.ts';
 import { lockerParcels } from '../../src/modules/lockers/tables.ts';
@@ -211,6 +212,15 @@ describe('account deletion', () => {
     await server.database.transaction((transaction) =>
       detachFinishedParcels(transaction, member.id),
     );
+
+    expect((await findRow(trackingNo)).recipientEmail).toBeNull();
+  });
+
+  it('erases the address of a parcel that is collected afterwards', async () => {
+    const { member, trackingNo, pickupCode, redeem } = await depositLockerParcel(server);
+    await server.database.delete(users).where(eq(users.id, member.id));
+
+    await redeem({ pickupCode });
 
     expect((await findRow(trackingNo)).recipientEmail).toBeNull();
   });

@@ -3,6 +3,7 @@ import type { Transaction } from '../../database/client.ts';
 import { runInBatches } from '../../jobs/batches.ts';
 import type { RecurringJob } from '../../jobs/job.ts';
 import { isReady } from './conditions.ts';
+import { retainedRecipientEmail } from './erasure.ts';
 import { NO_PICKUP } from './pickup.ts';
 import { publishStatusChanges } from './statusChanges.ts';
 import { lockerParcels } from './tables.ts';
@@ -21,7 +22,12 @@ async function expireBatch(transaction: Transaction, now: Date): Promise<number>
 
   await transaction
     .update(lockerParcels)
-    .set({ ...NO_PICKUP, status: 'expired_returned', updatedAt: sql`${lockerParcels.expiresAt}` })
+    .set({
+      ...NO_PICKUP,
+      recipientEmail: retainedRecipientEmail,
+      status: 'expired_returned',
+      updatedAt: sql`${lockerParcels.expiresAt}`,
+    })
     .where(inArray(lockerParcels.trackingNo, trackingNumbers));
   await publishStatusChanges(transaction, trackingNumbers, now);
   return trackingNumbers.length;

@@ -4,6 +4,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/problems.ts';
 import type { RateLimit } from '../../http/rateLimiter.ts';
 import { isReady } from './conditions.ts';
+import { retainedRecipientEmail } from './erasure.ts';
 import { hashPickupValue, NO_PICKUP } from './pickup.ts';
 import { lockerProblems } from './problems.ts';
 import { toParcelState } from './responses.ts';
@@ -43,7 +44,12 @@ export async function redeemPickup(
     const isCollectable = and(isReady, gt(lockerParcels.expiresAt, now));
     const [parcel] = await transaction
       .update(lockerParcels)
-      .set({ ...NO_PICKUP, status: 'collected', updatedAt: now })
+      .set({
+        ...NO_PICKUP,
+        recipientEmail: retainedRecipientEmail,
+        status: 'collected',
+        updatedAt: now,
+      })
       .where(and(eq(lockerParcels.lockerId, lockerId), isCollectable, hasValue))
       .returning();
     if (!parcel) throw new ApiError(lockerProblems.invalid_pickup_code);

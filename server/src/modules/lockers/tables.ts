@@ -18,7 +18,7 @@ export const lockerParcels = pgTable(
     lockerId: text()
       .notNull()
       .references(() => servicePoints.id),
-    /** Null once the parcel is finished and its recipient has deleted their account. */
+    /** Null once the parcel is finished, unless a member has this verified address. */
     recipientEmail: text(),
     status: lockerParcelStatusEnum().notNull(),
     // The hashes find a parcel on redemption; the encrypted values are shown to its recipient.
