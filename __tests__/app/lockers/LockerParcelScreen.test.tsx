@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { api, createTestQueryClient, renderScreen, testMember } from '@/__tests__/support';
 import { createReadyParcel, HOUR_MS, stubLockerParcels } from '@/__tests__/support/lockerParcels';
 import { LockerParcelScreen } from '@/app/lockers/LockerParcelScreen';
+import { persistOptions } from '@/lib/api/queryClient';
 import { PICKUP_STORAGE_KEY } from '@/lib/lockers/pickupStore';
 
 const options = { member: testMember, params: { trackingNo: 'KP07730018254' } };
@@ -20,6 +21,11 @@ function setAppState(state: 'active' | 'background') {
   const listeners = jest.mocked(AppState.addEventListener).mock.calls;
   return act(async () => listeners.forEach(([, listener]) => listener(state)));
 }
+
+beforeEach(() => {
+  // A write during the mocked `Date.now` would leave a 29-hour throttle timer that keeps Jest running.
+  jest.spyOn(persistOptions.persister, 'persistClient').mockReturnValue();
+});
 
 afterEach(() => {
   AppState.currentState = 'active';
