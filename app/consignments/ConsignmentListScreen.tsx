@@ -9,6 +9,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { CardListSkeleton } from '@/components/Skeleton';
 import { useConsignments } from '@/lib/api/consignments';
+import { useCountries } from '@/lib/api/postalCodes';
 import { useFollowedShipments } from '@/lib/realtime/followedShipments';
 
 import { ConsignmentCard } from './ConsignmentCard';
@@ -16,6 +17,8 @@ import { ConsignmentCard } from './ConsignmentCard';
 export function ConsignmentListScreen({ navigation }: ScreenProps<'Consignments'>) {
   const { t } = useTranslation();
   const query = useConsignments();
+  // Cards name their country; loading the names now saves a second round of requests.
+  useCountries();
   const openConsignments = query.data?.filter(({ closedAt }) => !closedAt) ?? [];
   useFollowedShipments(openConsignments.flatMap(({ barcode }) => barcode ?? []));
 

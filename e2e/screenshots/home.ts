@@ -1,3 +1,4 @@
+import { MAIN_MEMBER } from '../support/accounts';
 import { expect, test } from '../support/screenshots';
 import { seededNumbers } from '../support/shipments';
 
@@ -25,7 +26,7 @@ test('home of a new member', async ({ app, capture, network, page, t }) => {
 });
 
 test('home of a member with parcels', async ({ api, app, capture, network, page }) => {
-  const member = await api.signIn({ email: 'elif@example.com', password: 'turna-dev-1' });
+  const member = await api.signIn(MAIN_MEMBER);
   await app.openAsMember({ member });
   await expect(page.getByText(seededNumbers.outForDelivery)).toBeVisible();
   await capture('home', { fullHeight: 1300 });

@@ -1,8 +1,9 @@
+import { MAIN_MEMBER } from '../support/accounts';
 import { depositParcel, registerVerifiedMember } from '../support/lockers';
 import { expect, test } from '../support/screenshots';
 
 test('locker parcels', async ({ api, app, capture, page, t }) => {
-  const member = await api.signIn({ email: 'elif@example.com', password: 'turna-dev-1' });
+  const member = await api.signIn(MAIN_MEMBER);
   await app.openAsMember({ member, path: 'lockers' });
   await expect(page.getByText(t('lockers.shortStatus.ready'), { exact: true })).toBeVisible();
   await capture('lockers');

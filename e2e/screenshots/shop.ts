@@ -1,3 +1,4 @@
+import { MAIN_MEMBER } from '../support/accounts';
 import { fillAddress } from '../support/address';
 import { expect, test } from '../support/screenshots';
 import { findProduct, registerBuyer } from '../support/shop';
@@ -91,7 +92,7 @@ test('empty states', async ({ app, page, t, capture }) => {
 });
 
 test('orders', async ({ app, page, api, t, capture }) => {
-  const member = await api.signIn({ email: 'elif@example.com', password: 'turna-dev-1' });
+  const member = await api.signIn(MAIN_MEMBER);
   await app.openAsMember({ member, path: 'orders' });
   await expect(page.getByText(t('shop.status.shipped'))).toBeVisible();
   await capture('orders');

@@ -38,7 +38,7 @@ test('track without an answer', async ({ app, capture, network, page, t }) => {
 
   await network.goOffline();
   await app.restart('track');
-  await expect(page.getByText(t('common.offline'))).toBeVisible();
+  await expect(page.getByText(t('common.offline')).last()).toBeVisible();
   await capture('track-offline');
 });
 

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
 import { Screen } from '@/components/Screen';
 import { DetailSkeleton } from '@/components/Skeleton';
-import { useConsignments } from '@/lib/api/consignments';
+import { useConsignments, usePickupOptions } from '@/lib/api/consignments';
+import { useProvinces } from '@/lib/api/postalCodes';
 import { useHasSettled } from '@/lib/api/useHasSettled';
 import { useMember } from '@/lib/auth/authStore';
 import { getDraft, saveDraft } from '@/lib/drafts/draftStore';
@@ -19,6 +20,9 @@ export function SendParcelScreen({ route, navigation }: ScreenProps<'SendParcel'
   const prefill = route.params?.prefill;
   // The last consignment only suggests an address, so the form also opens if it fails to load.
   const consignmentsQuery = useConsignments();
+  // The steps need these; starting them here saves a second round of requests.
+  useProvinces();
+  usePickupOptions();
   const hasSettled = useHasSettled(consignmentsQuery);
   const defaultValues =
     member && hasSettled
