@@ -39,7 +39,8 @@ async function checkPayment(dependencies: Dependencies, claimedPayment: Payment)
   if (!bankOrder || payment.status === 'pending') return;
 
   const now = dependencies.clock.now();
-  const ageMinutes = differenceInMinutes(now, payment.createdAt);
+  // Rounded up: an interval of 0 would make the sweep claim this payment again at once.
+  const ageMinutes = differenceInMinutes(now, payment.createdAt, { roundingMethod: 'ceil' });
   const nextCheckAt =
     ageMinutes < WATCH_PERIOD_MINUTES
       ? addMinutes(now, Math.min(ageMinutes, MAX_CHECK_INTERVAL_MINUTES))
