@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type Placeholder } from 'drizzle-orm';
 import { getFirstRow, type Queryable } from '../../database/client.ts';
 import { addCalendarDays } from '../../values/dates.ts';
 
@@ -11,7 +11,7 @@ const MAX_LOADED_HOLIDAY_COUNT = 60;
 type HolidayDates = ReadonlySet<string>;
 
 /** A select field with the holidays from `fromDate` on, for a query that needs them as well. */
-export function getHolidaysField(fromDate: string) {
+export function getHolidaysField(fromDate: string | Placeholder) {
   return sql<string[]>`array(
     select to_char(date, 'YYYY-MM-DD') from holidays
     where date >= ${fromDate} order by date limit ${MAX_LOADED_HOLIDAY_COUNT}

@@ -47,10 +47,17 @@ export function getProvinceCodeList(database: Database, { name }: Province) {
 }
 
 /** `district` ignores case and diacritics. */
-export async function listDistrictCodes(database: Database, province: Province, district: string) {
+export async function getDistrictCodeList(
+  database: Database,
+  province: Province,
+  district: string,
+) {
   const { items } = (await getProvinceCodeList(database, province)).body;
   const districtName = [...new Set(items.map((item) => item.district))].find(
     (candidate) => foldForSearch(candidate) === foldForSearch(district),
   );
-  return items.filter((item) => item.district === districtName);
+  // Unknown districts share one key, which bounds the cache.
+  return getCachedCodes(database, `${province.name}/${districtName ?? ''}`, () =>
+    encodeJson({ items: items.filter((item) => item.district === districtName), hasMore: false }),
+  );
 }

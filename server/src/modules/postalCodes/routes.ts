@@ -5,7 +5,7 @@ import { createValidationError } from '../../http/problems.ts';
 import { createRouter } from '../../http/router.ts';
 import { validationMessages } from '../../i18n/validationMessages.ts';
 import { COUNTRIES } from './countries.ts';
-import { getProvinceCodeList, getProvinceList, listDistrictCodes } from './directory.ts';
+import { getDistrictCodeList, getProvinceCodeList, getProvinceList } from './directory.ts';
 import {
   CountrySchema,
   PostalCodeListSchema,
@@ -65,7 +65,6 @@ postalCodesRouter.openapi(
     if (query) return c.json(await searchPostalCodes(database, query), 200);
     if (!province) throw createValidationError({ province: validationMessages.required });
     if (!district) return sendEncodedJson(c, await getProvinceCodeList(database, province));
-    const items = await listDistrictCodes(database, province, district);
-    return c.json({ items, hasMore: false }, 200);
+    return sendEncodedJson(c, await getDistrictCodeList(database, province, district));
   },
 );
