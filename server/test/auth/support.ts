@@ -40,16 +40,14 @@ export async function createLegacyAccount(
 ) {
   const username = randomUUID();
   const passwordHash = await hashWithBcrypt(password, 4);
-  await database
-    .insert(legacyAccounts)
-    .values({
-      source: legacySource,
-      username,
-      email,
-      name: 'Kemal Aydın',
-      phone: '',
-      passwordHash,
-    });
+  await database.insert(legacyAccounts).values({
+    source: legacySource,
+    username,
+    email,
+    name: 'Kemal Aydın',
+    phone: '',
+    passwordHash,
+  });
   return { legacySource, username, password };
 }
 
