@@ -32,6 +32,8 @@ function createProject({ watchPlugins: _watchPlugins, ...preset }) {
 
 module.exports = {
   projects: [iosPreset, androidPreset].map(createProject),
+  // Jest's default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   // A file's first render compiles React Native's lazily loaded modules.
   testTimeout: 120_000,
 };

@@ -65,5 +65,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: space.sm,
     borderRadius: radius.card - space.xs,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: `0 2px 8px ${colors.shadow}` },
+  selected: { backgroundColor: colors.selectedSegment, boxShadow: `0 2px 8px ${colors.shadow}` },
 }));

@@ -19,6 +19,8 @@ const light = {
   background: '#F6F9FC',
   surface: '#FFFFFF',
   field: '#EDF2F7',
+  /** The chosen segment, on a `field` track. */
+  selectedSegment: '#FFFFFF',
   border: '#DFE7EF',
   text: '#12202E',
   textSecondary: '#526173',
@@ -44,6 +46,7 @@ const dark: Palette = {
   background: '#0B141C',
   surface: '#16232F',
   field: '#1F2F3E',
+  selectedSegment: '#3A5268',
   border: '#27394A',
   text: '#EEF4FA',
   textSecondary: '#9DAEBF',

@@ -19,6 +19,7 @@ const colorPairs: ColorPair[] = [
   ),
   ...combineColors(['onHero', 'onHeroSecondary'], ['heroStart', 'heroEnd', 'cameraBackground']),
   ...Object.values(tones).map(({ foreground, background }): ColorPair => [foreground, background]),
+  ['text', 'selectedSegment'],
   ['onBrand', 'brand'],
   ['onAccent', 'accent'],
   ['barcodeForeground', 'barcodeBackground'],

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
 import { Notice } from '@/components/Notice';
@@ -33,11 +34,24 @@ export function ShipmentsOnTheWay() {
 function ShipmentCards() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: entries, error, isPaused } = useArchive();
+  const { data: entries, error, isPaused, refetch } = useArchive();
 
   if (!entries) {
     if (isPaused) return <Notice tone="neutral" message={t('common.offlineMessage')} />;
-    if (error) return <Notice tone="error" message={getErrorMessage(error)} />;
+    if (error) {
+      return (
+        <>
+          <Notice tone="error" message={getErrorMessage(error)} />
+          <Button
+            variant="secondary"
+            size="small"
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={() => void refetch()}
+          />
+        </>
+      );
+    }
     return <CardListSkeleton count={1} />;
   }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { useColors, type ColorName } from '@/theme';
@@ -15,14 +15,18 @@ export const illustrationColors = {
   ink: '#12202E',
 };
 
+const SHORT_SCREEN_HEIGHT = 640;
+
 type Props = { children: ReactNode; size?: number; discColor?: ColorName };
 
 /** A 160×160 canvas with the tinted disc that every illustration sits on. */
-export function Illustration({ children, size = 168, discColor = 'brandTint' }: Props) {
+export function Illustration({ children, size, discColor = 'brandTint' }: Props) {
   const colors = useColors();
+  // A short phone needs the room for the text and the button under the picture.
+  const defaultSize = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 104 : 168;
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 160 160">
+      <Svg width={size ?? defaultSize} height={size ?? defaultSize} viewBox="0 0 160 160">
         <Circle cx={80} cy={80} r={72} fill={colors[discColor]} />
         {children}
       </Svg>

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { CardHeader } from '@/components/CardHeader';
 import { copyText } from '@/components/copyText';
 import { IconButton } from '@/components/IconButton';
-import { IconTile } from '@/components/IconTile';
+import { Separator } from '@/components/Separator';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Schemas } from '@/lib/api/types';
@@ -17,16 +18,16 @@ export function RefundStatusRow({ refund }: Props) {
   const isCompleted = refund.status === 'completed';
   return (
     <Column gap="sm">
-      <Row gap="md">
-        <IconTile
-          icon={isCompleted ? 'checkmark-circle' : 'time'}
-          tone={isCompleted ? 'success' : 'warning'}
-        />
-        <Column accessible fill>
-          <Text variant="bodyStrong">{t(`payments.refund.${refund.status}.title`)}</Text>
-          <Text variant="small" color="textSecondary">
-            {refund.reference}
-          </Text>
+      <CardHeader
+        icon={isCompleted ? 'checkmark-circle' : 'time'}
+        tone={isCompleted ? 'success' : 'warning'}
+        title={t(`payments.refund.${refund.status}.title`)}
+        subtitle={t(`payments.refund.${refund.status}.message`)}
+      />
+      <Separator />
+      <Row gap="sm">
+        <Column fill>
+          <Text variant="bodyStrong">{refund.reference}</Text>
         </Column>
         <IconButton
           icon="copy-outline"
@@ -35,9 +36,6 @@ export function RefundStatusRow({ refund }: Props) {
           onPress={() => copyText(refund.reference)}
         />
       </Row>
-      <Text variant="caption" color="textSecondary">
-        {t(`payments.refund.${refund.status}.message`)}
-      </Text>
     </Column>
   );
 }
