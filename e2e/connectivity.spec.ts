@@ -29,6 +29,8 @@ test('a screen opened offline loads once the connection is back', async ({
 });
 
 test('a screen that failed to load can be retried', async ({ app, network, page }) => {
+  // A socket that connects also refetches, which would take the button's place.
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
   network.fail('POST /tracking');
   await app.openAsGuest({ path: SHIPMENT_PATH });
   await expect(page.getByText('This didn’t load')).toBeVisible();
