@@ -62,7 +62,7 @@ test('a live update re-renders one card of the archive', async ({ api, app, oper
 });
 
 for (const [path, label] of [
-  ['register', 'auth.name'],
+  ['register', 'common.fullName'],
   ['fees', 'fees.weight'],
 ] as const) {
   test(`a keystroke in /${path} re-renders one field`, async ({ app, page, t }) => {
