@@ -13,7 +13,7 @@ export function HeroCopyRow({ label, value, copyLabel }: Props) {
         <Text variant="caption" color="onHeroSecondary">
           {label}
         </Text>
-        <Text variant="bodyStrong" color="onHero">
+        <Text isUnbreakable variant="bodyStrong" color="onHero">
           {value}
         </Text>
       </Column>

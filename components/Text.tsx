@@ -6,14 +6,26 @@ type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
+  /** For a code or an amount: shrinks to fit one line instead of wrapping. */
+  isUnbreakable?: boolean;
 };
 
-export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
+const unbreakableProps = { numberOfLines: 1, adjustsFontSizeToFit: true };
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  isUnbreakable,
+  style,
+  ...props
+}: TextProps) {
   const colors = useColors();
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[typeScale[variant], { color: colors[color], textAlign: align }, style]}
+      {...(isUnbreakable && unbreakableProps)}
       {...props}
     />
   );

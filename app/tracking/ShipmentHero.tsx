@@ -49,7 +49,7 @@ export function ShipmentHero({ shipment, label }: { shipment: Shipment; label?: 
       <ShipmentProgress isOnHero status={shipment.status} />
       <Row gap="sm">
         <Column fill>
-          <Text variant="bodyStrong" color="onHero">
+          <Text isUnbreakable variant="bodyStrong" color="onHero">
             {shipment.trackingNo}
           </Text>
           {route && (
