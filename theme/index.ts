@@ -4,3 +4,4 @@ export * from './themeContext';
 export * from './typeScale';
 export * from './useGutter';
 export * from './useIsLargeText';
+export * from './useIsShortScreen';

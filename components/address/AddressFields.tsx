@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HOME_COUNTRY, type Scope } from '@/lib/address/address';
 
-import { getGroupField } from '../form/fieldGroup';
+import { doneKeyProps, getGroupField, nextKeyProps } from '../form/fieldGroup';
 import { FormPhoneField } from '../form/FormPhoneField';
 import { FormTextField, type FormControlProps } from '../form/FormTextField';
 import { AddressCountryField } from './AddressCountryField';
@@ -26,12 +26,14 @@ export function AddressFields<Values extends FieldValues, Output>({
     <>
       <FormTextField
         {...getGroupField(group, 'name')}
+        {...nextKeyProps}
         label={t('common.fullName')}
         autoCapitalize="words"
         autoComplete="name"
       />
       <FormPhoneField
         {...getGroupField(group, 'phone')}
+        {...nextKeyProps}
         label={t('common.phone')}
         {...(!isDomestic && { placeholder: '+', hint: t('address.foreignPhoneHint') })}
       />
@@ -41,6 +43,7 @@ export function AddressFields<Values extends FieldValues, Output>({
       {isDomestic && <DomesticPlaceFields {...group} />}
       <FormTextField
         {...getGroupField(group, 'line')}
+        {...(isDomestic ? doneKeyProps : nextKeyProps)}
         label={t('address.line')}
         placeholder={t('address.linePlaceholder')}
         autoCapitalize="words"

@@ -22,7 +22,9 @@ export function DomesticPlaceFields<Values extends FieldValues, Output>(
   const neighbourhood = useGroupField(group, 'neighbourhood');
   const postalCode = useGroupField(group, 'postalCode');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const codesQuery = useProvinceCodes(province.value);
+  // A prefilled address needs no list. A new province's loads while its district is being chosen.
+  const needsCodes = isPickerOpen || district.value === '';
+  const codesQuery = useProvinceCodes(needsCodes ? province.value : '');
   const codes = codesQuery.data && (codesQuery.data[district.value] ?? {});
 
   const setNeighbourhood = (name: string) => {

@@ -1,7 +1,7 @@
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getGroupField } from '../form/fieldGroup';
+import { doneKeyProps, getGroupField, nextKeyProps } from '../form/fieldGroup';
 import { FormTextField, type FormControlProps } from '../form/FormTextField';
 
 export function ForeignPlaceFields<Values extends FieldValues, Output>(
@@ -13,18 +13,21 @@ export function ForeignPlaceFields<Values extends FieldValues, Output>(
     <>
       <FormTextField
         {...getGroupField(group, 'district')}
+        {...nextKeyProps}
         label={t('address.city')}
         autoCapitalize="words"
         textContentType="addressCity"
       />
       <FormTextField
         {...getGroupField(group, 'province')}
+        {...nextKeyProps}
         label={t('address.state')}
         autoCapitalize="words"
         textContentType="addressState"
       />
       <FormTextField
         {...getGroupField(group, 'postalCode')}
+        {...doneKeyProps}
         label={t(requiresPostalCode ? 'address.postalCode' : 'address.optionalPostalCode')}
         autoCapitalize="characters"
         autoComplete="postal-code"

@@ -1,4 +1,5 @@
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import type { FormControlProps } from './FormTextField';
 
@@ -19,3 +20,11 @@ export function useGroupField<Values extends FieldValues, Output>(
   const { field, fieldState } = useController(getGroupField(group, key));
   return { value: field.value, setValue: field.onChange, error: fieldState.error?.message };
 }
+
+/** For a group's text field, which cannot name the field that the surrounding form puts next. */
+export const nextKeyProps = {
+  returnKeyType: 'next',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+} as const;
+
+export const doneKeyProps = { returnKeyType: 'done' } as const;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { useColors, type ColorName } from '@/theme';
+import { useColors, useIsShortScreen, type ColorName } from '@/theme';
 
 /** The shades that illustrations share. They read well on the light and the dark disc. */
 export const illustrationColors = {
@@ -15,15 +15,13 @@ export const illustrationColors = {
   ink: '#12202E',
 };
 
-const SHORT_SCREEN_HEIGHT = 640;
-
 type Props = { children: ReactNode; size?: number; discColor?: ColorName };
 
 /** A 160×160 canvas with the tinted disc that every illustration sits on. */
 export function Illustration({ children, size, discColor = 'brandTint' }: Props) {
   const colors = useColors();
   // A short phone needs the room for the text and the button under the picture.
-  const defaultSize = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 104 : 168;
+  const defaultSize = useIsShortScreen() ? 104 : 168;
   return (
     <View aria-hidden>
       <Svg width={size ?? defaultSize} height={size ?? defaultSize} viewBox="0 0 160 160">

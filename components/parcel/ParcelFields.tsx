@@ -10,7 +10,7 @@ import {
 import { findSizePreset, SIZE_PRESETS } from '@/lib/parcel/sizePresets';
 
 import { Field } from '../form/Field';
-import { getGroupField, useGroupField } from '../form/fieldGroup';
+import { doneKeyProps, getGroupField, nextKeyProps, useGroupField } from '../form/fieldGroup';
 import { estimateSelectWidth, FieldCell, FieldRow } from '../form/FieldRow';
 import { FormTextField, type FormControlProps } from '../form/FormTextField';
 import { PickerField } from '../form/PickerField';
@@ -23,10 +23,16 @@ const TYPE_OPTIONS = [
   { value: 'document', icon: 'document-text-outline' },
 ] as const;
 
+type Props<Values extends FieldValues, Output> = FormControlProps<Values, Output> & {
+  /** Another text field follows, so the last dimension's return key is Next, not Done. */
+  hasNextField?: boolean;
+};
+
 /** The fields of the `ParcelValues` at `name`, for the inside of a `Card`. */
-export function ParcelFields<Values extends FieldValues, Output>(
-  group: FormControlProps<Values, Output>,
-) {
+export function ParcelFields<Values extends FieldValues, Output>({
+  hasNextField = false,
+  ...group
+}: Props<Values, Output>) {
   const { t } = useTranslation();
   const { value: type, setValue: setType } = useGroupField(group, 'type');
   const { value: lengthCm, setValue: setLength } = useGroupField(group, 'lengthCm');
@@ -67,6 +73,7 @@ export function ParcelFields<Values extends FieldValues, Output>(
         <FieldCell minWidth={typeWidth}>
           <FormTextField
             {...getGroupField(group, 'weightKg')}
+            {...nextKeyProps}
             label={t('fees.weight')}
             unit={t('fees.kg')}
             inputMode="decimal"
@@ -86,6 +93,7 @@ export function ParcelFields<Values extends FieldValues, Output>(
           <FieldCell key={dimension} minWidth={MIN_DIMENSION_WIDTH}>
             <FormTextField
               {...getGroupField(group, dimension)}
+              {...(dimension !== 'heightCm' || hasNextField ? nextKeyProps : doneKeyProps)}
               label={t(`fees.dimensions.${dimension}`)}
               unit={t('fees.cm')}
               inputMode="decimal"

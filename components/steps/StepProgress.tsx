@@ -7,15 +7,20 @@ import { useColors } from '@/theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
-type Props = { stepIndex: number; stepCount: number };
+type Props = {
+  stepIndex: number;
+  stepCount: number;
+  /** Draws small dots without numbers. */
+  isCompact: boolean;
+};
 
 /** The library has no accessibility properties, so this wrapper announces the position for it. */
-export function StepProgress({ stepIndex, stepCount }: Props) {
+export function StepProgress({ stepIndex, stepCount, isCompact }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const customStyles = {
-    stepIndicatorSize: 26,
-    currentStepIndicatorSize: 32,
+    stepIndicatorSize: isCompact ? 10 : 26,
+    currentStepIndicatorSize: isCompact ? 14 : 32,
     separatorStrokeWidth: 2,
     currentStepStrokeWidth: 2,
     stepStrokeCurrentColor: colors.brand,
@@ -48,10 +53,12 @@ export function StepProgress({ stepIndex, stepCount }: Props) {
       {/* TalkBack would otherwise stop at each of the library's touchable markers. */}
       <View importantForAccessibility="no-hide-descendants">
         <StepIndicator
+          // The library measures its track once, for the first marker size.
+          key={String(isCompact)}
           currentPosition={stepIndex}
           stepCount={stepCount}
           customStyles={customStyles}
-          renderStepIndicator={renderMarker}
+          renderStepIndicator={isCompact ? () => null : renderMarker}
         />
       </View>
     </View>

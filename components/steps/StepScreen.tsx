@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { getDraft } from '@/lib/drafts/draftStore';
+import { useIsShortScreen } from '@/theme';
 
 import { Button, type ButtonProps } from '../Button';
 import { IconButton } from '../IconButton';
@@ -40,6 +41,8 @@ export function StepScreen<Values extends FieldValues, Output, Name extends stri
   const navigation = useNavigation();
   const { step, stepIndex, stepCount, isEditingFromReview } = flow;
   const isReview = stepIndex === stepCount - 1;
+  // The header then asks the step's question and is the only way back, leaving room for the form.
+  const isCompact = useIsShortScreen();
 
   usePreventRemove(stepIndex > 0 || isEditingFromReview, ({ data: { action } }) => {
     if (BACK_ACTION_TYPES.includes(action.type)) flow.goBack();
@@ -57,7 +60,7 @@ export function StepScreen<Values extends FieldValues, Output, Name extends stri
 
   const footer = (
     <Row gap="sm" align="stretch">
-      {stepIndex > 0 && !isEditingFromReview && (
+      {stepIndex > 0 && !isEditingFromReview && !isCompact && (
         <Button variant="secondary" label={t('common.back')} onPress={flow.goBack} />
       )}
       {isReview ? (
@@ -79,17 +82,19 @@ export function StepScreen<Values extends FieldValues, Output, Name extends stri
 
   return (
     <Screen
-      title={title}
+      title={isCompact ? step.title : title}
       isScrollable={false}
       actions={<IconButton icon="close" label={t('steps.close')} onPress={closeFlow} />}
-      toolbar={<StepProgress stepIndex={stepIndex} stepCount={stepCount} />}
+      toolbar={<StepProgress stepIndex={stepIndex} stepCount={stepCount} isCompact={isCompact} />}
       footer={footer}
     >
       {/* The key starts each step scrolled to the top. */}
       <ScreenScrollView key={step.name}>
-        <Text role="heading" variant="subtitle">
-          {step.title}
-        </Text>
+        {!isCompact && (
+          <Text role="heading" variant="subtitle">
+            {step.title}
+          </Text>
+        )}
         {contentByStep[step.name]}
         <StartOverButton draftName={flow.draftName} onConfirm={flow.startOver} />
       </ScreenScrollView>

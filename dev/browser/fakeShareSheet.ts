@@ -9,13 +9,12 @@ export const fakeShareSheet: ShareSheet = {
     return Promise.resolve();
   },
   /** Saves the file as a browser download. */
-  async sharePdf({ url, headers, fileName }) {
-    const response = await fetch(url, { headers });
-    if (!response.ok) throw new Error(`Downloading ${fileName} returned ${response.status}`);
+  sharePdf(fileName, bytes) {
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(await response.blob());
+    link.href = URL.createObjectURL(new Blob([bytes], { type: 'application/pdf' }));
     link.download = fileName;
     link.click();
+    return Promise.resolve();
   },
   deleteSharedFiles: () => undefined,
 };

@@ -12,11 +12,17 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 
 export type ApiClient = Client<paths>;
 
-/** On Android, `text()` resolves with a truncated body when the connection drops or is aborted. */
-async function readCompleteText(response: Response): Promise<string> {
+/** On Android, a read resolves with a truncated body when the connection drops or is aborted. */
+async function readCompleteBody(response: Response): Promise<string | ArrayBuffer> {
+  const contentType = response.headers.get('Content-Type');
+  if (contentType === 'application/pdf') {
+    const buffer = await response.arrayBuffer();
+    const contentLength = Number(response.headers.get('Content-Length'));
+    if (buffer.byteLength >= contentLength) return buffer;
+    throw new Error(`Received ${buffer.byteLength} bytes, Content-Length is ${contentLength}`);
+  }
   const text = await response.text();
-  const isJson = response.status !== 204 && response.headers.get('Content-Type')?.includes('json');
-  if (isJson) JSON.parse(text);
+  if (response.status !== 204 && contentType?.includes('json')) JSON.parse(text);
   return text;
 }
 
@@ -26,7 +32,7 @@ async function fetchWithTimeout(request: Request): Promise<Response> {
   const timer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
   try {
     const response = await fetch(request, { signal: abortController.signal });
-    const body = await readCompleteText(response);
+    const body = await readCompleteBody(response);
     setServerReachable(true);
     return new Response(body || null, { status: response.status, headers: response.headers });
   } catch (cause) {

@@ -6,11 +6,11 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import { useAccountId, useAuthStore } from '@/lib/auth/authStore';
+import { useAccountId } from '@/lib/auth/authStore';
 import { clearDraft, clearDraftOfPurchase, setDraftPurchase } from '@/lib/drafts/draftStore';
 import { useServices } from '@/lib/services/servicesContext';
 
-import { useApi, useApiUrl } from './ApiProvider';
+import { useApi } from './ApiProvider';
 import { readBody } from './client';
 import { createPagingOptions } from './paging';
 import { offlineQueryOptions } from './queryClient';
@@ -122,15 +122,14 @@ export function useCancelConsignment(id: string) {
 }
 
 export function useShareLabel({ id, reference }: Consignment) {
-  const apiUrl = useApiUrl();
-  const token = useAuthStore((state) => state.token);
+  const api = useApi();
   const { shareSheet } = useServices();
   return useMutation({
-    mutationFn: () =>
-      shareSheet.sharePdf({
-        url: `${apiUrl}/consignments/${id}/label`,
-        headers: { Authorization: `Bearer ${token}` },
-        fileName: `turna-${reference}.pdf`,
-      }),
+    mutationFn: async () => {
+      const buffer = await readBody(
+        api.GET('/consignments/{id}/label', { params: { path: { id } }, parseAs: 'arrayBuffer' }),
+      );
+      await shareSheet.sharePdf(`turna-${reference}.pdf`, new Uint8Array(buffer));
+    },
   });
 }

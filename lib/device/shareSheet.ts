@@ -2,7 +2,6 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import { REQUEST_TIMEOUT_MS } from '@/lib/api/client';
 import type { ShareSheet } from '@/lib/services/AppServices';
 
 const getDownloadDirectory = () => new Directory(Paths.cache, 'shared');
@@ -12,16 +11,11 @@ export const shareSheet: ShareSheet = {
     await Share.share({ message });
   },
 
-  async sharePdf({ url, headers, fileName }) {
+  async sharePdf(fileName, bytes) {
     const directory = getDownloadDirectory();
     directory.create({ idempotent: true });
-    const abortController = new AbortController();
-    const timer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
-    const file = await File.downloadFileAsync(url, new File(directory, fileName), {
-      headers,
-      idempotent: true,
-      signal: abortController.signal,
-    }).finally(() => clearTimeout(timer));
+    const file = new File(directory, fileName);
+    file.write(bytes);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 

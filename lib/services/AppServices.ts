@@ -91,12 +91,10 @@ export type SecureStorage = {
   deleteItem: (key: string) => Promise<void>;
 };
 
-export type RemoteFile = { url: string; headers: Record<string, string>; fileName: string };
-
 export type ShareSheet = {
   shareText: (message: string) => Promise<void>;
-  /** Downloads the file and offers it to other apps and to printers. */
-  sharePdf: (file: RemoteFile) => Promise<void>;
-  /** Deletes the downloads. They outlive `sharePdf`, because the receiving app reads them later. */
+  /** Saves the file and offers it to other apps and to printers. */
+  sharePdf: (fileName: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
+  /** Deletes the saved files. They outlive `sharePdf`, because the receiving app reads them later. */
   deleteSharedFiles: () => void;
 };

@@ -8,10 +8,10 @@ import {
   stubConsignmentList,
 } from '@/__tests__/support/consignments';
 import { pressButton } from '@/__tests__/support/forms';
-import { TEST_TOKEN } from '@/__tests__/support/members';
 import { stubPostalCodeApi } from '@/__tests__/support/postalCodes';
 import { ConsignmentDetailScreen } from '@/app/consignments/detail/ConsignmentDetailScreen';
 import type { Consignment } from '@/lib/api/consignments';
+import { useAuthStore } from '@/lib/auth/authStore';
 
 const CLOSED = { canCancel: false, closedAt: '2027-01-12T09:00:00.000Z' };
 const findBarcode = () => screen.findByRole('img', { name: 'Barcode KT04821937465' });
@@ -68,16 +68,26 @@ describe('a submitted consignment', () => {
     expect(await findBarcode()).toBeOnTheScreen();
   });
 
-  it('shares the label with the member’s token', async () => {
+  it('shares the label’s bytes unchanged', async () => {
+    const bytes = new Uint8Array([0x25, 0x50, 0xff, 0xfe]);
+    const headers = { 'Content-Type': 'application/pdf' };
+    api.on('GET /consignments/{id}/label', () => new Response(bytes, { headers }));
     const { services } = await openDetail(createConsignment());
 
     await pressButton('Print label');
 
-    expect(services.shareSheet.sharePdf).toHaveBeenCalledWith({
-      url: expect.stringMatching(/\/consignments\/consignment-1\/label$/),
-      headers: { Authorization: `Bearer ${TEST_TOKEN}` },
-      fileName: 'turna-PK7K4M9XQ3AD.pdf',
-    });
+    await waitFor(() =>
+      expect(services.shareSheet.sharePdf).toHaveBeenCalledWith('turna-PK7K4M9XQ3AD.pdf', bytes),
+    );
+  });
+
+  it('ends the session when the label request gets a 401', async () => {
+    api.on('GET /consignments/{id}/label', createProblem(401, 'unauthenticated'));
+    await openDetail(createConsignment());
+
+    await pressButton('Print label');
+
+    await waitFor(() => expect(useAuthStore.getState().token).toBeNull());
   });
 
   it('shares the tracking link', async () => {

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
-import { renderComponent } from '@/__tests__/support';
+import { api, renderComponent } from '@/__tests__/support';
 import { chooseOption, pressButton } from '@/__tests__/support/forms';
 import { stubPostalCodeApi, testAddress } from '@/__tests__/support/postalCodes';
 import { AddressFields } from '@/components/address/AddressFields';
@@ -59,6 +60,43 @@ describe('AddressFields', () => {
       neighbourhood: 'Kızılay Mah.',
       postalCode: '06420',
     });
+  });
+
+  it('requests no postal codes for a prefilled address', async () => {
+    await renderFilledForm();
+
+    await pressButton('Save');
+
+    expect(api.getRequests('GET /postal-codes')).toEqual([]);
+  });
+
+  it('offers the neighbourhoods of a prefilled district', async () => {
+    await renderFilledForm();
+
+    await pressButton(/^Neighbourhood/);
+    await chooseOption(/Göztepe/);
+
+    expect(screen.getByText('Postal code: 34730')).toBeOnTheScreen();
+  });
+
+  it('moves the focus on with the return key', async () => {
+    await renderFilledForm();
+
+    fireEvent(screen.getByLabelText('Full name'), 'submitEditing');
+
+    expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('next');
+  });
+
+  it.each([
+    ['TR', ['next', 'next', 'done']],
+    ['DE', ['next', 'next', 'next', 'next', 'next', 'done']],
+  ])('has Done on the last field only of an address in %s', async (country, expectedKeys) => {
+    const recipient = toAddressValues({ ...testAddress, country });
+
+    await renderComponent(<AddressForm recipient={recipient} />);
+
+    const fields = screen.getAllByDisplayValue(/./);
+    expect(fields.map(({ props }) => props.returnKeyType)).toEqual(expectedKeys);
   });
 
   it('drops the neighbourhood when the district changes', async () => {

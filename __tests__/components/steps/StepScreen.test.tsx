@@ -1,8 +1,10 @@
 import { CommonActions, StackActions } from '@react-navigation/native';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { z } from 'zod';
 
 import { renderScreen } from '@/__tests__/support';
+import { pressButton } from '@/__tests__/support/forms';
 import { FormTextField } from '@/components/form/FormTextField';
 import { ReviewSection } from '@/components/steps/ReviewSection';
 import { StepScreen } from '@/components/steps/StepScreen';
@@ -46,8 +48,6 @@ function ExampleScreen() {
   );
 }
 
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 const typeText = (label: string, text: string) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
@@ -119,6 +119,23 @@ describe('going back', () => {
     await pressButton('Edit: Name');
     await pressButton('Back to review');
     expect(await screen.findByText('Review step')).toBeOnTheScreen();
+  });
+});
+
+describe('on a short screen', () => {
+  const initialWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { ...initialWindow, width: 320, height: 568 } }));
+  afterEach(() => act(() => Dimensions.set({ window: initialWindow })));
+
+  it('has the step’s title as its only heading', async () => {
+    await renderScreen(ExampleScreen);
+    expect(screen.getByRole('heading')).toHaveTextContent('Name step');
+  });
+
+  it('goes back a step with the header’s button', async () => {
+    await renderReview();
+    await pressButton('Back');
+    expect(screen.getByLabelText('City')).toBeOnTheScreen();
   });
 });
 

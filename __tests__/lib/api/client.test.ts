@@ -43,6 +43,13 @@ describe('the API client', () => {
     await expect(fetchArchive()).rejects.toBeInstanceOf(NetworkError);
   });
 
+  it('treats a PDF shorter than its Content-Length as a network failure', async () => {
+    const headers = { 'Content-Type': 'application/pdf', 'Content-Length': '900' };
+    api.on('GET /archive', new Response('%PDF-', { headers }));
+
+    await expect(fetchArchive()).rejects.toBeInstanceOf(NetworkError);
+  });
+
   it("gives a proxy's HTML error page a readable message", async () => {
     api.on('GET /archive', new Response('<h1>Bad gateway</h1>', { status: 502 }));
 

@@ -10,20 +10,21 @@ import { Section } from '@/components/Section';
 
 import { isAbroad, type StepProps } from './consignmentForm';
 
-export function ParcelStep({ form: { control } }: StepProps) {
+export function ParcelStep({ form: { control, setFocus } }: StepProps) {
   const { t } = useTranslation();
   const needsCustoms = isAbroad(useWatch({ control, name: 'recipient' }));
 
   return (
     <>
       <Card>
-        <ParcelFields control={control} name="parcel" />
+        <ParcelFields control={control} name="parcel" hasNextField />
         {!needsCustoms && (
           <FormTextField
             control={control}
             name="contentDesc"
             label={t('consignments.form.optionalContent')}
             placeholder={t('consignments.form.contentPlaceholder')}
+            returnKeyType="done"
           />
         )}
       </Card>
@@ -35,6 +36,8 @@ export function ParcelStep({ form: { control } }: StepProps) {
               name="contentDesc"
               label={t('consignments.content')}
               hint={t('consignments.form.customsContentHint')}
+              returnKeyType="next"
+              onSubmitEditing={() => setFocus('declaredValue')}
             />
             <FormTextField
               control={control}
@@ -42,6 +45,7 @@ export function ParcelStep({ form: { control } }: StepProps) {
               label={t('consignments.declaredValue')}
               unit="₺"
               inputMode="decimal"
+              returnKeyType="done"
             />
             <Notice tone="neutral" message={t('consignments.form.prohibitedItems')} />
             <FormCheckbox
