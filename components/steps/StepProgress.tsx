@@ -53,8 +53,6 @@ export function StepProgress({ stepIndex, stepCount, isCompact }: Props) {
       {/* TalkBack would otherwise stop at each of the library's touchable markers. */}
       <View importantForAccessibility="no-hide-descendants">
         <StepIndicator
-          // The library measures its track once, for the first marker size.
-          key={String(isCompact)}
           currentPosition={stepIndex}
           stepCount={stepCount}
           customStyles={customStyles}
