@@ -8,6 +8,7 @@ import { Card } from '@/components/Card';
 import { DiscardChangesSheet } from '@/components/form/DiscardChangesSheet';
 import { FormPhoneField } from '@/components/form/FormPhoneField';
 import { FormTextField } from '@/components/form/FormTextField';
+import { useInputAcrossSignIn } from '@/components/form/useInputAcrossSignIn';
 import { useSubmitHandler } from '@/components/form/useSubmitHandler';
 import { MenuGroup, MenuItem } from '@/components/MenuGroup';
 import { Screen } from '@/components/Screen';
@@ -27,6 +28,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
     resolver: zodResolver(createProfileSchema(t)),
     defaultValues: { name: member?.name ?? '', phone: formatPhoneInput(member?.phone ?? '') },
   });
+  useInputAcrossSignIn(form);
   const submit = useSubmitHandler(form, (profile) =>
     updateProfile.mutateAsync(profile, {
       onSuccess: () => {

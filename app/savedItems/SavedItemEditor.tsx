@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DiscardChangesSheet } from '@/components/form/DiscardChangesSheet';
+import { useInputAcrossSignIn } from '@/components/form/useInputAcrossSignIn';
 import { useSubmitHandler } from '@/components/form/useSubmitHandler';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
@@ -29,6 +30,7 @@ export function SavedItemEditor<Values extends FieldValues, Output>({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isSubmitting } = useFormState({ control: form.control });
+  useInputAcrossSignIn(form);
   const submit = useSubmitHandler(form, async (values) => {
     await onSave(values);
     showToast({ message: t(`savedItems.${kind}.saved`) });

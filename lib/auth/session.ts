@@ -8,6 +8,7 @@ import { useSettingsStore } from '@/lib/settings/settingsStore';
 
 import { signedOutState, useAuthStore } from './authStore';
 import { clearAccountData } from './clearAccountData';
+import { clearInterruptedInput } from './interruptedInputStore';
 
 export const TOKEN_STORAGE_KEY = 'authToken';
 
@@ -36,6 +37,11 @@ function markSessionExpired({ id, email }: Schemas['User']): void {
   useAuthStore.setState({ ...signedOutState, status: 'expired', expiredAccount: { id, email } });
 }
 
+function clearTypedInput(): void {
+  clearDrafts();
+  clearInterruptedInput();
+}
+
 /** Erases what an expired session left behind, unless `nextAccountId` is the same member's. */
 async function clearExpiredAccount(
   dependencies: SessionDependencies,
@@ -43,7 +49,7 @@ async function clearExpiredAccount(
 ) {
   const { expiredAccount } = useAuthStore.getState();
   if (!expiredAccount || expiredAccount.id === nextAccountId) return;
-  clearDrafts();
+  clearTypedInput();
   await clearAccountData(dependencies, expiredAccount.id);
 }
 
@@ -81,6 +87,6 @@ export async function expireSession(dependencies: SessionDependencies): Promise<
 export async function endSession(dependencies: SessionDependencies): Promise<void> {
   const { user } = useAuthStore.getState();
   useAuthStore.setState(signedOutState);
-  clearDrafts();
+  clearTypedInput();
   if (user) await clearSessionData(dependencies, user.id);
 }
