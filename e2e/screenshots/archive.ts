@@ -3,7 +3,7 @@ import { seededNumbers } from '../support/shipments';
 
 test('archive', async ({ api, app, capture, network, page, t }) => {
   const member = await app.openAsMember({ path: 'archive' });
-  await expect(page.getByText(t('archive.emptyTitle'))).toBeVisible();
+  await expect(page.getByText(t('archive.empty.all.title'))).toBeVisible();
   await capture('archive-empty');
 
   for (const trackingNo of Object.values(seededNumbers).reverse()) {
@@ -27,6 +27,15 @@ test('archive', async ({ api, app, capture, network, page, t }) => {
 
   await page.getByLabel(t('archive.search')).fill('zzz');
   await capture('archive-no-match');
+});
+
+test('archive with an empty filter', async ({ api, app, capture, page, t }) => {
+  const member = await api.registerMember();
+  await api.withToken(member.token).post('/archive', { trackingNo: seededNumbers.inTransit });
+  await app.openAsMember({ member, path: 'archive' });
+  await page.getByRole('checkbox', { name: t('archive.filters.completed') }).click();
+  await expect(page.getByText(t('archive.empty.completed.title'))).toBeVisible();
+  await capture('archive-empty-filter');
 });
 
 test('archive without an answer', async ({ app, capture, network, page, t }) => {

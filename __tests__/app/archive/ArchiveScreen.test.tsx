@@ -31,6 +31,30 @@ describe('ArchiveScreen', () => {
     expect(screen.queryByText('Books')).toBeNull();
   });
 
+  it.each([
+    ['On the way', 'Kışlık bot'],
+    ['Completed', 'Contract'],
+  ])('lists under %s only %s', async (filterName, expectedLabel) => {
+    const deliveredShipment = createShipment({ trackingNo: 'RR473124829TR', status: 'delivered' });
+    api.on('GET /archive', {
+      items: [bootsEntry, createArchiveEntry('Contract', deliveredShipment)],
+    });
+    await renderScreen(ArchiveScreen, options);
+
+    await userEvent.press(await screen.findByRole('checkbox', { name: filterName }));
+
+    expect(screen.getByText(/Kışlık bot|Contract/)).toHaveTextContent(expectedLabel);
+  });
+
+  it('leads from an empty filter back to every entry', async () => {
+    await renderScreen(ArchiveScreen, options);
+    await userEvent.press(await screen.findByRole('checkbox', { name: 'Completed' }));
+
+    await userEvent.press(screen.getByRole('button', { name: 'Show all' }));
+
+    expect(await screen.findByText('Books')).toBeOnTheScreen();
+  });
+
   it('restores the label and position of a removed entry on Undo', async () => {
     api.on('DELETE /archive/{id}', null);
     api.on('POST /archive', booksEntry);

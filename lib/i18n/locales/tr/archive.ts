@@ -3,8 +3,22 @@ import type { archive as english } from '../en/archive';
 export const archive: typeof english = {
   title: 'Arşiv',
   search: 'Ad ya da numarayla ara',
-  emptyTitle: 'Kayıtlı gönderi yok',
-  emptyMessage: 'Kaydettiğiniz gönderilerin son durumu, çevrimdışıyken bile burada görünür.',
+  filters: { all: 'Tümü', onTheWay: 'Yoldakiler', completed: 'Tamamlananlar' },
+  empty: {
+    all: {
+      title: 'Kayıtlı gönderi yok',
+      message: 'Kaydettiğiniz gönderilerin son durumu, çevrimdışıyken bile burada görünür.',
+    },
+    onTheWay: {
+      title: 'Yolda gönderiniz yok',
+      message: 'Kaydettiğiniz tüm gönderiler yolculuğunu tamamladı.',
+    },
+    completed: {
+      title: 'Tamamlanan gönderi yok',
+      message: 'Teslim ya da iade edilen gönderileriniz burada görünür.',
+    },
+  },
+  showAll: 'Tümünü göster',
   trackShipment: 'Gönderi sorgula',
   add: 'Arşive ekle',
   addByNumber: 'Gönderi kaydet',
