@@ -1,14 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { useArchive } from '@/lib/api/archive';
 import { useMember } from '@/lib/auth/authStore';
 
+import { HeaderButton } from './HeaderButton';
 import { HomeTrackingField } from './HomeTrackingField';
-import { JoinBanner } from './JoinBanner';
+import { InvitationCard } from './InvitationCard';
 import { ReadyParcelBanner } from './ReadyParcelBanner';
 import { RecentShipments } from './RecentShipments';
 import { ServiceGrid } from './ServiceGrid';
@@ -16,7 +15,6 @@ import { ShipmentsOnTheWay } from './ShipmentsOnTheWay';
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const member = useMember();
   const { dataUpdatedAt } = useArchive();
@@ -29,19 +27,13 @@ export function HomeScreen() {
       title={title}
       updatedAt={dataUpdatedAt}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
-      actions={
-        <IconButton
-          icon="settings-outline"
-          label={t('settings.title')}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      }
+      actions={<HeaderButton />}
     >
       <HomeTrackingField />
       {member && <ReadyParcelBanner />}
       <ServiceGrid />
       {member ? <ShipmentsOnTheWay /> : <RecentShipments />}
-      {!member && <JoinBanner />}
+      <InvitationCard />
     </Screen>
   );
 }

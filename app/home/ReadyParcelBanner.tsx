@@ -8,19 +8,19 @@ import { HeroCard } from '@/components/HeroCard';
 import { LockerDoors } from '@/components/lockers/LockerIllustration';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useLockerParcels } from '@/lib/api/lockerParcels';
 import { useNow } from '@/lib/format/useNow';
-import { formatTimeLeft, listReadyParcels } from '@/lib/lockers/expiry';
-import { space, useColors } from '@/theme';
+import { formatTimeLeft } from '@/lib/lockers/expiry';
+import { useReadyParcels } from '@/lib/lockers/useReadyParcels';
+import { space, useColors, useIsLargeText } from '@/theme';
 
 /** Puts the code of the most urgent ready parcel one tap away. */
 export function ReadyParcelBanner() {
   const { t } = useTranslation();
   const colors = useColors();
   const { navigate } = useNavigation();
-  const { data: parcels = [] } = useLockerParcels();
+  const isLargeText = useIsLargeText();
   const now = useNow();
-  const readyParcels = listReadyParcels(parcels, now);
+  const readyParcels = useReadyParcels();
   const [parcel] = readyParcels;
   if (!parcel) return null;
 
@@ -44,11 +44,13 @@ export function ReadyParcelBanner() {
             style={styles.button}
           />
         </Column>
-        <View aria-hidden>
-          <Svg width={86} height={100}>
-            <LockerDoors doorColor={colors.heroOverlay} />
-          </Svg>
-        </View>
+        {!isLargeText && (
+          <View aria-hidden>
+            <Svg width={86} height={100}>
+              <LockerDoors doorColor={colors.heroOverlay} />
+            </Svg>
+          </View>
+        )}
       </Row>
     </HeroCard>
   );

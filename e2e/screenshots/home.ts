@@ -4,8 +4,15 @@ import { seededNumbers } from '../support/shipments';
 
 test('home of a guest', async ({ app, capture, page, t }) => {
   await app.openAsGuest();
-  await expect(page.getByText(t('home.joinTitle'))).toBeVisible();
+  await expect(page.getByText(t('home.join.title'))).toBeVisible();
   await capture('home-guest');
+
+  await page.getByLabel(t('tracking.numberLabel')).fill(seededNumbers.inTransit);
+  await page.keyboard.press('Enter');
+  await expect(page.getByText(t('tracking.shortStatus.in_transit')).last()).toBeVisible();
+  await app.restart();
+  await expect(page.getByText(t('home.recentlyTracked'))).toBeVisible();
+  await capture('home-guest-recent');
 });
 
 test('home of a new member', async ({ app, capture, network, page, t }) => {

@@ -16,8 +16,15 @@ export const home = {
   onTheWay: 'On the way',
   nothingOnTheWayTitle: 'Nothing on the way',
   nothingOnTheWayMessage: 'Track a shipment and save it to follow it here.',
-  joinTitle: 'All your parcels, together',
-  joinMessage: 'Save shipments, open lockers and send parcels without queuing.',
-  joinAction: 'Sign in or register',
+  join: {
+    title: 'All your parcels, together',
+    message: 'Save shipments, open lockers and send parcels without queuing.',
+    action: 'Sign in or register',
+  },
+  send: {
+    title: 'Skip the queue',
+    message: 'Prepare your parcel here, then hand it in at any branch or have it picked up.',
+    action: 'Prepare a parcel',
+  },
   recentlyTracked: 'Recently tracked',
 };

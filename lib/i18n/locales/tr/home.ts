@@ -24,8 +24,15 @@ export const home: typeof english = {
   onTheWay: 'Yoldakiler',
   nothingOnTheWayTitle: 'Yolda gönderiniz yok',
   nothingOnTheWayMessage: 'Sorgulayıp kaydettiğiniz gönderileri buradan izleyin.',
-  joinTitle: 'Tüm kargolarınız tek yerde',
-  joinMessage: 'Gönderilerinizi kaydedin, dolaptan teslim alın, sıra beklemeden gönderin.',
-  joinAction: 'Giriş yap veya üye ol',
+  join: {
+    title: 'Tüm kargolarınız tek yerde',
+    message: 'Gönderilerinizi kaydedin, dolaptan teslim alın, sıra beklemeden gönderin.',
+    action: 'Giriş yap veya üye ol',
+  },
+  send: {
+    title: 'Sıra beklemeyin',
+    message: 'Gönderinizi burada hazırlayın; şubeye bırakın ya da adresinizden alalım.',
+    action: 'Gönderi hazırla',
+  },
   recentlyTracked: 'Son sorgulananlar',
 };
