@@ -11,6 +11,8 @@ import { Text } from '@/components/Text';
 import type { Shipment } from '@/lib/api/tracking';
 import { useFormat } from '@/lib/format/useFormat';
 
+import { PickupCodeButton } from './PickupCodeButton';
+
 /** When the shipment is expected, or when it reached its current status. */
 function useTimingText({ status, estimatedDeliveryDate, lastUpdate }: Shipment): string {
   const { t } = useTranslation();
@@ -65,6 +67,7 @@ export function ShipmentHero({ shipment, label }: { shipment: Shipment; label?: 
           onPress={() => copyText(shipment.trackingNo)}
         />
       </Row>
+      {shipment.status === 'in_locker' && <PickupCodeButton trackingNo={shipment.trackingNo} />}
     </HeroCard>
   );
 }

@@ -1,3 +1,4 @@
+import { MAIN_MEMBER } from '../support/accounts';
 import { expect, test } from '../support/screenshots';
 import { scanBarcode, seededNumbers } from '../support/shipments';
 
@@ -68,6 +69,19 @@ test('shipment', async ({ app, capture, page, t }) => {
   await app.restart('shipment/RR123456795TR');
   await expect(page.getByText(t('tracking.notFound'))).toBeVisible();
   await capture('shipment-not-found');
+});
+
+test('shipment in a locker', async ({ api, app, capture, page, t }) => {
+  const member = await api.signIn(MAIN_MEMBER);
+  await app.openAsMember({ member, path: `shipment/${seededNumbers.inLocker}` });
+  await expect(page.getByRole('button', { name: t('lockers.showCode') })).toBeVisible();
+  await capture('shipment-in-locker');
+});
+
+test('delivered shipment of a guest', async ({ app, capture, page, t }) => {
+  await app.openAsGuest({ path: `shipment/${seededNumbers.delivered}` });
+  await expect(page.getByText(t('tracking.history'))).toBeVisible();
+  await capture('shipment-guest');
 });
 
 test('shipment without an answer', async ({ app, capture, network, page, t }) => {

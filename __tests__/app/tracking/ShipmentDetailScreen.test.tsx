@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { api, createTestQueryClient, renderScreen, testMember } from '@/__tests__/support';
+import { createReadyParcel, stubLockerParcels } from '@/__tests__/support/lockerParcels';
 import { createArchiveEntry, createShipment, stubTracking } from '@/__tests__/support/shipments';
 import { ShipmentDetailScreen } from '@/app/tracking/ShipmentDetailScreen';
 
@@ -40,6 +41,30 @@ describe('ShipmentDetailScreen', () => {
     await userEvent.press(await screen.findByRole('button', { name: 'Add to archive' }));
 
     expect(getCurrentRoute().name).toBe('SignIn');
+  });
+
+  it("opens the pickup code of the member's ready parcel", async () => {
+    const { trackingNo } = createReadyParcel();
+    stubLockerParcels(createReadyParcel());
+    stubTracking(createShipment({ trackingNo, status: 'in_locker' }));
+    const { getCurrentRoute } = await renderScreen(ShipmentDetailScreen, {
+      params: { trackingNo },
+      member: testMember,
+    });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Show code' }));
+
+    expect(getCurrentRoute()).toEqual({ name: 'LockerParcel', params: { trackingNo } });
+  });
+
+  it("offers no pickup code for someone else's parcel", async () => {
+    stubLockerParcels(createReadyParcel());
+    stubTracking(createShipment({ status: 'in_locker' }));
+    await renderScreen(ShipmentDetailScreen, { params, member: testMember });
+
+    await screen.findByText('In the locker');
+
+    expect(screen.queryByText('Show code')).toBeNull();
   });
 
   it('sends a new name once when the return key is pressed twice', async () => {
