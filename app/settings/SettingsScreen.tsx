@@ -11,6 +11,7 @@ import { useSettingsStore } from '@/lib/settings/settingsStore';
 import { space } from '@/theme';
 
 import { AccountSection } from './AccountSection';
+import { AppVersion } from './AppVersion';
 import { LegalSection } from './LegalSection';
 
 export function SettingsScreen() {
@@ -40,6 +41,7 @@ export function SettingsScreen() {
       />
       {member && <AccountSection />}
       <LegalSection />
+      <AppVersion />
     </Screen>
   );
 }

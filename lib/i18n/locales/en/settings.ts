@@ -7,4 +7,5 @@ export const settings = {
   themes: { light: 'Light', dark: 'Dark', system: 'Same as phone' },
   account: 'Account',
   legal: 'Legal',
+  version: 'Turna, version {{version}}',
 };

@@ -8,4 +8,5 @@ export const settings: typeof english = {
   themes: { light: 'Açık', dark: 'Koyu', system: 'Telefonla aynı' },
   account: 'Hesap',
   legal: 'Yasal bilgiler',
+  version: 'Turna, sürüm {{version}}',
 };

@@ -6,6 +6,7 @@ import { pressButton } from '@/__tests__/support/forms';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 
 jest.mock('expo-web-browser');
+jest.mock('expo-constants', () => ({ expoConfig: { version: '2.3.4' } }));
 
 it('leads a member to account deletion', async () => {
   const { getCurrentRoute } = await renderScreen(SettingsScreen, { member: testMember });
@@ -27,4 +28,10 @@ it('opens a legal document in the chosen language', async () => {
   await pressButton('Aydınlatma metni');
 
   expect(openBrowserAsync).toHaveBeenCalledWith(`${API_URL}/legal/privacy?lang=tr`);
+});
+
+it("shows the app's version", async () => {
+  await renderScreen(SettingsScreen);
+
+  expect(screen.getByText('Turna, version 2.3.4')).toBeOnTheScreen();
 });
