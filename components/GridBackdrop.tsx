@@ -1,6 +1,6 @@
+import { useId } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-import { useId } from 'react';
 
 import { useColors } from '@/theme';
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DimensionValue } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -30,7 +31,7 @@ export function Skeleton({ width = '100%', height = 14, borderRadius = radius.sm
 }
 
 /** Wraps skeleton shapes so that a screen reader announces them once, as loading. */
-export function SkeletonGroup({ children }: { children: React.ReactNode }) {
+export function SkeletonGroup({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   return (
     <Column accessible role="progressbar" aria-label={t('common.loading')} gap="md">

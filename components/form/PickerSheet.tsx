@@ -1,6 +1,6 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -74,7 +74,7 @@ export function PickerSheet<Value extends string>({
 
 type SearchableOptionsProps<Value extends string> = {
   options: readonly Option<Value>[];
-  renderOption: (option: Option<Value>) => React.ReactElement;
+  renderOption: (option: Option<Value>) => ReactElement;
 };
 
 function SearchableOptions<Value extends string>({

@@ -7,9 +7,14 @@ test('sign-in', async ({ app, page, api, network, t, capture }) => {
   await capture('welcome');
 
   const member = await api.registerMember();
-  await submitSignIn(page, t, { email: 'ayse@example.com', password: 'wrong password' });
+  await submitSignIn(page, t, { email: member.email, password: 'wrong password' });
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('sign-in-refused');
+
+  network.stall('POST /auth/login');
+  await submitSignIn(page, t, member);
+  await expect(getButton(page, t('auth.signIn'))).toBeDisabled();
+  await capture('sign-in-submitting');
 
   await app.openAsGuest({ path: 'archive' });
   await network.goOffline();
@@ -73,6 +78,9 @@ test('account', async ({ app, page, api, t, capture }) => {
   await expect(page.getByText(t('account.guestTitle'))).toBeVisible();
   await capture('account-guest');
 
+  await app.restart('settings');
+  await capture('settings-guest');
+
   await app.openAsMember({ path: 'account', member: await api.signIn(MAIN_MEMBER) });
   await expect(page.getByText(MAIN_MEMBER.email)).toBeVisible();
   await capture('account');
@@ -81,7 +89,7 @@ test('account', async ({ app, page, api, t, capture }) => {
   await capture('sign-out');
 
   await app.restart('settings');
-  await capture('settings', { fullHeight: 1100 });
+  await capture('settings', { fullHeight: 1200 });
 
   await app.restart('account/profile');
   await capture('edit-profile');
@@ -107,8 +115,43 @@ test('deletion', async ({ app, page, api, network, t, capture }) => {
   await expect(page.getByText(t('account.deletion.erasedTitle'))).toBeVisible();
   await capture('delete-account');
 
+  network.stall('GET /me/deletion-warnings');
+  await app.restart('account/delete');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('delete-account-loading');
+
   network.fail('GET /me/deletion-warnings');
   await app.restart('account/delete');
   await expect(getButton(page, t('common.retry'))).toBeVisible();
   await capture('delete-account-error');
+});
+
+test('account offline', async ({ app, page, network, t, capture }) => {
+  await app.openAsMember({ path: 'account' });
+  await network.goOffline();
+  await capture('account-offline');
+
+  await page.getByRole('button', { name: t('auth.verification.title') }).click();
+  await capture('verify-email-offline');
+
+  for (const path of ['account/password', 'account/delete', 'settings']) {
+    await app.restart(path);
+    await expect(page.getByText(t('common.offline')).last()).toBeVisible();
+    await capture(`${path.replace('/', '-')}-offline`);
+  }
+});
+
+test('sign-in forms offline', async ({ app, page, network, t, capture }) => {
+  const linkByName = {
+    register: t('auth.register'),
+    legacy: t('auth.legacyLink'),
+    'forgot-password': t('auth.forgotPassword'),
+  };
+  await app.openFreshInstall();
+  await network.goOffline();
+  for (const [name, link] of Object.entries(linkByName)) {
+    await getButton(page, link).click();
+    await capture(`${name}-offline`);
+    await getButton(page, t('common.back')).click();
+  }
 });

@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomBytes, randomInt, randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 import type { Schemas } from '@/lib/api/types';
@@ -10,7 +10,7 @@ export type Member = { token: string; user: Schemas['User']; email: string; pass
 export type Mail = { to: string; subject: string; text: string; html: string };
 
 export function generateEmail() {
-  return `${randomUUID()}@example.com`;
+  return `ayse.${randomBytes(5).toString('hex')}@example.com`;
 }
 
 export function generateTrackingNo() {

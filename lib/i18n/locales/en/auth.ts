@@ -3,7 +3,10 @@ export const auth = {
     title: 'Welcome to Turna',
     message: 'Parcels, lockers, stamps and telegrams in one place.',
   },
-  required: { title: 'Sign in to continue', message: 'You’ll carry on right where you left off.' },
+  required: {
+    title: 'Sign in to continue',
+    message: 'Members save shipments, send parcels, open lockers and buy stamps.',
+  },
   expired: {
     title: 'Please sign in again',
     message: 'Your session has ended. Your drafts are kept until you’re back.',

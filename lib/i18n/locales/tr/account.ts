@@ -15,7 +15,7 @@ export const account: typeof english = {
   unverified: 'Doğrulanmadı',
   emailIsFixed: 'Kargo dolabı gönderileriniz bu adrese bağlı olduğu için adres değiştirilemez.',
 
-  changePassword: 'Şifre değiştir',
+  changePassword: 'Şifreyi değiştir',
   currentPassword: 'Mevcut şifre',
   newPassword: 'Yeni şifre',
   repeatNewPassword: 'Yeni şifre (tekrar)',
@@ -45,7 +45,7 @@ export const account: typeof english = {
       'Profiliniz, arşiviniz, sepetiniz, kayıtlı metin ve alıcılarınız, ödenmemiş gönderileriniz ve bağlı eski hesaplarınız.',
     keptTitle: 'Muhasebe için saklanır',
     keptMessage:
-      'Ödeme kayıtlarınız, sizinle bağlantısı kaldırılarak. Adres ve metinleri işlem tamamlanınca silinir.',
+      'Ödeme kayıtları, sizinle ilişkisi kesilerek saklanır. İçlerindeki adres ve metinler işlem tamamlanınca silinir.',
     passwordHint: 'Onaylamak için şifrenizi girin. Bu işlem geri alınamaz.',
     confirm: 'Hesabımı sil',
     done: 'Hesabınız silindi',

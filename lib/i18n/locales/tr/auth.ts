@@ -7,7 +7,7 @@ export const auth: typeof english = {
   },
   required: {
     title: 'Giriş yapın',
-    message: 'Giriş yaptıktan sonra kaldığınız yerden devam edersiniz.',
+    message: 'Arşiv, kargo gönderimi, kargo dolabı ve alışveriş üyelere özeldir.',
   },
   expired: {
     title: 'Yeniden giriş yapın',
