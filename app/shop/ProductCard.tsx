@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import type { Product } from '@/lib/api/catalogue';
+import { useCacheProduct, type Product } from '@/lib/api/catalogue';
 import { useFormat } from '@/lib/format/useFormat';
 import { radius, space, tones } from '@/theme';
 
@@ -13,12 +13,19 @@ import { useStockStatus } from './useStockStatus';
 type Props = { product: Product; onPress: () => void };
 
 export function ProductCard({ product, onPress }: Props) {
+  const cacheProduct = useCacheProduct();
   const price = useFormat().formatMoney(product.price);
   const stockStatus = useStockStatus(product.stock);
+
+  const openProduct = () => {
+    cacheProduct(product);
+    onPress();
+  };
+
   return (
     <Card
       aria-label={`${product.title}, ${price}, ${stockStatus.label}`}
-      onPress={onPress}
+      onPress={openProduct}
       style={styles.card}
     >
       <View style={product.stock === 0 && styles.soldOutImage}>

@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { useCacheTelegram, type Telegram } from '@/lib/api/telegrams';
 
 import { OccasionIllustration } from './illustrations/OccasionIllustration';
-import { toneByStatus } from './statusAppearance';
+import { toneByStatus } from './statusTones';
 import { useTelegramTime } from './useTelegramTime';
 
 /** A telegram's status at a glance. Opens its detail. */

@@ -1,9 +1,4 @@
-import {
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-  type InfiniteData,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from './ApiProvider';
 import { readBody } from './client';
@@ -38,17 +33,24 @@ export function useProducts(filter: ProductFilter) {
 
 export function useProduct(id: string) {
   const api = useApi();
-  const queryClient = useQueryClient();
   return useQuery({
     queryKey: ['product', id],
     queryFn: () => readBody(api.GET('/products/{id}', { params: { path: { id } } })),
-    // A product opened from a list shows at once, while its price and stock are refreshed.
-    initialData: () =>
-      queryClient
-        .getQueriesData<InfiniteData<{ items: Product[] }>>({ queryKey: ['products'] })
-        .flatMap(([, data]) => data?.pages ?? [])
-        .flatMap((page) => page.items)
-        .find((product) => product.id === id),
-    initialDataUpdatedAt: 0,
   });
+}
+
+export function useRelatedProducts(id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['relatedProducts', id],
+    queryFn: async () =>
+      (await readBody(api.GET('/products/{id}/related', { params: { path: { id } } }))).items,
+  });
+}
+
+/** Returns a function that caches a list's product as stale: it shows at once, then refreshes. */
+export function useCacheProduct(): (product: Product) => void {
+  const queryClient = useQueryClient();
+  return (product) =>
+    void queryClient.setQueryData(['product', product.id], product, { updatedAt: 0 });
 }

@@ -1,4 +1,10 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
 
 import { useAccountId } from '@/lib/auth/authStore';
 import {
@@ -44,12 +50,20 @@ export function useShopOrders() {
   });
 }
 
+/** An order opened from the list shows at once. */
 export function useShopOrder(id: string) {
   const api = useApi();
   const accountId = useAccountId();
+  const listState = useQueryClient().getQueryState<InfiniteData<{ items: ShopOrder[] }>>([
+    'shopOrders',
+    accountId,
+  ]);
   return useQuery({
     queryKey: ['shopOrders', accountId, id],
     queryFn: () => fetchOrder(api, id),
+    initialData: () =>
+      listState?.data?.pages.flatMap((page) => page.items).find((order) => order.id === id),
+    initialDataUpdatedAt: listState?.dataUpdatedAt,
     enabled: accountId !== null,
   });
 }

@@ -116,6 +116,29 @@ describe('saved recipients', () => {
     });
   });
 
+  describe('leaving the editor', () => {
+    async function openEditor() {
+      api.on('GET /saved-recipients', { items: [{ id: 'recipient-1', address: testAddress }] });
+      const result = await renderScreen(SavedRecipientsScreen, options);
+      await userEvent.press(await screen.findByText(testAddress.name));
+      return result;
+    }
+
+    it('asks before discarding typed changes', async () => {
+      const { getCurrentRoute } = await openEditor();
+      await userEvent.paste(screen.getByLabelText('Full name'), 'Zeynep Demir');
+      await pressButton('Back');
+      expect(await screen.findByRole('button', { name: /^Discard/ })).toBeOnTheScreen();
+      expect(getCurrentRoute().name).toBe('SavedRecipientEditor');
+    });
+
+    it('does not ask when nothing changed', async () => {
+      const { getCurrentRoute } = await openEditor();
+      await pressButton('Back');
+      expect(getCurrentRoute().name).toBe('Current');
+    });
+  });
+
   it('searches a long list without Turkish letters', async () => {
     const names = ['Ali', 'Burak', 'Can', 'Çiğdem', 'Deniz', 'Elif'];
     api.on('GET /saved-recipients', {

@@ -56,6 +56,17 @@ it('starts a first order with the member’s name', async () => {
   expect(await screen.findByDisplayValue(testMember.name)).toBeOnTheScreen();
 });
 
+it.each(['GET /saved-recipients', 'GET /provinces'])(
+  'sends %s without waiting for the basket',
+  async (route) => {
+    api.stall('GET /basket');
+
+    await renderScreen(CheckoutScreen, { member: testMember });
+
+    await waitFor(() => expect(api.getRequests(route)).toHaveLength(1));
+  },
+);
+
 it('keeps the form open when the connection returns', async () => {
   const queryClient = createTestQueryClient();
   queryClient.setQueryData(['basket', testMember.id], createBasket());

@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { api, createProblem, renderScreen, setOffline, testMember } from '@/__tests__/support';
-import { createBasket, createPage, createProduct, emptyBasket } from '@/__tests__/support/shop';
+import { createBasket, createProduct, emptyBasket } from '@/__tests__/support/shop';
 import { ProductImageScreen } from '@/app/shop/product/ProductImageScreen';
 import { ProductScreen } from '@/app/shop/product/ProductScreen';
 
@@ -10,8 +10,43 @@ const findButton = (name: string) => screen.findByRole('button', { name });
 
 beforeEach(() => {
   api.on('GET /products/{id}', createProduct());
-  api.on('GET /products', createPage([createProduct()]));
+  api.on('GET /products/{id}/related', { items: [] });
   api.on('GET /basket', emptyBasket);
+});
+
+it('requests the related products without waiting for the product', async () => {
+  api.stall('GET /products/{id}');
+
+  await renderScreen(ProductScreen, { params });
+
+  await waitFor(() => expect(api.getRequests('GET /products/tulip/related')).toHaveLength(1));
+});
+
+it('requests the basket once when the product arrives after it', async () => {
+  let sendProduct = () => {};
+  api.on(
+    'GET /products/{id}',
+    () => new Promise((resolve) => (sendProduct = () => resolve(createProduct()))),
+  );
+  api.on('GET /basket', createBasket(2));
+  await renderScreen(ProductScreen, { params, member: testMember });
+  await findButton('Basket, 2 items');
+
+  sendProduct();
+
+  await screen.findByText('You have 2 in your basket.');
+  expect(api.getRequests('GET /basket')).toHaveLength(1);
+});
+
+it('shows a related product without waiting for its request', async () => {
+  const owl = createProduct({ id: 'owl', title: 'Barn owl' });
+  api.on('GET /products/tulip/related', { items: [owl] });
+  api.stall('GET /products/owl');
+  await renderScreen(ProductScreen, { params, routeName: 'Product' });
+
+  await userEvent.press(await screen.findByRole('button', { name: /^Barn owl/ }));
+
+  expect(await screen.findByRole('heading', { name: 'Barn owl' })).toBeOnTheScreen();
 });
 
 it('adds the chosen quantity to the basket', async () => {

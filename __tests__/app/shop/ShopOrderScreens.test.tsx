@@ -23,6 +23,19 @@ describe('My orders', () => {
     expect(getCurrentRoute()).toEqual({ name: 'ShopOrder', params: { orderId: 'order-1' } });
   });
 
+  it('shows an order without waiting for its request', async () => {
+    api.on('GET /shop-orders', createPage([createOrder({ status: 'shipped' })]));
+    api.stall('GET /shop-orders/{id}');
+    await renderScreen(ShopOrdersScreen, {
+      member: testMember,
+      otherScreens: { ShopOrder: ShopOrderScreen },
+    });
+
+    await userEvent.press(await screen.findByRole('button', { name: /Shipped/ }));
+
+    expect(await screen.findByText('Your order is on its way.')).toBeOnTheScreen();
+  });
+
   it('says when there are none', async () => {
     api.on('GET /shop-orders', createPage([]));
 
@@ -45,7 +58,7 @@ describe('an order', () => {
   it('can be paid while it awaits payment', async () => {
     await renderOrder({ status: 'pending_payment' });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Complete payment' }));
+    await userEvent.press(await screen.findByRole('button', { name: 'Pay ₺150.00' }));
 
     expect(await screen.findByRole('button', { name: 'Pay ₺150.00 by card' })).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { api, createProblem, renderScreen, testMember } from '@/__tests__/support';
 import { stubPostalCodeApi, testAddress } from '@/__tests__/support/postalCodes';
@@ -41,6 +41,14 @@ beforeEach(() => {
   api.on('POST /telegrams', telegram);
   api.on('POST /telegrams/lookup', telegram);
 });
+
+it.each(['GET /saved-texts', 'GET /saved-recipients', 'GET /telegrams/delivery-options'])(
+  'sends %s on the first step',
+  async (route) => {
+    await renderScreen(ComposerScreen, { member: testMember });
+    await waitFor(() => expect(api.getRequests(route)).toHaveLength(1));
+  },
+);
 
 describe('text', () => {
   it('offers the texts of the chosen occasion', async () => {

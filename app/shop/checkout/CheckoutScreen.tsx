@@ -6,6 +6,8 @@ import { QueryFallback } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { DetailSkeleton } from '@/components/Skeleton';
 import { useBasket } from '@/lib/api/basket';
+import { useProvinces } from '@/lib/api/postalCodes';
+import { useSavedRecipients } from '@/lib/api/savedItems';
 import { useShopOrders } from '@/lib/api/shopOrders';
 import { useHasSettled } from '@/lib/api/useHasSettled';
 
@@ -18,6 +20,9 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>) {
   // The latest order only suggests an address, so the form also opens if it fails to load.
   const ordersQuery = useShopOrders();
   const hasOrdersSettled = useHasSettled(ordersQuery);
+  // The address fields need these, and mount only once the basket has loaded.
+  useSavedRecipients();
+  useProvinces();
   const basket = basketQuery.data;
 
   if (basket?.canCheckOut && hasOrdersSettled) {

@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchIllustration } from '@/components/illustrations/SearchIllustration';
+import { PayButton } from '@/components/payment/PayButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { DetailSkeleton } from '@/components/Skeleton';
@@ -17,34 +17,36 @@ import { OrderDetails } from './OrderDetails';
 export function ShopOrderScreen({ route, navigation }: ScreenProps<'ShopOrder'>) {
   const { t } = useTranslation();
   const orderQuery = useShopOrder(route.params.orderId);
-  const [isPaying, setIsPaying] = useState(false);
   const order = orderQuery.data;
-  const trackingNo = order?.trackingNo;
 
-  const footer =
-    order?.status === 'pending_payment' ? (
-      <Button
-        requiresConnection
-        icon="lock-closed"
-        label={t('shop.payNow')}
-        onPress={() => setIsPaying(true)}
-      />
-    ) : (
-      trackingNo && (
-        <Button
-          icon="cube"
-          label={t('shop.track')}
-          onPress={() => navigation.navigate('ShipmentDetail', { trackingNo })}
+  const renderAction = () => {
+    if (order?.status === 'pending_payment') {
+      return (
+        <PayButton
+          amount={order.total}
+          renderSheet={({ isOpen, onClose }) => (
+            <OrderPaymentSheet order={isOpen ? order : undefined} onClose={onClose} />
+          )}
         />
-      )
+      );
+    }
+    const trackingNo = order?.trackingNo;
+    if (!trackingNo) return null;
+    return (
+      <Button
+        icon="cube"
+        label={t('shop.track')}
+        onPress={() => navigation.navigate('ShipmentDetail', { trackingNo })}
+      />
     );
+  };
 
   return (
     <Screen
       title={t('shop.orderTitle')}
       updatedAt={orderQuery.dataUpdatedAt}
       onRefresh={orderQuery.refetch}
-      footer={footer}
+      footer={renderAction()}
     >
       {isNotFoundError(orderQuery.error) ? (
         <EmptyState
@@ -58,7 +60,6 @@ export function ShopOrderScreen({ route, navigation }: ScreenProps<'ShopOrder'>)
           {(loadedOrder) => <OrderDetails order={loadedOrder} />}
         </QueryView>
       )}
-      <OrderPaymentSheet order={isPaying ? order : undefined} onClose={() => setIsPaying(false)} />
     </Screen>
   );
 }

@@ -6,16 +6,17 @@ import { Button } from '@/components/Button';
 import { Row } from '@/components/Stack';
 import { showErrorToast, showToast } from '@/components/Toast';
 import { useMemberAction } from '@/components/useMemberAction';
-import { useAddToBasket, useBasket } from '@/lib/api/basket';
+import { useAddToBasket, type BasketLine } from '@/lib/api/basket';
 import type { Product } from '@/lib/api/catalogue';
 
 import { QuantityStepper } from '../QuantityStepper';
 
-export function AddToBasketBar({ product }: { product: Product }) {
+type Props = { product: Product; basketLine: BasketLine | undefined };
+
+export function AddToBasketBar({ product, basketLine }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const addToBasket = useAddToBasket();
-  const basketLine = useBasket().data?.lines.find((line) => line.productId === product.id);
   const remainingQty = basketLine ? basketLine.maxQty - basketLine.qty : product.maxQty;
   const [chosenQty, setChosenQty] = useState(1);
   const qty = Math.max(1, Math.min(chosenQty, remainingQty));

@@ -6,17 +6,18 @@ import { Notice } from '@/components/Notice';
 import { Separator } from '@/components/Separator';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useBasket } from '@/lib/api/basket';
+import type { BasketLine } from '@/lib/api/basket';
 import type { Product } from '@/lib/api/catalogue';
 import { useFormat } from '@/lib/format/useFormat';
 
 import { useStockStatus } from '../useStockStatus';
 
-export function ProductFacts({ product }: { product: Product }) {
+type Props = { product: Product; basketLine: BasketLine | undefined };
+
+export function ProductFacts({ product, basketLine }: Props) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const stockStatus = useStockStatus(product.stock);
-  const basketLine = useBasket().data?.lines.find((line) => line.productId === product.id);
 
   return (
     <Card>

@@ -5,7 +5,8 @@ import { Card } from '@/components/Card';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
-import { useProduct } from '@/lib/api/catalogue';
+import { useBasket } from '@/lib/api/basket';
+import { useProduct, useRelatedProducts } from '@/lib/api/catalogue';
 import { isNotFoundError } from '@/lib/api/errors';
 import { radius } from '@/theme';
 
@@ -18,16 +19,23 @@ import { RelatedProducts } from './RelatedProducts';
 
 export function ProductScreen({ route, navigation }: ScreenProps<'Product'>) {
   const { t } = useTranslation();
-  const productQuery = useProduct(route.params.productId);
+  const { productId } = route.params;
+  // Queried here, not in the children, which mount only once the product has loaded.
+  const productQuery = useProduct(productId);
+  const relatedProducts = useRelatedProducts(productId).data ?? [];
+  const basketLine = useBasket().data?.lines.find((line) => line.productId === productId);
   const isUnlisted = isNotFoundError(productQuery.error);
 
   return (
     <Screen
-      key={route.params.productId}
+      key={productId}
       title={t('shop.productTitle')}
       actions={<BasketButton />}
       onRefresh={productQuery.refetch}
-      footer={productQuery.data && !isUnlisted && <AddToBasketBar product={productQuery.data} />}
+      footer={
+        productQuery.data &&
+        !isUnlisted && <AddToBasketBar product={productQuery.data} basketLine={basketLine} />
+      }
     >
       {isUnlisted ? (
         <BrowseShopState
@@ -39,10 +47,10 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>) {
           {(product) => (
             <>
               <ProductGallery product={product} />
-              <ProductFacts product={product} />
+              <ProductFacts product={product} basketLine={basketLine} />
               <RelatedProducts
-                product={product}
-                onSelect={(productId) => navigation.push('Product', { productId })}
+                products={relatedProducts}
+                onSelect={(id) => navigation.push('Product', { productId: id })}
               />
             </>
           )}

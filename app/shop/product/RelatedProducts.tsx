@@ -2,23 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Section } from '@/components/Section';
-import { useProducts, type Product } from '@/lib/api/catalogue';
+import type { Product } from '@/lib/api/catalogue';
 import { space, useGutter } from '@/theme';
 
 import { ProductCard } from '../ProductCard';
 
-const MAX_RELATED_COUNT = 8;
 const CARD_WIDTH = 156;
 
-type Props = { product: Product; onSelect: (productId: string) => void };
+type Props = { products: Product[]; onSelect: (productId: string) => void };
 
-export function RelatedProducts({ product, onSelect }: Props) {
+export function RelatedProducts({ products, onSelect }: Props) {
   const { t } = useTranslation();
   const gutter = useGutter();
-  const relatedProducts = useProducts({ categoryId: product.categoryId })
-    .data?.filter(({ id }) => id !== product.id)
-    .slice(0, MAX_RELATED_COUNT);
-  if (!relatedProducts?.length) return null;
+  if (products.length === 0) return null;
 
   return (
     <Section title={t('shop.related')}>
@@ -28,9 +24,9 @@ export function RelatedProducts({ product, onSelect }: Props) {
         style={{ marginHorizontal: -gutter }}
         contentContainerStyle={[styles.row, { paddingHorizontal: gutter }]}
       >
-        {relatedProducts.map((relatedProduct) => (
-          <View key={relatedProduct.id} style={styles.cell}>
-            <ProductCard product={relatedProduct} onPress={() => onSelect(relatedProduct.id)} />
+        {products.map((product) => (
+          <View key={product.id} style={styles.cell}>
+            <ProductCard product={product} onPress={() => onSelect(product.id)} />
           </View>
         ))}
       </ScrollView>

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StepScreen } from '@/components/steps/StepScreen';
 import { useStepFlow } from '@/components/steps/useStepFlow';
 import { toAddress } from '@/lib/address/addressForm';
-import { useCreateTelegram, useTelegramQuote } from '@/lib/api/telegrams';
+import { useSavedRecipients, useSavedTexts } from '@/lib/api/savedItems';
+import { useCreateTelegram, useDeliveryOptions, useTelegramQuote } from '@/lib/api/telegrams';
 import { useFormat } from '@/lib/format/useFormat';
 
 import { TelegramPaymentSheet } from '../TelegramPaymentSheet';
@@ -44,6 +45,10 @@ export function ComposerScreen() {
   });
   const quoteQuery = useTelegramQuote({ deliverOn, deliveryHour }, flow.step.name === 'review');
   const fee = quoteQuery.error ? undefined : quoteQuery.data?.fee;
+  // Loaded ahead, so that later steps open complete and their fields do not shift.
+  useSavedTexts();
+  useSavedRecipients();
+  useDeliveryOptions();
   const createMutation = useCreateTelegram();
   const [isPaying, setIsPaying] = useState(false);
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MilestoneTimeline } from '@/components/MilestoneTimeline';
 import type { Telegram } from '@/lib/api/telegrams';
 
-import { toneByStatus } from '../statusAppearance';
+import { toneByStatus } from '../statusTones';
 import { useTelegramTime } from '../useTelegramTime';
 
 export function TelegramTimeline({ telegram }: { telegram: Telegram }) {

@@ -124,3 +124,30 @@ describe('GET /products/{id}', () => {
     expect((await server.get(`/products/${id}`)).status).toBe(404);
   });
 });
+
+describe('GET /products/{id}/related', () => {
+  async function listRelatedIds(id: string | undefined) {
+    const { body } = await server.get(`/products/${id}/related`);
+    return body.items.map((product: { id: string }) => product.id);
+  }
+
+  it('lists the 8 newest other products of the category', async () => {
+    const { ids } = await createPricedProducts(Array(10).fill(100));
+    await createProductId(server);
+
+    expect(await listRelatedIds(ids[9])).toEqual(ids.slice(1, 9).reverse());
+  });
+
+  it.each([{ isListed: false }, { stock: 0 }])('leaves out a product with %o', async (columns) => {
+    const { categoryId, ids } = await createPricedProducts([100]);
+    await createProductId(server, { categoryId, ...columns });
+
+    expect(await listRelatedIds(ids[0])).toEqual([]);
+  });
+
+  it('answers 404 for an unlisted product', async () => {
+    const id = await createProductId(server, { isListed: false });
+
+    expect((await server.get(`/products/${id}/related`)).status).toBe(404);
+  });
+});

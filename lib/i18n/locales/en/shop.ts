@@ -72,7 +72,6 @@ export const shop = {
   orderPlaced: 'Order placed',
   paymentReceived: 'Payment received',
   track: 'Track parcel',
-  payNow: 'Complete payment',
   status: {
     pending_payment: 'Awaiting payment',
     paid: 'Being prepared',

@@ -75,7 +75,6 @@ export const shop: typeof english = {
   orderPlaced: 'Sipariş oluşturuldu',
   paymentReceived: 'Ödeme alındı',
   track: 'Gönderiyi takip et',
-  payNow: 'Ödemeyi tamamla',
   status: {
     pending_payment: 'Ödeme bekliyor',
     paid: 'Hazırlanıyor',

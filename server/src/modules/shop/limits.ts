@@ -7,3 +7,4 @@ export const MAX_UPLOAD_PIXELS = 40_000_000;
 export const MAX_THUMBNAIL_BYTES = 40_000;
 export const MAX_BASKET_LINES = 50;
 export const MAX_LINE_QTY = 999;
+export const MAX_RELATED_PRODUCT_COUNT = 8;

@@ -1,4 +1,17 @@
-import { and, asc, desc, eq, getTableColumns, inArray, like, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  like,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { Queryable } from '../../../database/client.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { Page } from '../../../http/pagination.ts';
@@ -6,7 +19,7 @@ import { ApiError, commonProblems } from '../../../http/problems.ts';
 import type { Language } from '../../../i18n/language.ts';
 import { createSearchPattern } from '../../../i18n/turkishText.ts';
 import { serializeMoney } from '../../../values/money.ts';
-import { MAX_LINE_QTY } from '../limits.ts';
+import { MAX_LINE_QTY, MAX_RELATED_PRODUCT_COUNT } from '../limits.ts';
 import { categories, products } from '../tables.ts';
 import { getImageUrl, getThumbnailUrl, imageIdsField } from './images.ts';
 import type { Product, ProductQuery } from './schemas.ts';
@@ -90,12 +103,35 @@ export async function listProducts(
   };
 }
 
+async function getListedRecord(queryable: Queryable, id: string): Promise<ProductRecord> {
+  const [record] = await selectProducts(queryable).where(eq(products.id, id));
+  if (!record?.isListed) throw new ApiError(commonProblems.not_found);
+  return record;
+}
+
 export async function getProduct(
   { database, config }: Dependencies,
   id: string,
   language: Language,
 ) {
-  const [record] = await selectProducts(database).where(eq(products.id, id));
-  if (!record?.isListed) throw new ApiError(commonProblems.not_found);
-  return toProduct(record, config.publicUrl, language);
+  return toProduct(await getListedRecord(database, id), config.publicUrl, language);
+}
+
+export async function listRelatedProducts(
+  { database, config }: Dependencies,
+  id: string,
+  language: Language,
+): Promise<Product[]> {
+  const { categoryId } = await getListedRecord(database, id);
+  const { items } = await findProductPage(
+    database,
+    { sort: 'newest', limit: MAX_RELATED_PRODUCT_COUNT },
+    and(
+      eq(products.categoryId, categoryId),
+      ne(products.id, id),
+      eq(products.isListed, true),
+      gt(products.stock, 0),
+    ),
+  );
+  return items.map((record) => toProduct(record, config.publicUrl, language));
 }

@@ -4,7 +4,7 @@ import { createPageSchema } from '../../../http/pagination.ts';
 import { createRouter } from '../../../http/router.ts';
 import { listCategories } from './categories.ts';
 import { getImage } from './images.ts';
-import { getProduct, listProducts } from './products.ts';
+import { getProduct, listProducts, listRelatedProducts } from './products.ts';
 import { CategorySchema, ImageParamsSchema, ProductQuerySchema, ProductSchema } from './schemas.ts';
 
 export const catalogueRouter = createRouter();
@@ -55,6 +55,24 @@ catalogueRouter.openapi(
   }),
   async (c) =>
     c.json(await getProduct(c.var.dependencies, c.req.valid('param').id, c.var.language), 200),
+);
+
+catalogueRouter.openapi(
+  createRoute({
+    method: 'get',
+    path: '/products/{id}/related',
+    summary: 'List other products in stock from a product’s category',
+    request: { params: IdParamsSchema },
+    responses: {
+      200: jsonResponse(z.object({ items: z.array(ProductSchema) }), 'Newest first.'),
+      ...problemResponses,
+    },
+  }),
+  async (c) => {
+    const { dependencies, language } = c.var;
+    const items = await listRelatedProducts(dependencies, c.req.valid('param').id, language);
+    return c.json({ items }, 200);
+  },
 );
 
 catalogueRouter.openapi(
