@@ -19,7 +19,7 @@ export function PaidReferenceCard({ purchase: { kind, reference } }: { purchase:
         <Text variant="caption" color="textSecondary">
           {t(`payments.kinds.${kind}.referenceLabel`)}
         </Text>
-        <Text selectable variant="subtitle" color="brand" align="center">
+        <Text selectable isUnbreakable variant="subtitle" color="brand" align="center">
           {reference}
         </Text>
       </Column>

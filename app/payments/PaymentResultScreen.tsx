@@ -4,16 +4,16 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
-import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { getErrorMessage } from '@/lib/api/errors';
 import { usePayment, usePayPurchase } from '@/lib/api/payments';
+import { checkConnection } from '@/lib/connectivity/connectivityStore';
 import { useAttemptStore, type PaymentAttempt } from '@/lib/payments/attemptStore';
 import { getOutcome } from '@/lib/payments/outcome';
 
 import { CardIllustration } from './CardIllustration';
 import { openPurchaseDetail, returnToPurchase, type ResultNavigation } from './purchaseRoutes';
-import { ResultDetails } from './ResultDetails';
+import { ResultDetails, type ResultOutcome } from './ResultDetails';
 import { useResultEffects } from './useResultEffects';
 
 export function PaymentResultScreen({ navigation }: ScreenProps<'PaymentResult'>) {
@@ -44,12 +44,25 @@ function AttemptResult({ attempt, navigation }: Props) {
   useResultEffects(navigation, attempt, query);
 
   const payment = query.data;
-  const outcome = payment ? getOutcome(payment) : 'pending';
+  const loadingOutcome = query.isError || query.isPaused ? 'unknown' : 'checking';
+  const outcome: ResultOutcome = payment ? getOutcome(payment) : loadingOutcome;
   const goToPurchase = () => returnToPurchase(navigation, purchase);
   const goToTabs = () => navigation.popToTop();
+  const checkAgain = () => {
+    checkConnection();
+    void query.refetch();
+  };
 
   const renderActions = () => {
-    if (outcome === 'pending') {
+    if (outcome === 'unknown') {
+      return (
+        <>
+          <Button icon="refresh" label={t('payments.checkAgain')} onPress={checkAgain} />
+          <Button variant="text" size="small" label={t('common.close')} onPress={goToTabs} />
+        </>
+      );
+    }
+    if (outcome === 'checking' || outcome === 'pending') {
       return <Button variant="secondary" label={t('common.close')} onPress={goToTabs} />;
     }
     if (outcome === 'paid') {
@@ -90,9 +103,7 @@ function AttemptResult({ attempt, navigation }: Props) {
 
   return (
     <Screen footer={renderActions()}>
-      <QueryView query={query} skeleton={<ResultDetails purchase={purchase} outcome="checking" />}>
-        {({ refund }) => <ResultDetails purchase={purchase} outcome={outcome} refund={refund} />}
-      </QueryView>
+      <ResultDetails purchase={purchase} outcome={outcome} refund={payment?.refund} />
     </Screen>
   );
 }

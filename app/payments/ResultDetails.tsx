@@ -19,10 +19,12 @@ import { PaidReferenceCard } from './PaidReferenceCard';
 
 const PAID_ILLUSTRATION_SIZE = 128;
 
+/** Until the server's first answer: `checking`, or `unknown` if the request failed or is paused. */
+export type ResultOutcome = PaymentOutcome | 'checking' | 'unknown';
+
 type Props = {
   purchase: Purchase;
-  /** `checking` lasts until the server's first answer. */
-  outcome: PaymentOutcome | 'checking';
+  outcome: ResultOutcome;
   refund?: Payment['refund'];
 };
 
@@ -47,7 +49,7 @@ export function ResultDetails({ purchase, outcome, refund }: Props) {
     );
   }
 
-  const isWaiting = outcome === 'checking' || outcome === 'pending';
+  const isWaiting = outcome === 'checking' || outcome === 'unknown' || outcome === 'pending';
   return (
     <Column gap="md" justify="center" style={styles.container}>
       <Column align="center" gap="md">

@@ -41,7 +41,7 @@ export function TelegramCard({ telegram }: { telegram: Telegram }) {
       <Row wrap gap="sm" justify="space-between">
         <Column style={styles.facts}>
           <Text variant="captionStrong">{formatDayAndTime(telegram.deliverAt)}</Text>
-          <Text variant="caption" color="textSecondary">
+          <Text isUnbreakable variant="caption" color="textSecondary">
             {telegram.reference}
           </Text>
         </Column>

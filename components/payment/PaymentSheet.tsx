@@ -79,7 +79,7 @@ function PurchaseSummary({ purchase, lines }: { purchase: Purchase; lines: Summa
         <IconTile icon={purchaseIcons[purchase.kind]} />
         <Column fill>
           <Text variant="bodyStrong">{t(`payments.kinds.${purchase.kind}.name`)}</Text>
-          <Text variant="caption" color="textSecondary">
+          <Text isUnbreakable variant="caption" color="textSecondary">
             {purchase.reference}
           </Text>
         </Column>

@@ -27,7 +27,9 @@ export function RefundStatusRow({ refund }: Props) {
       <Separator />
       <Row gap="sm">
         <Column fill>
-          <Text variant="bodyStrong">{refund.reference}</Text>
+          <Text isUnbreakable variant="bodyStrong">
+            {refund.reference}
+          </Text>
         </Column>
         <IconButton
           icon="copy-outline"

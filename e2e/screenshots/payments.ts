@@ -1,8 +1,10 @@
 import type { Payment } from '@/lib/payments/outcome';
 
+import { fillAddress } from '../support/address';
 import { startTelegramPayment, storeAttempt } from '../support/paymentAttempts';
 import { declineWithTestCard, payWithTestCard } from '../support/payments';
 import { expect, test } from '../support/screenshots';
+import { findProduct, registerBuyer } from '../support/shop';
 import { composeTelegram, pressButton } from '../support/telegrams';
 
 test('sheet', async ({ app, page, network, language, t, capture }) => {
@@ -28,6 +30,45 @@ test('paid', async ({ api, app, page, t, capture }) => {
   await payWithTestCard(page);
   await expect(page.getByText(t('payments.kinds.telegram.paidTitle'))).toBeVisible();
   await capture('paid-telegram');
+});
+
+test('paid shop order', async ({ api, app, page, t, capture }) => {
+  const productId = (await findProduct(api, 'Rize tea card')).id;
+  const member = await registerBuyer(api, [{ productId, qty: 1 }]);
+  await app.openAsMember({ member, path: 'checkout' });
+  await fillAddress(page, t);
+  await page.getByRole('checkbox', { name: t('shop.acceptTerms') }).click();
+  await pressButton(page, t('shop.continueToPayment'));
+  await expect(page.getByText(t('payments.securityNote'))).toBeVisible();
+  await capture('sheet-shop-order');
+
+  await payWithTestCard(page);
+  await expect(page.getByText(t('payments.kinds.shop_order.paidTitle'))).toBeVisible();
+  await capture('paid-shop-order');
+});
+
+test('result without an answer', async ({ api, app, network, page, t, capture }) => {
+  const { attempt } = await startTelegramPayment(api);
+  network.stall('GET /payments/{id}');
+  await app.openAsGuest({ storage: storeAttempt(attempt) });
+  await expect(page.getByText(t('payments.outcomes.checking.title'))).toBeVisible();
+  await capture('checking');
+
+  network.fail('GET /payments/{id}');
+  await app.restart();
+  await expect(page.getByText(t('payments.outcomes.unknown.title'))).toBeVisible();
+  await capture('result-error');
+
+  await network.goOffline();
+  await app.restart();
+  await expect(page.getByText(t('payments.outcomes.unknown.title'))).toBeVisible();
+  await capture('result-offline');
+});
+
+test('no payment', async ({ app, page, t, capture }) => {
+  await app.openAsGuest({ path: 'payment-return' });
+  await expect(page.getByText(t('payments.noPaymentTitle'))).toBeVisible();
+  await capture('no-payment');
 });
 
 test('declined', async ({ api, app, page, t, capture }) => {

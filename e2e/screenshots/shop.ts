@@ -1,7 +1,9 @@
-import { MAIN_MEMBER } from '../support/accounts';
+import { getButton, MAIN_MEMBER } from '../support/accounts';
 import { fillAddress } from '../support/address';
 import { expect, test } from '../support/screenshots';
 import { findProduct, registerBuyer } from '../support/shop';
+
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
 test('catalogue', async ({ app, page, t, capture }) => {
   await app.openAsGuest({ path: 'shop' });
@@ -12,6 +14,10 @@ test('catalogue', async ({ app, page, t, capture }) => {
   await page.getByRole('checkbox', { name: /^(Stamps|Pullar)$/ }).click();
   await expect(firstCard).toBeVisible();
   await capture('category');
+
+  await getButton(page, t('shop.sort.newest')).click();
+  await capture('sort');
+  await page.getByRole('radio', { name: t('shop.sort.price_asc') }).click();
 
   await page.getByRole('button', { name: t('common.search'), exact: true }).click();
   await page.getByRole('textbox').fill('zeppelin');
@@ -31,6 +37,32 @@ test('catalogue without data', async ({ app, page, t, capture, network }) => {
   await capture('grid-loading');
 });
 
+test('empty catalogue', async ({ api, app, page, t, capture }) => {
+  await page.route(`${api.url}/products?*`, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { items: [], nextCursor: null } }),
+  );
+  await app.openAsGuest({ path: 'shop' });
+  await expect(page.getByText(t('shop.emptyTitle'))).toBeVisible();
+  await capture('grid-empty');
+});
+
+test('product in the basket', async ({ app, page, api, t, capture }) => {
+  await app.openAsMember({ path: `products/${(await findProduct(api, 'Heritage album')).id}` });
+  await getButton(page, t('shop.addToBasket')).click();
+  await expect(page.getByText(t('shop.inBasket', { qty: 1 }))).toBeAttached();
+  await capture('product-added');
+});
+
+test('unknown links', async ({ app, page, t, capture }) => {
+  await app.openAsMember({ path: `products/${UNKNOWN_ID}` });
+  await expect(page.getByText(t('shop.productGoneTitle'))).toBeVisible();
+  await capture('product-not-found');
+
+  await app.restart(`orders/${UNKNOWN_ID}`);
+  await expect(page.getByText(t('shop.orderNotFoundTitle'))).toBeVisible();
+  await capture('order-not-found');
+});
+
 test('product', async ({ app, page, api, t, capture }) => {
   await app.openAsGuest({ path: `products/${(await findProduct(api, 'Gediz flamingo')).id}` });
   await expect(page.getByText(t('shop.related'))).toBeAttached();
@@ -45,7 +77,7 @@ test('product', async ({ app, page, api, t, capture }) => {
   await capture('product-sold-out');
 });
 
-test('basket and checkout', async ({ app, page, api, t, capture }) => {
+test('basket and checkout', async ({ app, page, api, network, t, capture }) => {
   const member = await registerBuyer(api, [
     { productId: (await findProduct(api, 'Gediz flamingo')).id, qty: 3 },
     { productId: (await findProduct(api, 'Bosphorus by night cover')).id, qty: 1 },
@@ -53,6 +85,9 @@ test('basket and checkout', async ({ app, page, api, t, capture }) => {
   await app.openAsMember({ member, path: 'basket' });
   await expect(page.getByText(t('shop.subtotal'))).toBeVisible();
   await capture('basket');
+  await network.goOffline();
+  await capture('basket-cached-offline');
+  await network.goOnline();
 
   await page.getByRole('button', { name: t('shop.checkOut', { total: '' }) }).click();
   await fillAddress(page, t);
@@ -79,6 +114,10 @@ test('flagged basket', async ({ app, page, api, t, capture }) => {
   await app.openAsMember({ member, path: 'basket' });
   await expect(page.getByText(t('shop.basketBlocked'))).toBeVisible();
   await capture('basket-flagged');
+
+  await app.restart('checkout');
+  await expect(page.getByText(t('shop.basketChangedTitle'))).toBeVisible();
+  await capture('checkout-blocked');
 });
 
 test('empty states', async ({ app, page, t, capture }) => {
@@ -97,7 +136,7 @@ test('orders', async ({ app, page, api, t, capture }) => {
   await expect(page.getByText(t('shop.status.shipped'))).toBeVisible();
   await capture('orders');
 
-  for (const status of ['shipped', 'cancelled', 'pending_payment'] as const) {
+  for (const status of ['shipped', 'cancelled', 'pending_payment', 'failed'] as const) {
     await page.getByRole('button', { name: t(`shop.status.${status}`) }).click();
     await expect(page.getByText(t(`shop.statusHint.${status}`))).toBeVisible();
     await capture(`order-${status}`, { fullHeight: status === 'shipped' ? 1300 : undefined });

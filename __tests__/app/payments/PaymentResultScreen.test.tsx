@@ -1,6 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { api, renderScreen } from '@/__tests__/support';
+import { api, createProblem, renderScreen } from '@/__tests__/support';
 import { createFakeServices } from '@/__tests__/support/fakeServices';
 import {
   createPayment,
@@ -19,8 +19,12 @@ import { ATTEMPT_STORAGE_KEY, saveAttempt } from '@/lib/payments/attemptStore';
 import type { Payment } from '@/lib/payments/outcome';
 import type { PurchaseKind } from '@/lib/payments/purchase';
 
-async function renderResult(payment: Partial<Payment>, kind: PurchaseKind = 'telegram') {
+function renderResult(payment: Partial<Payment>, kind?: PurchaseKind) {
   api.on('GET /payments/{id}', createPayment(payment));
+  return renderAttempt(kind);
+}
+
+async function renderAttempt(kind: PurchaseKind = 'telegram') {
   const services = createFakeServices();
   await saveAttempt(services, { ...testAttempt, purchase: { ...telegramPurchase, kind } });
   const result = await renderScreen(PaymentResultScreen, { routeName: 'PaymentResult', services });
@@ -142,6 +146,26 @@ describe('a pending payment', () => {
     await pressButton('Close');
 
     expect(await getStoredAttempt()).not.toBeNull();
+  });
+});
+
+describe('a payment whose status fails to load', () => {
+  beforeEach(() => api.on('GET /payments/{id}', createProblem(500, 'internal_error')));
+
+  it('warns against paying twice', async () => {
+    await renderAttempt();
+
+    expect(await screen.findByText(/don’t pay again/)).toBeOnTheScreen();
+  });
+
+  it('shows its result after a retry', async () => {
+    await renderAttempt();
+    await screen.findByText('We can’t check your payment');
+    api.on('GET /payments/{id}', createPayment({ status: 'paid' }));
+
+    await pressButton('Check again');
+
+    expect(await screen.findByText('Your telegram is booked')).toBeOnTheScreen();
   });
 });
 

@@ -22,7 +22,9 @@ export function ShopOrderCard({ order }: { order: ShopOrder }) {
     <Card onPress={() => navigation.navigate('ShopOrder', { orderId: order.id })}>
       <Row wrap gap="sm" justify="space-between">
         <Column gap="xxs">
-          <Text variant="smallStrong">{order.reference}</Text>
+          <Text isUnbreakable variant="smallStrong">
+            {order.reference}
+          </Text>
           <Text variant="caption" color="textSecondary">
             {formatDateTime(order.createdAt)}
           </Text>

@@ -9,6 +9,7 @@ export const payments = {
   paidMessage: 'We’ve received your payment of {{amount}}.',
   nextSteps: 'What happens next',
   payAgain: 'Try paying again',
+  checkAgain: 'Check again',
   notNow: 'Not now',
   reviewAndRetry: 'Review and try again',
   noPaymentTitle: 'No payment in progress',
@@ -16,6 +17,10 @@ export const payments = {
 
   outcomes: {
     checking: { title: 'Checking your payment', message: 'We’re asking the bank for the result.' },
+    unknown: {
+      title: 'We can’t check your payment',
+      message: 'Please don’t pay again yet. If the bank approved it, your purchase goes ahead.',
+    },
     pending: {
       title: 'Waiting for the bank',
       message:

@@ -12,6 +12,7 @@ export const payments: typeof english = {
   paidMessage: '{{amount}} tutarındaki ödemenizi aldık.',
   nextSteps: 'Sırada ne var?',
   payAgain: 'Ödemeyi tekrar dene',
+  checkAgain: 'Tekrar sorgula',
   notNow: 'Şimdi değil',
   reviewAndRetry: 'Kontrol et ve tekrar dene',
   noPaymentTitle: 'Devam eden ödeme yok',
@@ -19,6 +20,10 @@ export const payments: typeof english = {
 
   outcomes: {
     checking: { title: 'Ödemeniz kontrol ediliyor', message: 'Sonucu bankadan öğreniyoruz.' },
+    unknown: {
+      title: 'Ödeme sonucu alınamadı',
+      message: 'Şimdilik yeniden ödeme yapmayın. Banka onay verdiyse işleminiz tamamlanır.',
+    },
     pending: {
       title: 'Bankanın yanıtı bekleniyor',
       message:
