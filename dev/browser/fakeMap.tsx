@@ -135,11 +135,7 @@ function Canvas({ size, ...props }: MapViewProps & { size: Size }) {
 function FakeMapView(props: MapViewProps) {
   const [size, setSize] = useState<Size>();
   return (
-    <View
-      style={StyleSheet.absoluteFill}
-      // A screen that another one covers measures zero.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
-    >
+    <View style={StyleSheet.absoluteFill} onLayout={(event) => setSize(event.nativeEvent.layout)}>
       {size && <Canvas size={size} {...props} />}
     </View>
   );
