@@ -43,6 +43,43 @@ test('a pickup code opens, with no skeleton, while the API stalls', async ({
   expect(await takeRenderCounts(page)).not.toHaveProperty('SkeletonGroup');
 });
 
+test('opening the pickup code renders no card of the archive behind it', async ({
+  api,
+  app,
+  operator,
+  page,
+}) => {
+  const { member, shownCode } = await depositParcel(api);
+  for (let index = 0; index < 20; index++) {
+    const trackingNo = await createAcceptedShipment(operator);
+    await api.withToken(member.token).post('/archive', { trackingNo });
+  }
+  await app.openAsMember({ member, path: 'archive', storage: PUSH_OFF });
+  await page.getByText('20 / 100').waitFor();
+  await page.getByRole('tab', { name: 'Home' }).click();
+
+  const counts = await countRenders(page, async () => {
+    await page.getByRole('button', { name: 'Show code' }).click();
+    await expect(page.getByText(shownCode)).toBeVisible();
+  });
+
+  expect(counts).not.toHaveProperty('ShipmentCard');
+});
+
+test('a keystroke in the map search re-renders the field and not the list', async ({
+  app,
+  page,
+  t,
+}) => {
+  await app.openAsGuest({ path: 'nearby', storage: PUSH_OFF });
+  await getField(page, t('servicePoints.search')).focus();
+
+  const counts = await countRenders(page, () => page.keyboard.type('kizilay meydani'));
+
+  // The list renders for the debounced search and for its result.
+  expect(counts.PointList).toBeLessThan(counts.SearchField / 2);
+});
+
 test('a live update re-renders one card of the archive', async ({ api, app, operator, page }) => {
   const member = await api.registerMember();
   const numbers = await Promise.all([1, 2, 3].map(() => createAcceptedShipment(operator)));

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { ServicePoint } from '@/lib/api/servicePoints';
 import type { Permission } from '@/lib/services/AppServices';
-import type { LocationProvider, MapViewProps } from '@/lib/services/mapServices';
+import type { Coordinates, LocationProvider, MapViewProps } from '@/lib/services/mapServices';
 
 export const USER_POSITION = { lat: 40.9808, lng: 29.0236 };
 
@@ -58,4 +58,16 @@ export function findMarker(label: string) {
 
 export function pressMarker(label: string) {
   return act(async () => findMarker(label)?.onPress?.());
+}
+
+/** The permission is granted, and the position arrives only with `resolvePosition`. */
+export function createDeferredLocationProvider() {
+  let resolve: (position: Coordinates) => void;
+  const position = new Promise<Coordinates>((resolvePromise) => (resolve = resolvePromise));
+  const locationProvider: LocationProvider = {
+    getPermission: async () => 'granted',
+    requestPermission: async () => 'granted',
+    getPosition: () => position,
+  };
+  return { locationProvider, resolvePosition: () => act(async () => resolve(USER_POSITION)) };
 }

@@ -3,14 +3,16 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from '@/components/OfflineBanner';
-import type { MapViewProps } from '@/lib/services/mapServices';
+import type { Bounds, MapViewProps } from '@/lib/services/mapServices';
 import { useServices } from '@/lib/services/servicesContext';
 import { createThemedStyles, sizes, space, useGutter } from '@/theme';
 
 /** The height of the row of controls over the map, with its margins. */
 export const TOOLBAR_HEIGHT = sizes.touchTarget + 2 * space.md;
 
-type Props = Omit<MapViewProps, 'insets'> & {
+type Props = Omit<MapViewProps, 'focus' | 'insets'> & {
+  /** Without it the map stays blank, so that it does not open in one place and jump to another. */
+  focus: Bounds | undefined;
   toolbar: ReactNode;
   /** Floats above the panel, at the trailing edge. */
   action?: ReactNode;
@@ -20,14 +22,20 @@ type Props = Omit<MapViewProps, 'insets'> & {
 };
 
 /** A full-screen map under a toolbar and a bottom panel. */
-export function MapLayout({ toolbar, action, panelHeight, children, ...mapProps }: Props) {
+export function MapLayout({ focus, toolbar, action, panelHeight, children, ...mapProps }: Props) {
   const styles = useStyles();
   const gutter = useGutter();
   const { top } = useSafeAreaInsets();
   const { map } = useServices();
   return (
     <View style={styles.screen}>
-      <map.View insets={{ top: top + TOOLBAR_HEIGHT, bottom: panelHeight }} {...mapProps} />
+      {focus && (
+        <map.View
+          focus={focus}
+          insets={{ top: top + TOOLBAR_HEIGHT, bottom: panelHeight }}
+          {...mapProps}
+        />
+      )}
       <View style={[styles.top, { top, paddingHorizontal: gutter }]}>
         {toolbar}
         <OfflineBanner />

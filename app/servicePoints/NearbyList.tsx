@@ -42,6 +42,7 @@ export function NearbyList() {
     >
       <PointList
         origin={origin.position}
+        isOriginPending={origin.isPending}
         types={filter.types}
         header={<OriginRow origin={origin} onLocate={() => void origin.locate()} />}
         onSelect={setSelectedPoint}

@@ -14,7 +14,6 @@ import {
   getCentre,
   getSpanAtZoom,
   STREET_SPAN,
-  toViewport,
 } from '@/lib/servicePoints/bounds';
 
 import { getRouteLayer } from './getRouteLayer';
@@ -46,7 +45,8 @@ export function NearbyMap() {
     if (selectedPoint) camera.setFocus(createRouteBounds(start, selectedPoint));
   });
   const { points = [], clusters = [] } =
-    useMapMarkers(toViewport(camera.bounds, width), filter.types).data ?? {};
+    useMapMarkers(camera.viewport, { types: filter.types, isEnabled: !origin.isPending }).data ??
+    {};
   const listHeight = Math.round(height * LIST_HEIGHT_RATIO);
   const isOriginVisible = containsPosition(camera.bounds, origin.position);
 
@@ -83,7 +83,7 @@ export function NearbyMap() {
 
   return (
     <MapLayout
-      focus={camera.focus}
+      focus={origin.isPending ? undefined : camera.focus}
       // While the user chooses a start point, other markers would intercept the tap.
       markers={[...(routeLayer.onPress ? [] : otherMarkers), ...routeLayer.markers]}
       route={routeLayer.route}
@@ -111,6 +111,7 @@ export function NearbyMap() {
         <PointListSheet
           collapsedHeight={listHeight}
           origin={isOriginVisible ? origin.position : getCentre(camera.bounds)}
+          isOriginPending={origin.isPending}
           types={filter.types}
           header={
             <OriginRow

@@ -16,9 +16,12 @@ type Props = { origin: SearchOrigin; isMapCentre?: boolean; onLocate: () => void
 export function OriginRow({ origin, isMapCentre = false, onLocate }: Props) {
   const { t } = useTranslation();
   const province = origin.provinceName;
-  const originLabel = province
-    ? t('servicePoints.nearProvince', { province })
-    : t('servicePoints.nearYou');
+
+  const getOriginLabel = () => {
+    if (origin.isPending) return t('servicePoints.findingLocation');
+    if (isMapCentre) return t('servicePoints.nearMapCentre');
+    return province ? t('servicePoints.nearProvince', { province }) : t('servicePoints.nearYou');
+  };
 
   return (
     <Row wrap justify="space-between">
@@ -28,11 +31,11 @@ export function OriginRow({ origin, isMapCentre = false, onLocate }: Props) {
         style={styles.origin}
       >
         <Text variant="smallStrong" style={styles.label}>
-          {isMapCentre ? t('servicePoints.nearMapCentre') : originLabel}
+          {getOriginLabel()}
         </Text>
         <Icon name="chevron-down" size={16} color="textSecondary" />
       </Touchable>
-      {province !== undefined && (
+      {province !== undefined && !origin.isPending && (
         <Button
           variant="text"
           size="small"

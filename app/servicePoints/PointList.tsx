@@ -14,7 +14,6 @@ import {
   type ServicePointType,
 } from '@/lib/api/servicePoints';
 import type { Coordinates } from '@/lib/services/mapServices';
-import { useDebouncedValue } from '@/lib/useDebouncedValue';
 import { space, useColors, useGutter } from '@/theme';
 
 import { PointListFallback } from './PointListFallback';
@@ -23,6 +22,7 @@ import { usePointSearchStore } from './pointSearchStore';
 
 type Props = Pick<FlashListProps<unknown>, 'renderScrollComponent'> & {
   origin: Coordinates;
+  isOriginPending: boolean;
   types: ServicePointType[];
   header: ReactElement;
   isOnSurface?: boolean;
@@ -30,13 +30,21 @@ type Props = Pick<FlashListProps<unknown>, 'renderScrollComponent'> & {
 };
 
 /** The points nearest to `origin`, nearest first. */
-export function PointList({ origin, types, header, isOnSurface, onSelect, ...listProps }: Props) {
+export function PointList({
+  origin,
+  isOriginPending,
+  types,
+  header,
+  isOnSurface,
+  onSelect,
+  ...listProps
+}: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const gutter = useGutter();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const { searchText } = usePointSearchStore();
-  const query = useNearestPoints(origin, types, useDebouncedValue(searchText));
+  const query = useNearestPoints(origin, searchText, { types, isEnabled: !isOriginPending });
   // Offline, the previous results would pass for the answer to the new search.
   const items = query.isPaused && query.isPlaceholderData ? undefined : query.data;
   const listRef = useRef<FlashListRef<NearestPoint>>(null);

@@ -1,4 +1,4 @@
 import { create } from 'zustand';
 
-/** Outside the screen's state, so that a keystroke does not re-render the map and its markers. */
+/** The debounced search. Outside the screen's state, so that it re-renders the list and not the map. */
 export const usePointSearchStore = create(() => ({ searchText: '' }));

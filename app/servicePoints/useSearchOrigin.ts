@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/Toast';
@@ -6,6 +6,8 @@ import { useMapProvinceStore, type ProvinceCentre } from '@/lib/servicePoints/ma
 import { useUserLocation } from '@/lib/servicePoints/useUserLocation';
 import type { Coordinates } from '@/lib/services/mapServices';
 import { useServices } from '@/lib/services/servicesContext';
+
+const MAX_POSITION_WAIT_MS = 3000;
 
 /** Where "near" is: the user's location if it is known, otherwise the chosen province. */
 export function useSearchOrigin() {
@@ -15,7 +17,14 @@ export function useSearchOrigin() {
   const province = useMapProvinceStore();
   const [isProvincePreferred, setIsProvincePreferred] = useState(false);
   const [isProvinceSheetOpen, setIsProvinceSheetOpen] = useState(false);
+  const [hasWaitTimedOut, setHasWaitTimedOut] = useState(false);
   const userPosition = isProvincePreferred ? undefined : location.position;
+
+  useEffect(() => {
+    if (!location.isPending) return;
+    const timer = setTimeout(() => setHasWaitTimedOut(true), MAX_POSITION_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, [location.isPending]);
 
   /** Resolves to the position; without one, asks for a province instead. */
   async function locate(): Promise<Coordinates | undefined> {
@@ -32,14 +41,15 @@ export function useSearchOrigin() {
 
   function chooseProvince(chosenProvince: ProvinceCentre) {
     useMapProvinceStore.setState(chosenProvince);
-    setIsProvincePreferred(location.position !== undefined);
+    setIsProvincePreferred(location.isPending || location.position !== undefined);
   }
 
   return {
     position: userPosition ?? province,
     /** `undefined` while the origin is the user's location. */
     provinceName: userPosition ? undefined : province.name,
-    userPosition: location.position,
+    /** The user's position may be about to replace the province, so nothing should load yet. */
+    isPending: location.isPending && !isProvincePreferred && !hasWaitTimedOut,
     isLocating: location.isLocating,
     isProvinceSheetOpen,
     setIsProvinceSheetOpen,

@@ -21,7 +21,13 @@ export type NearestPoint = { point: ServicePoint; metres: number };
 /** About 100 m: the server never learns the user's exact position. */
 const roundDegrees = (degrees: number) => Number(degrees.toFixed(3));
 
-export function useNearestPoints(origin: Coordinates, types: ServicePointType[], query: string) {
+type SearchOptions = { types: ServicePointType[]; isEnabled: boolean };
+
+export function useNearestPoints(
+  origin: Coordinates,
+  query: string,
+  { types, isEnabled }: SearchOptions,
+) {
   const api = useApi();
   const parameters = {
     lat: roundDegrees(origin.lat),
@@ -36,17 +42,19 @@ export function useNearestPoints(origin: Coordinates, types: ServicePointType[],
       items
         .map((point) => ({ point, metres: getDistance(origin, point) }))
         .sort((first, second) => first.metres - second.metres),
+    enabled: isEnabled,
     placeholderData: keepPreviousData,
     staleTime: STALE_TIME_MS,
   });
 }
 
-export function useMapMarkers(viewport: Viewport, types: ServicePointType[]) {
+export function useMapMarkers(viewport: Viewport, { types, isEnabled }: SearchOptions) {
   const api = useApi();
   const parameters = { ...viewport, types: types.join() };
   return useQuery({
     queryKey: ['servicePoints', 'markers', parameters],
     queryFn: () => readBody(api.GET('/service-point-markers', { params: { query: parameters } })),
+    enabled: isEnabled,
     placeholderData: keepPreviousData,
     staleTime: STALE_TIME_MS,
   });

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useIsForeground } from '@/lib/device/appState';
 
 const INTERVAL_MS = 30_000;
-const DEADLINE_CHECK_MS = 1000;
+const PRECISION_MS = 1000;
 
 /**
  * Epoch milliseconds, updated twice a minute, when the app returns to the foreground, and at
@@ -15,7 +15,11 @@ export function useNow(deadline?: string | null): number {
 
   useEffect(() => {
     if (!isForeground) return;
-    const updateNow = () => setNow(Date.now());
+    // Keeping a recent value avoids a second render of every component that has just mounted.
+    const updateNow = () =>
+      setNow((previous) =>
+        Math.abs(Date.now() - previous) < PRECISION_MS ? previous : Date.now(),
+      );
     updateNow();
     const timer = setInterval(updateNow, INTERVAL_MS);
     return () => clearInterval(timer);
@@ -27,7 +31,7 @@ export function useNow(deadline?: string | null): number {
     // One long timeout would miss the deadline if the phone's clock changed meanwhile.
     const timer = setInterval(() => {
       if (Date.now() >= deadlineMs) setNow(Date.now());
-    }, DEADLINE_CHECK_MS);
+    }, PRECISION_MS);
     return () => clearInterval(timer);
   }, [deadline, now]);
 

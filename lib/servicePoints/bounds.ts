@@ -70,3 +70,12 @@ export function toViewport(bounds: Bounds, mapWidth: number): Viewport {
     zoom,
   };
 }
+
+/** Keeps `viewport`, and so its markers, while it covers `bounds` at the same zoom level. */
+export function updateViewport(viewport: Viewport, bounds: Bounds, mapWidth: number): Viewport {
+  const nextViewport = toViewport(bounds, mapWidth);
+  const isCovered =
+    containsPosition(viewport, { lat: bounds.south, lng: bounds.west }) &&
+    containsPosition(viewport, { lat: bounds.north, lng: bounds.east });
+  return isCovered && nextViewport.zoom === viewport.zoom ? viewport : nextViewport;
+}

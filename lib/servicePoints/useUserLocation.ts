@@ -53,5 +53,11 @@ export function useUserLocation() {
     },
   });
 
-  return { ...query.data, isLocating: request.isPending, locate: request.mutateAsync };
+  return {
+    ...query.data,
+    /** The first reading has not finished. */
+    isPending: query.isPending,
+    isLocating: request.isPending,
+    locate: request.mutateAsync,
+  };
 }

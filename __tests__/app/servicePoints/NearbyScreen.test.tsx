@@ -4,6 +4,7 @@ import { Dimensions } from 'react-native';
 import { api, createFakeServices, createProblem, renderScreen } from '@/__tests__/support';
 import {
   bahariyeBranch,
+  createDeferredLocationProvider,
   createPromptingLocationProvider,
   findMarker,
   getMapProps,
@@ -161,6 +162,47 @@ describe('location', () => {
     await userEvent.press(await screen.findByRole('radio', { name: 'İzmir' }));
 
     await waitFor(() => expectMapCentre(IZMIR));
+  });
+});
+
+describe('while the first position is pending', () => {
+  let resolvePosition: () => Promise<void>;
+
+  beforeEach(async () => {
+    const deferred = createDeferredLocationProvider();
+    resolvePosition = deferred.resolvePosition;
+    await renderNearby({ services: { locationProvider: deferred.locationProvider } });
+  });
+  // Clears the position's timeout, which would keep Jest running.
+  afterEach(() => resolvePosition());
+
+  it('loads nothing for the province', async () => {
+    await resolvePosition();
+    await screen.findByText('590 m');
+
+    expect(api.getRequests('GET /service-points')).toHaveLength(1);
+    expect(api.getRequests('GET /service-point-markers')).toHaveLength(1);
+  });
+
+  it('does not open the map on the province', () => {
+    expect(screen.getByText('Finding your location…')).toBeOnTheScreen();
+    expect(screen.queryByTestId('map')).toBeNull();
+  });
+
+  it('falls back to the province after a timeout', async () => {
+    await screen.findByText(modaLocker.address);
+
+    expect(screen.getByText('Central İstanbul')).toBeOnTheScreen();
+  });
+
+  it('keeps a province that the user chooses', async () => {
+    await pressButton(/Finding your location…|Central İstanbul/);
+    await userEvent.press(await screen.findByRole('radio', { name: 'İzmir' }));
+
+    await resolvePosition();
+    await waitFor(() => expect(findMarker('Your location')).toBeDefined());
+
+    expectMapCentre(IZMIR);
   });
 });
 

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import { api, createProblem, createTestQueryClient, renderScreen } from '@/__tests__/support';
 import {
+  createDeferredLocationProvider,
   createPromptingLocationProvider,
   getMapProps,
   modaLocker,
@@ -35,6 +36,16 @@ it('asks for the location and draws the route with an approximate time', async (
   await screen.findByRole('button', { name: 'Open in Maps' });
 
   expect(screen.getByText('590 m · about 8 min on foot')).toBeOnTheScreen();
+  expect(getMapProps().route).toMatchObject([USER_POSITION, modaLocker]);
+});
+
+it('loads a point that is not cached and draws the route to it', async () => {
+  const { locationProvider, resolvePosition } = createDeferredLocationProvider();
+  await renderScreen(ServicePointRouteScreen, { params, services: { locationProvider } });
+  await screen.findByText(modaLocker.address);
+
+  await resolvePosition();
+
   expect(getMapProps().route).toMatchObject([USER_POSITION, modaLocker]);
 });
 

@@ -22,3 +22,13 @@ it('also updates at the deadline', () => {
 
   expect(result.current).toBe(START_MS + 5000);
 });
+
+it('keeps its first value when mounting takes a few milliseconds', () => {
+  const { result } = renderHook(() => {
+    const now = useNow();
+    jest.setSystemTime(START_MS + 5);
+    return now;
+  });
+
+  expect(result.current).toBe(START_MS);
+});

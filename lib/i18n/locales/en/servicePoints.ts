@@ -9,6 +9,7 @@ export const servicePoints = {
   emptyMessage: 'Try a district or street name, or show all types.',
   listOffline: 'The list will load when you’re back online.',
 
+  findingLocation: 'Finding your location…',
   nearYou: 'Near you',
   nearProvince: 'Central {{province}}',
   nearMapCentre: 'Near the map centre',

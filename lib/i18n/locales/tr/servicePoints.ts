@@ -11,6 +11,7 @@ export const servicePoints: typeof english = {
   emptyMessage: 'İlçe veya sokak adıyla arayın ya da tüm türleri gösterin.',
   listOffline: 'Bağlantınız geldiğinde liste yüklenecek.',
 
+  findingLocation: 'Konumunuz bulunuyor…',
   nearYou: 'Yakınınızda',
   nearProvince: '{{province}} merkezi',
   nearMapCentre: 'Haritadaki bölge',
