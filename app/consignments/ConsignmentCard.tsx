@@ -36,7 +36,7 @@ export function ConsignmentCard({ consignment }: { consignment: Consignment }) {
       <Row gap="sm" justify="space-between">
         <Column style={styles.facts}>
           <Text variant="captionStrong">{dateLine}</Text>
-          <Text variant="caption" color="textSecondary">
+          <Text isUnbreakable variant="caption" color="textSecondary">
             {consignment.reference}
           </Text>
         </Column>

@@ -1,5 +1,4 @@
 import type { RouteDefinition } from '@/app/navigation/types';
-import type { Scope } from '@/lib/address/address';
 import type { ParcelValues } from '@/lib/parcel/parcelForm';
 
 import { ConsignmentListScreen } from './ConsignmentListScreen';
@@ -8,7 +7,6 @@ import { SendParcelScreen } from './send/SendParcelScreen';
 
 /** What the fee calculator already knows. */
 export type SendParcelPrefill = {
-  scope: Scope;
   origin: { province: string; district: string };
   /** Abroad, `province` and `district` are empty. */
   destination: { country: string; province: string; district: string };

@@ -47,7 +47,6 @@ export function createFeeSchema(t: TFunction) {
 
 export function toRoute({ scope, originId, destinationId, destinationCountry }: FeeFormValues) {
   return {
-    scope,
     origin: parseDistrictId(originId),
     destination:
       scope === 'domestic'
@@ -57,9 +56,9 @@ export function toRoute({ scope, originId, destinationId, destinationCountry }: 
 }
 
 export function toFeeQuery(values: FeeFormValues): FeeQuery {
-  const { scope, origin, destination } = toRoute(values);
+  const { origin, destination } = toRoute(values);
   return {
-    scope,
+    scope: values.scope,
     origin: { country: HOME_COUNTRY, ...origin },
     destination,
     ...toParcel(values.parcel),

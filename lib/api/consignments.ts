@@ -7,7 +7,12 @@ import {
 } from '@tanstack/react-query';
 
 import { useAccountId } from '@/lib/auth/authStore';
-import { clearDraft, clearDraftOfPurchase, setDraftPurchase } from '@/lib/drafts/draftStore';
+import {
+  clearDraft,
+  clearDraftOfPurchase,
+  getLatestPurchaseId,
+  setDraftPurchase,
+} from '@/lib/drafts/draftStore';
 import { useServices } from '@/lib/services/servicesContext';
 
 import { useApi } from './ApiProvider';
@@ -18,9 +23,7 @@ import type { Schemas } from './types';
 
 export type Consignment = Schemas['Consignment'];
 export type ConsignmentInput = Schemas['ConsignmentInput'];
-export type ConsignmentQuote = Schemas['ConsignmentQuote'];
 export type ConsignmentQuoteQuery = Schemas['ConsignmentQuoteQuery'];
-export type PickupOptions = Schemas['PickupOptions'];
 
 const getDetailKey = (accountId: string | null, id: string) => [
   'consignments',
@@ -86,10 +89,22 @@ function useCacheUpdates() {
   };
 }
 
+/** Fails silently: an order that was paid meanwhile must stay, and any other expires by itself. */
+function useDiscardOrder() {
+  const api = useApi();
+  const { reloadConsignments } = useCacheUpdates();
+  return useMutation({
+    mutationFn: (id: string) =>
+      readBody(api.DELETE('/consignments/{id}', { params: { path: { id } } })),
+    onSuccess: reloadConsignments,
+  });
+}
+
 /** A pre-acceptance ends the form's draft. An order keeps it until the payment. */
 export function useCreateConsignment() {
   const api = useApi();
   const { cacheConsignment, reloadConsignments } = useCacheUpdates();
+  const discardMutation = useDiscardOrder();
   return useMutation({
     mutationFn: ({ body, idempotencyKey }: { body: ConsignmentInput; idempotencyKey: string }) =>
       readBody(
@@ -100,6 +115,8 @@ export function useCreateConsignment() {
       ),
     onSuccess: (consignment) => {
       cacheConsignment(consignment);
+      const previousId = getLatestPurchaseId('consignment');
+      if (previousId && previousId !== consignment.id) discardMutation.mutate(previousId);
       if (consignment.kind === 'order') setDraftPurchase('consignment', consignment.id);
       else clearDraft('consignment');
     },

@@ -13,6 +13,8 @@ type Draft = {
   idempotencyKey?: string;
   /** The purchase that submitting these `values` created. */
   purchaseId?: string;
+  /** The purchase that earlier values created, which the next submit replaces. */
+  outdatedPurchaseId?: string;
 };
 
 type DraftState = Partial<Record<DraftName, Draft>>;
@@ -35,11 +37,18 @@ export function useHasDraft(name: DraftName): boolean {
   return useDraftStore((state) => state[name] !== undefined);
 }
 
+/** The purchase that the draft created last, also if it was edited since. */
+export function getLatestPurchaseId(name: DraftName): string | undefined {
+  const draft = getDraft(name);
+  return draft?.purchaseId ?? draft?.outdatedPurchaseId;
+}
+
 /** Different `values` are a different request, so they drop the key and the purchase. */
 export function saveDraft(name: DraftName, values: object, stepIndex = 0): void {
   const previous = getDraft(name);
   const isUnchanged = JSON.stringify(previous?.values) === JSON.stringify(values);
-  useDraftStore.setState({ [name]: { ...(isUnchanged && previous), values, stepIndex } });
+  const keptFields = isUnchanged ? previous : { outdatedPurchaseId: getLatestPurchaseId(name) };
+  useDraftStore.setState({ [name]: { ...keptFields, values, stepIndex } });
 }
 
 function updateDraft(name: DraftName, changes: Partial<Draft>): void {

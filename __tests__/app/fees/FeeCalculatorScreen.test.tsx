@@ -101,7 +101,6 @@ describe('FeeCalculatorScreen', () => {
       name: 'SendParcel',
       params: {
         prefill: {
-          scope: 'domestic',
           origin: { province: 'Ankara', district: 'Çankaya' },
           destination: { country: 'TR', province: 'İstanbul', district: 'Kadıköy' },
           parcel: {

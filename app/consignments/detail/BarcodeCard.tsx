@@ -25,7 +25,7 @@ export function BarcodeCard({ consignment, barcode }: Props) {
     <Card>
       <BarcodePanel value={barcode} label={t('consignments.detail.barcode', { barcode })} />
       <Column align="center">
-        <Text selectable variant="heading" align="center">
+        <Text selectable isUnbreakable variant="heading" align="center">
           {barcode}
         </Text>
         <Text variant="caption" color="textSecondary" align="center">

@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { DetailSkeleton } from '@/components/Skeleton';
 import { useConsignment } from '@/lib/api/consignments';
 import { isNotFoundError } from '@/lib/api/errors';
+import { useCountries } from '@/lib/api/postalCodes';
 import { useFollowedShipments } from '@/lib/realtime/followedShipments';
 
 import { ConsignmentDetails } from './ConsignmentDetails';
@@ -18,6 +19,8 @@ export function ConsignmentDetailScreen({ route, navigation }: ScreenProps<'Cons
   const { consignmentId, isNew = false } = route.params;
   const query = useConsignment(consignmentId);
   const { data: consignment, error } = query;
+  // A foreign address names its country; loading the names now saves a second round of requests.
+  useCountries();
   useFollowedShipments(consignment?.barcode ? [consignment.barcode] : []);
 
   return (

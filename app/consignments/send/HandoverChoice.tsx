@@ -11,7 +11,7 @@ import { useFormat } from '@/lib/format/useFormat';
 import { space } from '@/theme';
 
 import { iconByKind } from '../appearance';
-import { KINDS, type StepProps } from './consignmentForm';
+import { KINDS, type ConsignmentValues, type StepProps } from './consignmentForm';
 import type { ReviewQuote } from './useReviewQuote';
 
 type Props = StepProps & Pick<ReviewQuote, 'pickupOptions' | 'pickupDate'>;
@@ -29,6 +29,11 @@ export function HandoverChoice({ form: { control }, pickupOptions, pickupDate }:
       : t('consignments.form.payNow'),
   };
 
+  const chooseKind = (kind: ConsignmentValues['kind']) => {
+    kindField.onChange(kind);
+    if (kind === 'order' && !dateField.value) dateField.onChange(pickupOptions?.dates[0] ?? '');
+  };
+
   return (
     <Card style={styles.card}>
       <Column role="radiogroup" aria-label={t('consignments.handover')}>
@@ -39,7 +44,7 @@ export function HandoverChoice({ form: { control }, pickupOptions, pickupDate }:
             label={t(`consignments.handovers.${kind}`)}
             description={descriptions[kind]}
             isSelected={kind === kindField.value}
-            onPress={() => kindField.onChange(kind)}
+            onPress={() => chooseKind(kind)}
           />
         ))}
       </Column>

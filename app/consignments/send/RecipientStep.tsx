@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { AddressFields } from '@/components/address/AddressFields';
@@ -13,6 +14,8 @@ import { CUSTOMS_FIELDS, isAbroad, type StepProps } from './consignmentForm';
 export function RecipientStep({ form }: StepProps) {
   const country = useWatch({ control: form.control, name: 'recipient.country' });
   const scope = isAbroad({ country }) ? 'international' : 'domestic';
+  // Switching the scope and back loses nothing.
+  const addressByScope = useRef<Partial<Record<Scope, AddressValues>>>({});
 
   const replaceRecipient = (values: AddressValues) => {
     // Whether the customs fields are required depends on the recipient.
@@ -22,8 +25,11 @@ export function RecipientStep({ form }: StepProps) {
 
   const changeScope = (chosenScope: Scope) => {
     if (chosenScope === scope) return;
-    const { name, phone, line } = form.getValues('recipient');
-    replaceRecipient({ ...createEmptyAddress(chosenScope), name, phone, line });
+    const currentAddress = { ...form.getValues('recipient') };
+    const { name, phone, line } = currentAddress;
+    const address = addressByScope.current[chosenScope] ?? createEmptyAddress(chosenScope);
+    addressByScope.current[scope] = currentAddress;
+    replaceRecipient({ ...address, name, phone, line });
   };
 
   return (

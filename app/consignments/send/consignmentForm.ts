@@ -33,7 +33,7 @@ export function createConsignmentSchema(t: TFunction) {
       declaredValue: z.string(),
       hasNoProhibitedItems: z.boolean(),
       kind: z.enum(KINDS),
-      /** Empty until the sender picks a day other than the earliest. */
+      /** Empty, or a day that is no longer on offer, means the earliest one. */
       pickupDate: z.string(),
     })
     .superRefine(

@@ -8,6 +8,10 @@ import type { ConsignmentValues } from './consignmentForm';
 
 type Region = Pick<Address, 'country' | 'province' | 'district'>;
 
+const PREFILLED_GROUPS = ['sender', 'recipient', 'parcel'] as const;
+/** These have a value in an untouched form too. */
+const PRESELECTED_FIELDS = ['country', 'requiresPostalCode', 'type'];
+
 /** The sender is the member, at the address of their last consignment. */
 export function createDefaultValues(
   { name, phone }: User,
@@ -45,4 +49,13 @@ export function applyPrefill(
     recipient: moveToRegion(values.recipient, destination),
     parcel,
   };
+}
+
+/** Whether `next` changes or clears an address or parcel field that is filled in `current`. */
+export function overwritesInput(current: ConsignmentValues, next: ConsignmentValues): boolean {
+  const changesText = (from: Record<string, unknown>, to: Record<string, unknown>) =>
+    Object.entries(from).some(
+      ([key, value]) => !PRESELECTED_FIELDS.includes(key) && value !== '' && value !== to[key],
+    );
+  return PREFILLED_GROUPS.some((group) => changesText(current[group], next[group]));
 }

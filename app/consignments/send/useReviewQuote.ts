@@ -16,8 +16,10 @@ export function useReviewQuote(form: StepProps['form'], isReview: boolean) {
   // A day chosen in an older draft may no longer be on offer.
   const pickupDate = isOrder ? (dates.find((date) => date === chosenDate) ?? dates[0]) : undefined;
   const isAwaitingOptions = isOrder && !pickupDate;
+  // Quoting the draft's day meanwhile saves a second round of requests.
+  const quotedDate = isAwaitingOptions ? chosenDate : pickupDate;
   const quoteQuery = useConsignmentQuote(
-    quoteInput && !isAwaitingOptions ? { ...quoteInput, pickupDate } : null,
+    quoteInput && quotedDate !== '' ? { ...quoteInput, pickupDate: quotedDate } : null,
   );
   const { error, isPaused } = isAwaitingOptions ? optionsQuery : quoteQuery;
 
@@ -25,7 +27,7 @@ export function useReviewQuote(form: StepProps['form'], isReview: boolean) {
     isOrder,
     pickupOptions: optionsQuery.data,
     pickupDate,
-    quote: error ? undefined : quoteQuery.data,
+    quote: error || isAwaitingOptions ? undefined : quoteQuery.data,
     error,
     isPaused,
     retry() {

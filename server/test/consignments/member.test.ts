@@ -41,6 +41,7 @@ describe('another member’s consignment', () => {
     ['get', ''],
     ['get', '/label'],
     ['post', '/cancel'],
+    ['delete', ''],
   ] as const)('is a 404 for %s /consignments/{id}%s', async (method, pathSuffix) => {
     const { id } = await sender.create();
     const { token } = await createSender(server);
@@ -102,6 +103,39 @@ describe('POST /consignments/{id}/cancel', () => {
       responses: result.map(({ status }) => status),
       status: (await sender.reload(order)).status,
       refundedKurus,
+    });
+  });
+});
+
+describe('DELETE /consignments/{id}', () => {
+  it('removes a draft from the list', async () => {
+    const { token, create, discard } = await createSender(server);
+    await discard(await create(ORDER));
+    expect((await server.get('/consignments', { token })).body.items).toEqual([]);
+  });
+
+  it('removes a draft whose payment was declined', async () => {
+    const draft = await sender.create(ORDER);
+    const { pageUrl } = await startPayment(server, sender.toPurchase(draft));
+    await measureRefund(server, () => payOnBankPage(pageUrl, 'declined'));
+    await sender.discard(draft);
+    expect(await sender.reload(draft)).toMatchObject({ code: 'not_found' });
+  });
+
+  it('leaves an order that was paid meanwhile', async () => {
+    const order = await sender.createPaidOrder();
+    expect((await sender.discard(order)).status).toBe(409);
+    expect(await sender.reload(order)).toEqual(order);
+  });
+
+  it('keeps a draft with a pending payment as cancelled, and returns a late approval', async () => {
+    const draft = await sender.create(ORDER);
+    const { pageUrl } = await startPayment(server, sender.toPurchase(draft));
+    await sender.discard(draft);
+    const { refundedKurus } = await measureRefund(server, () => payOnBankPage(pageUrl, 'approved'));
+    expect({ netKurus: refundedKurus, status: (await sender.reload(draft)).status }).toEqual({
+      netKurus: 0,
+      status: 'cancelled',
     });
   });
 });

@@ -62,7 +62,11 @@ export async function createSender(server: TestServer) {
     return server.post(`/consignments/${id}/cancel`, { token });
   }
 
-  return { userId, token, post, create, reload, toPurchase, createPaidOrder, cancel };
+  function discard({ id }: Consignment) {
+    return server.delete(`/consignments/${id}`, { token });
+  }
+
+  return { userId, token, post, create, reload, toPurchase, createPaidOrder, cancel, discard };
 }
 
 /** Installs the tariff, and returns the calls of the operator's counter. */

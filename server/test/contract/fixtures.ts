@@ -113,7 +113,8 @@ export async function createFixture(server: TestServer, path: string) {
   async function createConsignmentValues() {
     const input = { ...PRE_ACCEPTANCE, ...ORDER };
     const { id, reference } = await postResource('/consignments', input);
-    await payFor('consignment', id);
+    // Only an unpaid order can be deleted.
+    if (path !== '/consignments/{id}') await payFor('consignment', id);
     return { ...input, id, code: reference, date: ORDER.pickupDate };
   }
 

@@ -36,6 +36,14 @@ export const consignments = {
     getBarcode: 'Get barcode',
   },
 
+  prefill: {
+    title: 'Update your draft?',
+    message:
+      'You have an unfinished parcel. The calculator’s route, weight and size will replace the ones in it, and an address in another district will be cleared.',
+    confirm: 'Update draft',
+    keep: 'Keep it as it is',
+  },
+
   status: {
     draft: 'Unpaid',
     submitted: 'Ready to send',

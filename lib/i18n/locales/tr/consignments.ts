@@ -38,6 +38,14 @@ export const consignments: typeof english = {
     getBarcode: 'Barkod al',
   },
 
+  prefill: {
+    title: 'Taslak güncellensin mi?',
+    message:
+      'Yarım kalan bir gönderiniz var. Güzergâh, ağırlık ve ölçüler hesapladığınız değerlerle değişecek, başka ilçedeki adresler silinecek.',
+    confirm: 'Taslağı güncelle',
+    keep: 'Olduğu gibi kalsın',
+  },
+
   status: {
     draft: 'Ödenmedi',
     submitted: 'Teslime hazır',

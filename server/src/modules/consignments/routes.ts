@@ -8,7 +8,7 @@ import { renderLabel } from './label.ts';
 import { getConsignmentRow, isOwnConsignment, listMemberConsignments } from './lookup.ts';
 import { loadConsignment } from './responses.ts';
 import { ConsignmentSchema } from './schemas.ts';
-import { cancelConsignment } from './transitions.ts';
+import { cancelConsignment, discardDraft } from './transitions.ts';
 
 /** Rendering blocks the event loop while it subsets the fonts. */
 const LABELS_PER_MEMBER: RateLimit = {
@@ -101,5 +101,20 @@ consignmentsRouter.openapi(
   async (c) => {
     const { dependencies, member } = c.var;
     return c.json(await cancelConsignment(dependencies, member.id, c.req.valid('param').id), 200);
+  },
+);
+
+consignmentsRouter.openapi(
+  createRoute({
+    method: 'delete',
+    path: '/consignments/{id}',
+    summary: 'Discard an unpaid order that a newer consignment replaces',
+    ...requireMember(),
+    request: { params: IdParamsSchema },
+    responses: { 204: { description: 'The draft can no longer be paid.' }, ...problemResponses },
+  }),
+  async (c) => {
+    await discardDraft(c.var.dependencies, c.var.member.id, c.req.valid('param').id);
+    return c.body(null, 204);
   },
 );

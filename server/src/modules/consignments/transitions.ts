@@ -7,6 +7,7 @@ import { insertArchiveEntry } from '../archive/entries.ts';
 import { MAX_LABEL_LENGTH } from '../archive/schemas.ts';
 import { users } from '../auth/tables.ts';
 import { addBusinessDays, loadHolidays } from '../fees/businessDays.ts';
+import { findPendingPayment } from '../payments/attempts.ts';
 import { recordShipments } from '../tracking/ingestion.ts';
 import { closeConsignments, voidConsignments } from './closing.ts';
 import { hasBarcodeOrReference, isOwnConsignment, lockConsignments } from './lookup.ts';
@@ -30,6 +31,25 @@ export function cancelConsignment(
 
     const cancelledRows = await voidConsignments(transaction, [row], 'cancelled', now);
     return loadConsignment(transaction, getFirstRow(cancelledRows), now);
+  });
+}
+
+/** Deletes a draft. One with a pending payment is cancelled instead, so that its refund shows. */
+export function discardDraft(
+  { database, clock }: Dependencies,
+  userId: string,
+  id: string,
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const [row] = await lockConsignments(transaction, isOwnConsignment(userId, id));
+    if (!row) throw new ApiError(commonProblems.not_found);
+    if (row.status !== 'draft') throw new ApiError(consignmentProblems.consignment_not_cancellable);
+
+    if (await findPendingPayment(transaction, id)) {
+      await voidConsignments(transaction, [row], 'cancelled', clock.now());
+    } else {
+      await transaction.delete(consignments).where(eq(consignments.id, id));
+    }
   });
 }
 
