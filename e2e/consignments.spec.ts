@@ -4,7 +4,13 @@ import type { Page } from '@playwright/test';
 import { getButton, getField } from './support/accounts';
 import { fillAddress, fillBerlinAddress, getSelectField, KADIKOY_ADDRESS } from './support/address';
 import { decodeBarcodes } from './support/barcodes';
-import { CANKAYA_ADDRESS, createReturningSender, listConsignments } from './support/consignments';
+import {
+  CANKAYA_ADDRESS,
+  createReturningSender,
+  fillUntilReview,
+  listConsignments,
+  orderPickup,
+} from './support/consignments';
 import { fillDomesticParcel } from './support/fees';
 import { expect, test } from './support/fixtures';
 import { declineWithTestCard, payWithTestCard } from './support/payments';
@@ -15,17 +21,6 @@ const getHeading = (page: Page, name: string) => page.getByRole('heading', { nam
 async function fillSmallParcel(page: Page) {
   await getField(page, 'Weight').fill('2');
   await page.getByRole('radio', { name: 'Small' }).click();
-}
-
-/** From a returning sender's first step to the payment sheet of an order. */
-async function orderPickupForSavedRecipient(page: Page) {
-  await goForward(page);
-  await getButton(page, KADIKOY_ADDRESS.name).click();
-  await goForward(page);
-  await fillSmallParcel(page);
-  await goForward(page);
-  await page.getByRole('radio', { name: 'Courier pickup' }).click();
-  await getButton(page, 'Pay ₺169.50').click();
 }
 
 test('a parcel goes from order to acceptance to tracking', async ({
@@ -42,8 +37,7 @@ test('a parcel goes from order to acceptance to tracking', async ({
   await goForward(page);
   await fillSmallParcel(page);
   await goForward(page);
-  await page.getByRole('radio', { name: 'Courier pickup' }).click();
-  await getButton(page, 'Pay ₺169.50').click();
+  await orderPickup(page, t);
   await payWithTestCard(page);
   await getButton(page, 'Show barcode').click();
   await expect(getHeading(page, 'Pickup booked')).toBeVisible();
@@ -122,10 +116,12 @@ test('a declined order is paid later from My shipments, then cancelled and refun
   api,
   app,
   page,
+  t,
 }) => {
   const { member } = await createReturningSender(api);
   await app.openAsMember({ member, path: 'send' });
-  await orderPickupForSavedRecipient(page);
+  await fillUntilReview(page, t);
+  await orderPickup(page, t);
   await declineWithTestCard(page);
   await expect(getHeading(page, 'Payment declined')).toBeVisible();
 
@@ -139,6 +135,22 @@ test('a declined order is paid later from My shipments, then cancelled and refun
 
   await expect(getHeading(page, 'Cancelled')).toBeVisible();
   await expect(page.getByText(/^RF\w{12}$/)).toBeVisible();
+});
+
+test('an edited unpaid order replaces the earlier one', async ({ api, app, page, t }) => {
+  const { member, memberApi } = await createReturningSender(api);
+  await app.openAsMember({ member, path: 'send' });
+  await fillUntilReview(page, t);
+  await orderPickup(page, t);
+  await getButton(page, 'Close').click();
+
+  await page.getByRole('radio', { name: 'Drop off at a branch' }).click();
+  await getButton(page, 'Get barcode').click();
+
+  await expect(getHeading(page, 'Your barcode is ready')).toBeVisible();
+  await expect
+    .poll(async () => (await listConsignments(memberApi)).map(({ kind }) => kind))
+    .toEqual(['pre_acceptance', 'pre_acceptance']);
 });
 
 test('the fee calculator carries its values into the form', async ({ api, app, page, t }) => {

@@ -5,15 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { getErrorMessage } from '@/lib/api/errors';
-import { useFormat } from '@/lib/format/useFormat';
 
 import { toRoute, type FeeFormValues } from './feeForm';
+import { SendAction } from './SendAction';
 import { useLiveEstimate } from './useLiveEstimate';
 
 /** The calculator's footer: Calculate until there is an estimate, then Send parcel. */
 export function FeeActions({ form }: { form: UseFormReturn<FeeFormValues> }) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
   const navigation = useNavigation();
   const {
     data: estimate,
@@ -28,11 +27,7 @@ export function FeeActions({ form }: { form: UseFormReturn<FeeFormValues> }) {
   // A valid form is estimated without a press, so this only reveals errors or retries.
   const calculateFee = form.handleSubmit(() => error && refetch());
 
-  if (estimate) {
-    // On a small phone the keyboard or the form hides the card, so the fee is here too.
-    const label = t('fees.sendParcel', { fee: formatMoney(estimate.fee) });
-    return <Button label={label} onPress={sendParcel} />;
-  }
+  if (estimate) return <SendAction estimate={estimate} onPress={sendParcel} />;
   return (
     <>
       {error && <Notice tone="error" message={getErrorMessage(error)} />}

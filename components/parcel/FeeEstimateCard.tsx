@@ -1,11 +1,11 @@
 import { Trans, useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { FeeEstimate } from '@/lib/api/fees';
 import { useFormat } from '@/lib/format/useFormat';
-import { createThemedStyles } from '@/theme';
+import { useParcelFormat } from '@/lib/parcel/useParcelFormat';
 
 import { HeroCard } from '../HeroCard';
+import { Separator } from '../Separator';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 
@@ -20,14 +20,10 @@ type Props = {
 /** A longer fee fits beside the delivery time only in a smaller size. */
 const MAX_DISPLAY_FEE_LENGTH = 7;
 
-const formatRange = (start: string, end: string, separator: string) =>
-  start === end ? start : `${start}${separator}${end}`;
-
 export function FeeEstimateCard({ estimate, weightKg, feeLabel }: Props) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { formatMoney, formatNumber, formatDate } = useFormat();
-  const { etaDaysMin, etaDaysMax, etaDateMin, etaDateMax } = estimate;
+  const { formatMoney, formatNumber } = useFormat();
+  const { formatDeliveryDays, formatDeliveryDates } = useParcelFormat();
   const fee = formatMoney(estimate.fee);
   const isVolumetric = estimate.volumetricWeightKg > weightKg;
 
@@ -47,17 +43,14 @@ export function FeeEstimateCard({ estimate, weightKg, feeLabel }: Props) {
             {t('fees.estimatedDelivery')}
           </Text>
           <Text variant="heading" color="onHero">
-            {t('fees.businessDays', {
-              count: etaDaysMax,
-              range: formatRange(String(etaDaysMin), String(etaDaysMax), '–'),
-            })}
+            {formatDeliveryDays(estimate)}
           </Text>
           <Text variant="caption" color="onHeroSecondary">
-            {formatRange(formatDate(etaDateMin), formatDate(etaDateMax), ' – ')}
+            {formatDeliveryDates(estimate)}
           </Text>
         </Column>
       </Row>
-      <View style={styles.rule} />
+      <Separator color="heroOverlay" />
       <Text variant="small" color="onHeroSecondary">
         <Trans
           i18nKey={isVolumetric ? 'fees.basedOnVolume' : 'fees.basedOnWeight'}
@@ -71,7 +64,3 @@ export function FeeEstimateCard({ estimate, weightKg, feeLabel }: Props) {
     </HeroCard>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  rule: { height: 1, backgroundColor: colors.heroOverlay },
-}));

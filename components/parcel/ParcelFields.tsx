@@ -9,14 +9,16 @@ import {
 } from '@/lib/parcel/parcelForm';
 import { findSizePreset, SIZE_PRESETS } from '@/lib/parcel/sizePresets';
 
+import { ChoiceTile } from '../form/ChoiceTile';
 import { Field } from '../form/Field';
 import { doneKeyProps, getGroupField, nextKeyProps, useGroupField } from '../form/fieldGroup';
 import { estimateSelectWidth, FieldCell, FieldRow } from '../form/FieldRow';
 import { FormTextField, type FormControlProps } from '../form/FormTextField';
 import { PickerField } from '../form/PickerField';
-import { SegmentedControl } from '../SegmentedControl';
+import { Row } from '../Stack';
 
 const MIN_DIMENSION_WIDTH = 90;
+const MIN_PRESET_WIDTH = 72;
 
 const TYPE_OPTIONS = [
   { value: 'parcel', icon: 'cube-outline' },
@@ -81,12 +83,18 @@ export function ParcelFields<Values extends FieldValues, Output>({
         </FieldCell>
       </FieldRow>
       <Field label={t('fees.size')}>
-        <SegmentedControl
-          label={t('fees.size')}
-          options={presets.map(({ name }) => ({ value: name, label: t(`fees.presets.${name}`) }))}
-          value={activePreset?.name ?? ''}
-          onChange={(chosenName) => setDimensions(presets.find(({ name }) => name === chosenName))}
-        />
+        <Row wrap role="radiogroup" aria-label={t('fees.size')} gap="sm" align="stretch">
+          {presets.map((preset) => (
+            <FieldCell key={preset.name} minWidth={MIN_PRESET_WIDTH}>
+              <ChoiceTile
+                label={t(`fees.presets.${preset.name}`)}
+                detail={DIMENSIONS.map((dimension) => preset[dimension]).join('×')}
+                isSelected={preset === activePreset}
+                onPress={() => setDimensions(preset)}
+              />
+            </FieldCell>
+          ))}
+        </Row>
       </Field>
       <FieldRow>
         {DIMENSIONS.map((dimension) => (

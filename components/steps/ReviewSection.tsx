@@ -22,29 +22,31 @@ type Props = {
 export function ReviewSection({ title, value, detail, onEdit, children }: Props) {
   const { t } = useTranslation();
   return (
-    <Row gap="sm" align="flex-start">
-      <Column fill accessible gap="xxs">
-        <Text variant="caption" color="textSecondary">
-          {title}
-        </Text>
-        <Text variant="smallStrong">{value}</Text>
-        {detail ? (
-          <Text variant="small" color="textSecondary">
-            {detail}
+    <Column gap="xxs">
+      <Row gap="sm" align="flex-start">
+        <Column fill accessible gap="xxs">
+          <Text variant="caption" color="textSecondary">
+            {title}
           </Text>
-        ) : null}
-        {children}
-      </Column>
-      <Touchable
-        aria-label={t('steps.editSection', { title })}
-        onPress={() => onEdit()}
-        style={styles.link}
-      >
-        <Text variant="smallStrong" color="brand">
-          {t('common.edit')}
+          <Text variant="smallStrong">{value}</Text>
+        </Column>
+        <Touchable
+          aria-label={t('steps.editSection', { title })}
+          onPress={() => onEdit()}
+          style={styles.link}
+        >
+          <Text variant="smallStrong" color="brand">
+            {t('common.edit')}
+          </Text>
+        </Touchable>
+      </Row>
+      {detail ? (
+        <Text variant="small" color="textSecondary">
+          {detail}
         </Text>
-      </Touchable>
-    </Row>
+      ) : null}
+      {children}
+    </Column>
   );
 }
 

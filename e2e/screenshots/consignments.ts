@@ -1,6 +1,13 @@
 import { getButton, getField, MAIN_MEMBER } from '../support/accounts';
 import { BERLIN_ADDRESS, KADIKOY_ADDRESS } from '../support/address';
-import { createReturningSender, listConsignments } from '../support/consignments';
+import {
+  createReturningSender,
+  fillUntilReview,
+  listConsignments,
+  orderPickup,
+} from '../support/consignments';
+import { fillDomesticParcel } from '../support/fees';
+import { payWithTestCard } from '../support/payments';
 import { expect, test } from '../support/screenshots';
 
 test('form', async ({ api, app, capture, page, t }) => {
@@ -12,7 +19,10 @@ test('form', async ({ api, app, capture, page, t }) => {
   await capture('step-1-sender');
 
   await goForward();
+  await goForward();
+  await capture('step-2-invalid');
   await getButton(page, BERLIN_ADDRESS.name).click();
+  await capture('step-2-international');
   await goForward();
   await getField(page, t('fees.weight')).fill('2');
   await page.getByRole('radio', { name: t('fees.presets.medium') }).click();
@@ -36,6 +46,62 @@ test('form', async ({ api, app, capture, page, t }) => {
   await getButton(page, t('consignments.form.getBarcode')).click();
   await expect(page.getByText(t('consignments.detail.createdTitle'))).toBeVisible();
   await capture('result');
+});
+
+test('form loading', async ({ app, capture, network, page }) => {
+  network.stall('GET /consignments');
+  await app.openAsMember({ path: 'send' });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('form-loading');
+});
+
+test('review without a quote', async ({ api, app, capture, network, page, t }) => {
+  const { member } = await createReturningSender(api);
+  network.stall('POST /consignments/quote');
+  await app.openAsMember({ member, path: 'send' });
+  await fillUntilReview(page, t);
+  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
+  await capture('step-4-loading');
+
+  network.fail('POST /consignments/quote');
+  await app.restart('send');
+  await expect(page.getByText(t('common.serverError'))).toBeVisible();
+  await capture('step-4-error');
+
+  await network.goOffline();
+  await app.restart('send');
+  await expect(page.getByText(t('fees.offline'))).toBeVisible();
+  await capture('step-4-offline');
+});
+
+test('pickup order', async ({ api, app, capture, page, t }) => {
+  const { member } = await createReturningSender(api);
+  await app.openAsMember({ member, path: 'send' });
+  await fillUntilReview(page, t);
+  await orderPickup(page, t);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture('order-payment');
+
+  await payWithTestCard(page);
+  await expect(page.getByText(t('payments.kinds.consignment.paidTitle'))).toBeVisible();
+  await capture('order-paid');
+});
+
+test('fee calculator over a draft', async ({ api, app, capture, page, t }) => {
+  const { member } = await createReturningSender(api);
+  await app.openAsMember({ member, path: 'send' });
+  await fillUntilReview(page, t);
+  await app.restart('fees');
+  await fillDomesticParcel(page, t);
+  await page.getByRole('button', { name: /₺412[.,]50/ }).click();
+  await expect(page.getByText(t('consignments.prefill.title'))).toBeVisible();
+  await capture('prefill-prompt');
+});
+
+test('unknown consignment', async ({ app, capture, page, t }) => {
+  await app.openAsMember({ path: 'consignments/unknown' });
+  await expect(page.getByText(t('consignments.detail.notFoundTitle'))).toBeVisible();
+  await capture('detail-not-found');
 });
 
 test('list and detail', async ({ api, app, capture, network, page, t }) => {

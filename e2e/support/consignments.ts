@@ -1,5 +1,9 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
 import type { Schemas } from '@/lib/api/types';
 
+import { getButton, getField } from './accounts';
 import { KADIKOY_ADDRESS } from './address';
 import type { ApiClient } from './api';
 
@@ -37,4 +41,21 @@ export async function createReturningSender(api: ApiClient) {
 
 export async function listConsignments(api: ApiClient) {
   return (await api.get<{ items: Schemas['Consignment'][] }>('/consignments')).items;
+}
+
+/** From a returning sender's first step to the review of a small 2 kg parcel. */
+export async function fillUntilReview(page: Page, t: TFunction) {
+  const goForward = () => getButton(page, t('common.continue')).click();
+  await goForward();
+  await getButton(page, KADIKOY_ADDRESS.name).click();
+  await goForward();
+  await getField(page, t('fees.weight')).fill('2');
+  await page.getByRole('radio', { name: t('fees.presets.small') }).click();
+  await goForward();
+}
+
+/** Chooses courier pickup on the review, and opens the payment sheet. */
+export async function orderPickup(page: Page, t: TFunction) {
+  await page.getByRole('radio', { name: t('consignments.handovers.order') }).click();
+  await page.getByRole('button', { name: /₺169[.,]50/ }).click();
 }

@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { api, createProblem, renderScreen, setOffline } from '@/__tests__/support';
 import { chooseOption, pressButton } from '@/__tests__/support/forms';
 import { stubPostalCodeApi } from '@/__tests__/support/postalCodes';
+import { setUpShortScreen } from '@/__tests__/support/shortScreen';
 import { FeeCalculatorScreen } from '@/app/fees/FeeCalculatorScreen';
 
 const estimate = {
@@ -24,7 +25,7 @@ async function renderFilledCalculator() {
   await chooseOption(/Çankaya/);
   await pressButton('To');
   await chooseOption(/Kadıköy/);
-  await chooseOption('Medium');
+  await chooseOption(/^Medium/);
   await enterWeight('1,5');
   return result;
 }
@@ -78,17 +79,17 @@ describe('FeeCalculatorScreen', () => {
     await pressButton('Calculate fee');
 
     expect(await screen.findAllByText('Choose a district.')).toHaveLength(2);
-    expect(screen.getAllByText('Enter 1 to 150 cm.')).toHaveLength(3);
+    expect(screen.getAllByText('Enter 1–150 cm.')).toHaveLength(3);
   });
 
   it("swaps a box's preset for an envelope's when the type changes", async () => {
     await renderScreen(FeeCalculatorScreen);
-    await chooseOption('Medium');
+    await chooseOption(/^Medium/);
 
     await pressButton(/^Type/);
     await chooseOption(/Document/);
 
-    expect(screen.getByRole('radio', { name: 'A4' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: /^A4/ })).toBeChecked();
     expect(screen.getByLabelText('Height')).toHaveDisplayValue('1');
   });
 
@@ -137,5 +138,15 @@ describe('FeeCalculatorScreen', () => {
     await setOffline(false);
 
     expect(await screen.findByText('₺232.50')).toBeOnTheScreen();
+  });
+});
+
+describe('on a short screen', () => {
+  setUpShortScreen();
+
+  it('shows the delivery time beside the pinned button', async () => {
+    await renderFilledCalculator();
+
+    expect(await screen.findByText('Estimate · 2–3 days')).toBeOnTheScreen();
   });
 });

@@ -1,10 +1,10 @@
 import { CommonActions, StackActions } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { z } from 'zod';
 
 import { renderScreen } from '@/__tests__/support';
 import { pressButton } from '@/__tests__/support/forms';
+import { setUpShortScreen } from '@/__tests__/support/shortScreen';
 import { FormTextField } from '@/components/form/FormTextField';
 import { ReviewSection } from '@/components/steps/ReviewSection';
 import { StepScreen } from '@/components/steps/StepScreen';
@@ -123,9 +123,7 @@ describe('going back', () => {
 });
 
 describe('on a short screen', () => {
-  const initialWindow = Dimensions.get('window');
-  beforeEach(() => Dimensions.set({ window: { ...initialWindow, width: 320, height: 568 } }));
-  afterEach(() => act(() => Dimensions.set({ window: initialWindow })));
+  setUpShortScreen();
 
   it('has the step’s title as its only heading', async () => {
     await renderScreen(ExampleScreen);

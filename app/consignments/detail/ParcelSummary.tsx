@@ -5,8 +5,7 @@ import { Separator } from '@/components/Separator';
 import { SummaryRow } from '@/components/SummaryRow';
 import type { Consignment } from '@/lib/api/consignments';
 import { useFormat } from '@/lib/format/useFormat';
-
-import { useParcelFormat } from '../useParcelFormat';
+import { useParcelFormat } from '@/lib/parcel/useParcelFormat';
 
 export function ParcelSummary({ consignment }: { consignment: Consignment }) {
   const { t } = useTranslation();

@@ -7,9 +7,9 @@ import { AddressReviewSection } from '@/components/steps/AddressReviewSection';
 import { ReviewSection } from '@/components/steps/ReviewSection';
 import { useFormat } from '@/lib/format/useFormat';
 import { toParcel } from '@/lib/parcel/parcelForm';
+import { useParcelFormat } from '@/lib/parcel/useParcelFormat';
 import { toMoney } from '@/lib/validation/decimals';
 
-import { useParcelFormat } from '../useParcelFormat';
 import { isAbroad, type ConsignmentValues, type StepName, type StepProps } from './consignmentForm';
 import { HandoverChoice } from './HandoverChoice';
 import { QuoteCard } from './QuoteCard';

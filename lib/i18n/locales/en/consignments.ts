@@ -61,12 +61,14 @@ export const consignments = {
     expired: 'Expired on {{time}}',
   },
   statusHints: {
-    draft: 'We book the courier and issue the barcode once you’ve paid.',
-    submitted: 'Show the barcode at any branch and pay there. You don’t need to print it.',
-    booked: 'Have it packed, and show the barcode to the courier. Any branch also takes it.',
-    accepted: 'We have your parcel, and you can follow it all the way.',
-    cancelled: 'This parcel won’t be sent.',
-    expired: 'It didn’t reach us in time, so it won’t be sent.',
+    draft: 'Pay before {{day}}, and we’ll book the courier and issue your barcode.',
+    submitted:
+      'Show the barcode at any branch and pay there. It opens offline, so there’s no need to print it.',
+    booked:
+      'The courier comes on {{day}}. Have your parcel packed and show the barcode. Any branch also takes it.',
+    accepted: 'We received your parcel on {{time}}. You can follow it all the way.',
+    cancelled: 'As of {{time}}, this parcel won’t be sent.',
+    expired: 'It didn’t reach us by {{time}}, so it won’t be sent.',
   },
 
   list: {
@@ -80,7 +82,7 @@ export const consignments = {
   detail: {
     createdTitle: 'Your barcode is ready',
     barcode: 'Barcode {{barcode}}',
-    validUntil: 'Valid until {{time}} · works offline',
+    validUntil: 'Valid until {{time}}',
     label: 'Print label',
     shareLink: 'Share link',
     findBranch: 'Find the nearest branch',

@@ -6,6 +6,8 @@ export const fees = {
   to: 'To',
   calculate: 'Calculate fee',
   sendParcel: 'Send this parcel · {{fee}}',
+  send: 'Send',
+  estimateSummary: 'Estimate · {{days}}',
   prompt: 'Choose the route, then enter the weight and size. We work out the fee as you type.',
   offline: 'The fee will appear as soon as you’re back online.',
   disclaimer:
@@ -28,7 +30,7 @@ export const fees = {
   kg: 'kg',
   cm: 'cm',
   invalidWeight: 'Enter {{min, number}}–{{max}}\u00A0kg.',
-  invalidDimension: 'Enter {{min}} to {{max}}\u00A0cm.',
+  invalidDimension: 'Enter {{min}}–{{max}}\u00A0cm.',
   invalidAmount: 'Enter an amount above zero, like 1250.50.',
   ambiguousAmount: 'This could be read two ways. Type {{digits}}, or use at most two decimals.',
 

@@ -1,7 +1,7 @@
 import type { address as english } from '../en/address';
 
 export const address: typeof english = {
-  foreignPhoneHint: '+ ve ülke koduyla başlayın.',
+  foreignPhoneHint: 'Numarayı + ve ülke koduyla yazın.',
   country: 'Ülke',
   province: 'İl',
   district: 'İlçe',

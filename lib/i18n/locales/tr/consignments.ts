@@ -6,7 +6,7 @@ export const consignments: typeof english = {
   recipient: 'Alıcı',
   content: 'İçerik',
   declaredValue: 'Beyan edilen değer',
-  handover: 'Teslim şekli',
+  handover: 'Gönderim şekli',
   handovers: { pre_acceptance: 'Şubeden gönder', order: 'Kurye çağır' },
   kinds: { pre_acceptance: 'Ön kabul', order: 'Adresten alım', unknown: 'Gönderi' },
   pickupDay: 'Alım günü',
@@ -18,23 +18,23 @@ export const consignments: typeof english = {
     sender: 'Kim gönderiyor?',
     recipient: 'Kime gidecek?',
     parcel: 'Ne gönderiyorsunuz?',
-    review: 'Kontrol edip gönderin',
+    review: 'Özet ve onay',
   },
 
   form: {
     optionalContent: 'İçerik (isteğe bağlı)',
     contentPlaceholder: 'Kitap, giysi…',
     customs: 'Gümrük beyanı',
-    customsContentHint: 'İngilizce ve açıkça yazın: “gift” yerine “2 cotton shirts” gibi.',
+    customsContentHint: 'İngilizce ve ayrıntılı yazın: “gift” değil, “2 cotton shirts”.',
     contentRequired: 'Gümrük için içeriği belirtin.',
     prohibitedItems:
-      'Patlayıcı, yanıcı sıvı, sprey, açıkta lityum pil, silah, uyuşturucu, nakit para ve canlı hayvan taşıyamıyoruz.',
-    noProhibitedItems: 'Gönderimde yasaklı madde yok',
+      'Patlayıcı, yanıcı sıvı, aerosol, cihaz dışında lityum pil, silah, uyuşturucu, nakit para ve canlı hayvan taşıyamıyoruz.',
+    noProhibitedItems: 'Paketimde yasaklı madde yok',
     confirmationRequired: 'Yurt dışına göndermek için onaylayın.',
-    payAtBranch: '30 gün içinde, şubede ödeyin',
+    payAtBranch: '30 gün içinde şubede ödeyin',
     payNow: 'Adresinizden alalım, şimdi ödeyin',
-    payNowWithFee: '{{fee}} farkla, adresinizden',
-    totalWithPickup: 'Alım dâhil toplam',
+    payNowWithFee: 'Adresinizden alalım: +{{fee}}',
+    totalWithPickup: 'Kurye dâhil toplam',
     getBarcode: 'Barkod al',
   },
 
@@ -48,28 +48,29 @@ export const consignments: typeof english = {
 
   status: {
     draft: 'Ödenmedi',
-    submitted: 'Teslime hazır',
+    submitted: 'Gönderime hazır',
     booked: 'Kurye gelecek',
     accepted: 'Kabul edildi',
     cancelled: 'İptal edildi',
     expired: 'Süresi doldu',
   },
   dateLines: {
-    draft: '{{day}} gününden önce ödeyin',
-    submitted: 'Son teslim: {{time}}',
+    draft: '{{day}} öncesinde ödeyin',
+    submitted: 'Son gün: {{time}}',
     booked: 'Alım günü: {{day}}',
     accepted: 'Kabul tarihi: {{time}}',
     cancelled: 'İptal tarihi: {{time}}',
-    expired: 'Süre bitimi: {{time}}',
+    expired: 'Bitiş tarihi: {{time}}',
   },
   statusHints: {
-    draft: 'Ödemenin ardından kuryenizi ayarlayıp barkodunuzu oluşturacağız.',
-    submitted: 'Barkodu dilediğiniz şubede gösterip ödeyin. Yazdırmanız gerekmez.',
+    draft: 'Ödemenizi {{day}} öncesinde yapın, kuryenizi ayarlayıp barkodunuzu oluşturalım.',
+    submitted:
+      'Barkodu dilediğiniz şubede gösterip ödemenizi yapın. İnternetsiz de açılır, yazdırmanız gerekmez.',
     booked:
-      'Paketinizi hazırlayın, barkodu kuryeye gösterin. Dilerseniz şubeye de bırakabilirsiniz.',
-    accepted: 'Gönderinizi teslim aldık, her adımını takip edebilirsiniz.',
-    cancelled: 'Bu gönderi yola çıkmayacak.',
-    expired: 'Süresi içinde bize ulaşmadığı için yola çıkmayacak.',
+      'Kurye {{day}} günü gelecek. Paketinizi hazırlayıp barkodu gösterin. Dilerseniz şubeye de bırakabilirsiniz.',
+    accepted: 'Gönderinizi {{time}} tarihinde teslim aldık. Her adımını takip edebilirsiniz.',
+    cancelled: 'Gönderiniz {{time}} tarihinde iptal edildi, yola çıkmayacak.',
+    expired: 'Gönderiniz {{time}} tarihine kadar bize ulaşmadığı için yola çıkmayacak.',
   },
 
   list: {
@@ -82,7 +83,7 @@ export const consignments: typeof english = {
   detail: {
     createdTitle: 'Barkodunuz hazır',
     barcode: 'Barkod {{barcode}}',
-    validUntil: 'Geçerlilik: {{time}} · internetsiz de açılır',
+    validUntil: 'Son geçerlilik: {{time}}',
     label: 'Etiketi yazdır',
     shareLink: 'Paylaş',
     findBranch: 'En yakın şubeyi bul',

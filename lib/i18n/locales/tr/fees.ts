@@ -8,10 +8,12 @@ export const fees: typeof english = {
   to: 'Nereye',
   calculate: 'Ücreti hesapla',
   sendParcel: 'Hemen gönder · {{fee}}',
+  send: 'Gönder',
+  estimateSummary: 'Tahmini · {{days}}',
   prompt: 'Güzergâhı seçin, ağırlığı ve ölçüleri girin. Ücret siz yazarken hesaplanır.',
   offline: 'Bağlantı geri geldiğinde ücret hesaplanacak.',
   disclaimer:
-    'Bugün kargoya vereceğiniz gönderi için tahmindir. Hafta sonları ve resmî tatiller süreye dâhil değildir.',
+    'Bu tahmin, bugün kargoya verilen gönderiler içindir. Hafta sonları ve resmî tatiller süreye dâhil değildir.',
 
   type: 'Tür',
   types: { parcel: 'Koli', document: 'Evrak' },

@@ -4,10 +4,10 @@ export const postalCodes: typeof english = {
   title: 'Posta kodları',
   searchEverywhere: 'Mahalle veya posta kodu',
   searchIn: '{{place}} içinde ara',
-  chooseProvince: 'İl seçerek başla',
+  chooseProvince: 'İl seç',
   promptTitle: 'Posta kodunu bulun',
   promptMessage:
-    'İl ve ilçe seçin ya da tüm Türkiye’de aramak için en az {{minLength}} karakter yazın. Açtığınız iller çevrimdışıyken de açılır.',
+    'İl ve ilçe seçin ya da tüm Türkiye’de aramak için en az {{minLength}} karakter yazın. Baktığınız iller internetsiz de açılır.',
   resultCount_one: '1 sonuç · kopyalamak için dokunun',
   resultCount_other: '{{count, number}} sonuç · kopyalamak için dokunun',
   firstResults: 'İlk {{count}} sonuç · daraltmak için ilçe adı ekleyin',
