@@ -1,8 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Hono } from 'hono';
 import { z } from 'zod';
-import { parseLanguage } from '../src/i18n/language.ts';
-import { commonProblems } from '../src/http/problems.ts';
+import { ApiError, commonProblems } from '../src/http/problems.ts';
 
 const problemsByStatus = {
   401: commonProblems.unauthenticated,
@@ -42,12 +41,7 @@ export function createFaultRouter(): Hono {
     fault.requestCount -= 1;
     await sleep(fault.delayMs);
     if (!fault.statusCode) return next();
-
-    const { status, code, ...text } = problemsByStatus[fault.statusCode];
-    const detail = text[parseLanguage(c.req.header('Accept-Language'))];
-    return c.json({ status, code, detail, requestId: 'injected-fault' }, status, {
-      'Content-Type': 'application/problem+json',
-    });
+    throw new ApiError(problemsByStatus[fault.statusCode]);
   });
 
   return router;

@@ -11,6 +11,7 @@ import {
 import { createOpenApiDocument } from './http/openApi.ts';
 import { ApiError, commonProblems } from './http/problems.ts';
 import { createRouter } from './http/router.ts';
+import { fontRouter } from './pages/fonts.ts';
 
 export function createApp(dependencies: Dependencies) {
   const app = createRouter();
@@ -31,6 +32,7 @@ export function createApp(dependencies: Dependencies) {
   app.onError(handleError);
   app.notFound((c) => handleError(new ApiError(commonProblems.not_found), c));
 
+  app.route('/', fontRouter);
   for (const router of dependencies.modules.flatMap((module) => module.routers ?? [])) {
     app.route('/', router);
   }

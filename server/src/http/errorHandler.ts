@@ -1,8 +1,10 @@
 import type { Context } from 'hono';
+import { accepts } from 'hono/accepts';
 import { HTTPException } from 'hono/http-exception';
 import { isDatabaseUnavailable } from '../database/outages.ts';
 import { translate, type Language } from '../i18n/language.ts';
 import type { FieldMessages } from '../i18n/validationMessages.ts';
+import { renderErrorPage } from '../pages/errorPage.ts';
 import { ApiError, commonProblems } from './problems.ts';
 import type { AppEnv } from './router.ts';
 
@@ -23,8 +25,16 @@ export function translateFieldMessages(messages: FieldMessages, language: Langua
   return Object.entries(messages).map(([field, text]) => ({ field, message: text[language] }));
 }
 
-/** Answers with an RFC 9457 problem. An unexpected error's message goes to the log only. */
-export function handleError(error: Error, c: Context<AppEnv>): Response {
+function prefersHtml(c: Context): boolean {
+  const supports = ['application/json', 'text/html'];
+  return accepts(c, { header: 'Accept', supports, default: 'application/json' }) === 'text/html';
+}
+
+/**
+ * Answers with an RFC 9457 problem, or with a page when a browser has followed a link.
+ * An unexpected error's message goes to the log only.
+ */
+export function handleError(error: Error, c: Context<AppEnv>) {
   const { dependencies, language, requestId } = c.var;
   const { problem, options } = toApiError(error);
   if (problem.status >= 500 && !(error instanceof ApiError)) {
@@ -33,11 +43,14 @@ export function handleError(error: Error, c: Context<AppEnv>): Response {
   if (problem.status === 401) c.header('WWW-Authenticate', 'Bearer');
   if (options.retryAfterSeconds) c.header('Retry-After', String(options.retryAfterSeconds));
 
+  const detail = translate(problem, language, options.parameters);
+  if (prefersHtml(c)) return renderErrorPage(c, problem.status, detail);
+
   const body = {
     ...options.extensions,
     status: problem.status,
     code: problem.code,
-    detail: translate(problem, language, options.parameters),
+    detail,
     errors: options.errors && translateFieldMessages(options.errors, language),
     requestId,
   };

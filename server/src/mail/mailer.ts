@@ -1,22 +1,38 @@
 import nodemailer from 'nodemailer';
 import type { Config } from '../config.ts';
 import type { Language } from '../i18n/language.ts';
-import { INLINE_IMAGE_ID, renderMailHtml, renderMailText } from './layout.ts';
+import { listInlineImages, renderMailHtml } from './htmlPart.ts';
+import { renderMailText } from './textPart.ts';
 
 const SMTP_TIMEOUT_MS = 20_000;
 
-/** Every string is plain text in `language`; the layout escapes it. */
+export interface LabelledValue {
+  label: string;
+  value: string;
+}
+
+interface Link {
+  label: string;
+  url: string;
+}
+
+/** The parts appear in this order. Every string is plain text in `language`; the layout escapes it. */
 export interface Mail {
   to: string;
   language: Language;
   /** Also the heading. */
   subject: string;
   paragraphs: string[];
-  /** Shown large: a verification code, a pickup code or a reference. */
+  /** Shown large: a verification code or a pickup code. */
   code?: string;
   image?: { png: Buffer; description: string };
-  details?: { label: string; value: string }[];
-  action?: { label: string; url: string };
+  /** Highlighted, such as a deadline. */
+  notice?: string;
+  /** The mail's one button. */
+  action?: Link;
+  receipt?: { lines: LabelledValue[]; total: LabelledValue };
+  details?: LabelledValue[];
+  link?: Link;
   footnote?: string;
 }
 
@@ -40,9 +56,7 @@ export function createSmtpMailer(config: Config): Mailer {
         subject: mail.subject,
         html: await renderMailHtml(mail, config.operator),
         text: renderMailText(mail, config.operator),
-        attachments: mail.image && [
-          { cid: INLINE_IMAGE_ID, filename: 'turna.png', content: mail.image.png },
-        ],
+        attachments: await listInlineImages(mail),
       });
     },
   };

@@ -3,13 +3,16 @@ import type { Context } from 'hono';
 import { html, raw } from 'hono/html';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { AppEnv } from '../http/router.ts';
+import { privacyNotice } from '../modules/legal/documents/privacyNotice.ts';
+import { termsOfUse } from '../modules/legal/documents/termsOfUse.ts';
+import { LOGO_SVG } from './illustrations.ts';
 import { PAGE_STYLES } from './styles.ts';
 
 export type Html = ReturnType<typeof html>;
 
-interface Page {
+export interface Page {
   title: string;
-  /** Built with the `html` tag of hono/html, which escapes interpolated values. */
+  /** Holds the `h1`. Built with the `html` tag of hono/html, which escapes interpolated values. */
   content: Html;
   status?: ContentfulStatusCode;
   /** Constant JavaScript, never built from a request's or a user's values. */
@@ -18,14 +21,8 @@ interface Page {
   formAction?: string;
 }
 
-const LOGO = html`<svg width="40" height="40" viewBox="0 0 100 100" aria-hidden="true">
-  <rect width="100" height="100" rx="28" fill="#0670B0" />
-  <path d="M50 56 22 20l36 17z" fill="#BFE5FB" />
-  <path d="M40 70 60 16l8 42z" fill="#fff" />
-  <path d="M14 54l36 2 14 6-22 14z" fill="#E0F2FE" />
-  <path d="M42 76l22-16 12-22-2 26z" fill="#fff" />
-  <path d="M76 38l13 9-14-1z" fill="#FFC933" />
-</svg>`;
+const LANGUAGE_NAMES = { en: 'English', tr: 'Türkçe' };
+const ICON_URL = `data:image/svg+xml,${encodeURIComponent(LOGO_SVG)}`;
 
 function toHashSource(source: string): string {
   return `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
@@ -33,37 +30,58 @@ function toHashSource(source: string): string {
 
 const STYLE_SOURCE = toHashSource(PAGE_STYLES);
 
-/** Responds with `page` in the app's style and the request's language. */
-export function renderPage<Env extends AppEnv>(c: Context<Env>, page: Page) {
-  const { title, content, status = 200, script, formAction = "'self'" } = page;
-  const policy = [
+function buildSecurityPolicy({ script, formAction = "'self'" }: Page): string {
+  return [
     "default-src 'none'",
+    "font-src 'self'",
+    'img-src data:',
     `style-src ${STYLE_SOURCE}`,
     `script-src ${script ? toHashSource(script) : "'none'"}`,
     `form-action ${formAction}`,
     "base-uri 'none'",
     "frame-ancestors 'none'",
-  ];
+  ].join('; ');
+}
+
+/** A link cannot repeat a POST, so the answer to one has no language link. */
+function renderLanguageLink(c: Context<AppEnv>) {
+  if (c.req.method !== 'GET') return '';
+  const lang = c.var.language === 'en' ? 'tr' : 'en';
+  const query = new URLSearchParams({ ...c.req.query(), lang }).toString();
+  return html`<a class="language" href="?${query}" lang="${lang}">${LANGUAGE_NAMES[lang]}</a>`;
+}
+
+function renderFooter({ language }: AppEnv['Variables']) {
+  return html`<footer class="caption">
+    <a href="/legal/terms?lang=${language}">${termsOfUse.title[language]}</a>
+    <a href="/legal/privacy?lang=${language}">${privacyNotice.title[language]}</a>
+  </footer>`;
+}
+
+/** Responds with `page` in the app's style and the request's language. */
+export function renderPage(c: Context<AppEnv>, page: Page) {
+  const { title, content, status = 200, script } = page;
   const document = html`<!doctype html>
-    <html lang="${c.get('language')}">
+    <html lang="${c.var.language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="robots" content="noindex" />
         <title>${title} · Turna</title>
+        <link rel="icon" href="${ICON_URL}" />
         ${raw(`<style>${PAGE_STYLES}</style>`)}
       </head>
       <body>
-        <header>${LOGO} Turna</header>
-        <main>
-          <h1>${title}</h1>
-          ${content}
-        </main>
-        ${script && raw(`<script>${script}</script>`)}
+        <header>
+          <span class="brand">${raw(LOGO_SVG)} Turna</span>
+          ${renderLanguageLink(c)}
+        </header>
+        <main>${content}</main>
+        ${renderFooter(c.var)} ${script && raw(`<script>${script}</script>`)}
       </body>
     </html>`;
   return c.html(document, status, {
-    'Content-Security-Policy': policy.join('; '),
+    'Content-Security-Policy': buildSecurityPolicy(page),
     'Cache-Control': 'no-store',
   });
 }

@@ -3,6 +3,7 @@ import { createFaultRouter } from '../../dev/faults.ts';
 
 async function createFaultyApp(fault: object) {
   const app = createFaultRouter().get('*', (c) => c.text('ok'));
+  app.onError((error, c) => c.body(null, error.problem.status));
   await app.request('/dev/faults', { method: 'POST', body: JSON.stringify(fault) });
   return { app, getStatus: async (path: string) => (await app.request(path)).status };
 }

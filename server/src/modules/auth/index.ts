@@ -4,7 +4,7 @@ import { purgeExpiredTokensJob } from './jobs.ts';
 import { deleteLegacyAccounts } from './legacyErasure.ts';
 import { importLegacyAccountsCommand } from './legacyImport.ts';
 import { sendPasswordResetJob } from './passwordReset.ts';
-import { passwordResetPageRouter } from './passwordResetPage.ts';
+import { passwordResetPageRouter } from './passwordResetRoutes.ts';
 import { profileRouter } from './profileRoutes.ts';
 import { authRouter } from './routes.ts';
 

@@ -1,9 +1,9 @@
-import { createRoute, z } from '@hono/zod-openapi';
+import type { Context } from 'hono';
 import { html } from 'hono/html';
-import { problemResponses } from '../../http/openApi.ts';
-import { createRouter } from '../../http/router.ts';
+import { createRouter, type AppEnv } from '../../http/router.ts';
 import { translate, type LocalizedText } from '../../i18n/language.ts';
 import { renderPage } from '../../pages/layout.ts';
+import { formatDate } from '../../values/dates.ts';
 import { distanceSalesTerms } from './documents/distanceSalesTerms.ts';
 import { privacyNotice } from './documents/privacyNotice.ts';
 import { termsOfUse } from './documents/termsOfUse.ts';
@@ -16,31 +16,33 @@ const documentsByName: Record<LegalDocumentName, LegalDocument> = {
   'distance-sales': distanceSalesTerms,
 };
 
-const versionText = { en: 'Version {version}', tr: 'Sürüm {version}' };
+const versionText = { en: 'Last updated {date}', tr: 'Son güncelleme: {date}' };
+
+function renderDocument(c: Context<AppEnv>, name: LegalDocumentName) {
+  const { dependencies, language } = c.var;
+  const { title, sections } = documentsByName[name];
+  const date = formatDate(LEGAL_VERSIONS[name], language);
+  const t = (text: LocalizedText) =>
+    translate(text, language, { ...dependencies.config.operator, date });
+  const clauses = sections.map(
+    ({ heading, body }, index) =>
+      html`<section>
+        <h2><span>${index + 1}</span> ${t(heading)}</h2>
+        <p>${t(body)}</p>
+      </section>`,
+  );
+  return renderPage(c, {
+    title: t(title),
+    content: html`<hgroup>
+        <h1>${t(title)}</h1>
+        <p class="secondary small">${t(versionText)}</p>
+      </hgroup>
+      <article class="card clauses">${clauses}</article>`,
+  });
+}
 
 export const legalRouter = createRouter();
 
-legalRouter.openapi(
-  createRoute({
-    method: 'get',
-    path: '/legal/{name}',
-    hide: true,
-    request: { params: z.object({ name: z.enum(LEGAL_DOCUMENT_NAMES) }) },
-    responses: { 200: { description: 'An HTML page.' }, ...problemResponses },
-  }),
-  (c) => {
-    const { name } = c.req.valid('param');
-    const { title, sections } = documentsByName[name];
-    const parameters = { ...c.var.dependencies.config.operator, version: LEGAL_VERSIONS[name] };
-    const t = (text: LocalizedText) => translate(text, c.var.language, parameters);
-    return renderPage(c, {
-      title: t(title),
-      content: html`<p class="secondary">${t(versionText)}</p>
-        ${sections.map(
-          ({ heading, body }, index) =>
-            html`<h2>${index + 1}. ${t(heading)}</h2>
-              <p>${t(body)}</p>`,
-        )}`,
-    });
-  },
-);
+for (const name of LEGAL_DOCUMENT_NAMES) {
+  legalRouter.get(`/legal/${name}`, (c) => renderDocument(c, name));
+}

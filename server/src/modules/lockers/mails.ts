@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import bwipjs from 'bwip-js/node';
 import { eq } from 'drizzle-orm';
+import { createTranslator, type LocalizedText } from '../../i18n/language.ts';
 import { defineJob } from '../../jobs/job.ts';
 import { formatInstant } from '../../values/dates.ts';
 import { users } from '../auth/tables.ts';
@@ -10,37 +11,25 @@ import { readPickup } from './pickup.ts';
 import { lockerParcels } from './tables.ts';
 
 const texts = {
-  en: {
-    subject: {
-      arrival: 'Your parcel is ready for pickup',
-      reminder: 'One day left to collect your parcel',
-    },
-    instruction: 'Type this code on the locker, or hold the QR code up to its scanner.',
-    qrCode: 'Pickup QR code',
-    trackingNo: 'Tracking number',
-    locker: 'Locker',
-    address: 'Address',
-    hours: 'Hours',
-    deadline: 'Collect by',
-    footnote:
-      'Anyone who has this code can collect the parcel. After the deadline it goes back to the sender.',
+  arrivalSubject: { en: 'Your parcel is ready for pickup', tr: 'Kargonuz teslim almaya hazır' },
+  reminderSubject: {
+    en: 'One day left to collect your parcel',
+    tr: 'Kargonuzu almak için son bir gün',
   },
-  tr: {
-    subject: {
-      arrival: 'Kargonuz teslim almaya hazır',
-      reminder: 'Kargonuzu almak için son bir gün',
-    },
-    instruction: 'Bu kodu dolabın ekranına girin ya da karekodu okuyucuya gösterin.',
-    qrCode: 'Teslim karekodu',
-    trackingNo: 'Takip numarası',
-    locker: 'Kargo dolabı',
-    address: 'Adres',
-    hours: 'Çalışma saatleri',
-    deadline: 'Son teslim alma',
-    footnote:
-      'Bu kodu bilen herkes kargoyu teslim alabilir. Süre dolduğunda kargo göndericiye iade edilir.',
+  instruction: {
+    en: 'It’s in {name} locker. Type this code on the screen, or hold the QR code up to the scanner.',
+    tr: 'Kargonuz {name} dolabında. Bu kodu dolabın ekranına girin ya da karekodu okutun.',
   },
-};
+  qrCode: { en: 'Pickup QR code', tr: 'Teslim karekodu' },
+  deadline: { en: 'Collect by {time}', tr: 'Son teslim alma: {time}' },
+  lockerName: { en: '{name} locker', tr: '{name} dolabı' },
+  hours: { en: 'Opening hours', tr: 'Çalışma saatleri' },
+  trackingNo: { en: 'Tracking number', tr: 'Takip numarası' },
+  footnote: {
+    en: 'Anyone who has this code can collect the parcel. After the deadline it goes back to the sender.',
+    tr: 'Bu kodu bilen herkes kargoyu teslim alabilir. Süre dolduğunda kargo göndericiye iade edilir.',
+  },
+} satisfies Record<string, LocalizedText>;
 
 function renderQrCode(text: string): Promise<Buffer> {
   return bwipjs.toBuffer({ bcid: 'qrcode', text, scale: 8, padding: 8, backgroundcolor: 'FFFFFF' });
@@ -61,23 +50,23 @@ export const sendPickupMailJob = defineJob(
     if (!pickup || !row.parcel.recipientEmail) return;
 
     const language = row.memberLanguage ?? 'tr';
-    const text = texts[language];
     const locker = toServicePoint(row.point, language);
+    const time = formatInstant(pickup.expiresAt, language);
+    const t = createTranslator(texts, language, { name: locker.name, time });
     await mailer.send({
       to: row.parcel.recipientEmail,
       language,
-      subject: text.subject[kind],
-      paragraphs: [text.instruction],
+      subject: t(`${kind}Subject`),
+      paragraphs: [t('instruction')],
       code: pickup.pickupCode,
-      image: { png: await renderQrCode(pickup.pickupBarcode), description: text.qrCode },
+      image: { png: await renderQrCode(pickup.pickupBarcode), description: t('qrCode') },
+      notice: t('deadline'),
       details: [
-        { label: text.trackingNo, value: trackingNo },
-        { label: text.locker, value: locker.name },
-        { label: text.address, value: locker.address },
-        { label: text.hours, value: locker.hours },
-        { label: text.deadline, value: formatInstant(pickup.expiresAt, language) },
+        { label: t('lockerName'), value: locker.address },
+        { label: t('hours'), value: locker.hours },
+        { label: t('trackingNo'), value: trackingNo },
       ],
-      footnote: text.footnote,
+      footnote: t('footnote'),
     });
   },
 );

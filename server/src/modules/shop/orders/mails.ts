@@ -1,82 +1,114 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
-import { translate, type Language, type LocalizedText } from '../../../i18n/language.ts';
+import { createTranslator, type Language, type LocalizedText } from '../../../i18n/language.ts';
 import { defineJob } from '../../../jobs/job.ts';
+import type { Mail } from '../../../mail/mailer.ts';
 import { formatMoney, parseMoney } from '../../../values/money.ts';
 import { users } from '../../auth/tables.ts';
+import { distanceSalesTerms } from '../../legal/documents/distanceSalesTerms.ts';
 import { formatAddressLines } from '../../postalCodes/addressLines.ts';
 import { shopOrders } from '../tables.ts';
 import { getOperatorOrder } from './orders.ts';
 import type { ShopOrder } from './schemas.ts';
 
-const MESSAGES = {
-  paid: {
-    subject: {
-      en: 'Your receipt for order {reference}',
-      tr: '{reference} numaralı siparişinizin makbuzu',
-    },
-    body: {
-      en: 'Thank you. We have received your payment and will write again when your order is on its way.',
-      tr: 'Teşekkür ederiz, ödemenizi aldık. Siparişiniz yola çıktığında size haber vereceğiz.',
-    },
-  },
-  shipped: {
-    subject: {
-      en: 'Order {reference} is on its way',
-      tr: '{reference} numaralı siparişiniz yola çıktı',
-    },
-    body: {
-      en: 'We have shipped your order. You can follow it with its tracking number.',
-      tr: 'Siparişinizi kargoya verdik. Takip numarasıyla gönderinizi izleyebilirsiniz.',
-    },
-  },
-  cancelled: {
-    subject: {
-      en: 'Order {reference} has been cancelled',
-      tr: '{reference} numaralı siparişiniz iptal edildi',
-    },
-    body: {
-      en: 'Your order has been cancelled. We are refunding the full amount to your card.',
-      tr: 'Siparişiniz iptal edildi. Tutarın tamamını kartınıza iade ediyoruz.',
-    },
-  },
-} satisfies Record<string, { subject: LocalizedText; body: LocalizedText }>;
+const OrderEventSchema = z.enum(['paid', 'shipped', 'cancelled']);
 
-const LABELS = {
+const texts = {
+  paidSubject: {
+    en: 'Your receipt for order {reference}',
+    tr: '{reference} numaralı siparişinizin makbuzu',
+  },
+  paidBody: {
+    en: 'Thank you. We’ve received your payment and will write again when your order is on its way.',
+    tr: 'Teşekkür ederiz, ödemenizi aldık. Siparişiniz yola çıktığında size haber vereceğiz.',
+  },
+  shippedSubject: {
+    en: 'Order {reference} is on its way',
+    tr: '{reference} numaralı siparişiniz yola çıktı',
+  },
+  shippedBody: {
+    en: 'We’ve shipped your order. You can follow it all the way to your door.',
+    tr: 'Siparişinizi kargoya verdik. Kapınıza gelene kadar her adımını takip edebilirsiniz.',
+  },
+  cancelledSubject: {
+    en: 'Order {reference} has been cancelled',
+    tr: '{reference} numaralı siparişiniz iptal edildi',
+  },
+  cancelledBody: {
+    en: 'We’re refunding the full amount to your card. It can take a few days to appear.',
+    tr: 'Tutarın tamamını kartınıza iade ediyoruz. Kartınıza yansıması birkaç gün sürebilir.',
+  },
   shipping: { en: 'Shipping', tr: 'Kargo' },
   total: { en: 'Total, including VAT', tr: 'Toplam (KDV dâhil)' },
   address: { en: 'Delivery address', tr: 'Teslimat adresi' },
   paymentRef: { en: 'Payment reference', tr: 'Ödeme referansı' },
   trackingNo: { en: 'Tracking number', tr: 'Takip numarası' },
   refund: { en: 'Refund reference', tr: 'İade referansı' },
-  terms: { en: 'Distance-sales terms', tr: 'Mesafeli satış sözleşmesi' },
+  track: { en: 'Track shipment', tr: 'Gönderiyi takip et' },
 } satisfies Record<string, LocalizedText>;
 
-function listDetails(order: ShopOrder, language: Language) {
-  const formatAmount = (amount: string) => formatMoney(parseMoney(amount), language);
-  const createDetail = (label: keyof typeof LABELS, value?: string | null) =>
-    value ? [{ label: LABELS[label][language], value }] : [];
-  const { address } = order;
-  return [
-    ...order.lines.map((line) => ({
-      label: `${line.qty} × ${line.title}`,
-      value: formatAmount(line.total),
-    })),
-    ...createDetail('shipping', formatAmount(order.shipping)),
-    ...createDetail('total', formatAmount(order.total)),
-    ...createDetail(
-      'address',
-      address && [address.name, ...formatAddressLines(address, language)].join(', '),
-    ),
-    ...createDetail('paymentRef', order.paymentRef),
-    ...createDetail('trackingNo', order.trackingNo),
-    ...createDetail('refund', order.refund?.reference),
-  ];
+function createReceipt({ lines, shipping, total }: ShopOrder, language: Language) {
+  const createLine = (label: string, amount: string) => ({
+    label,
+    value: formatMoney(parseMoney(amount), language),
+  });
+  return {
+    lines: [
+      ...lines.map((line) => createLine(`${line.qty} × ${line.title}`, line.total)),
+      createLine(texts.shipping[language], shipping),
+    ],
+    total: createLine(texts.total[language], total),
+  };
+}
+
+function createOrderMail(
+  order: ShopOrder,
+  event: z.infer<typeof OrderEventSchema>,
+  { language, publicUrl }: { language: Language; publicUrl: string },
+): Omit<Mail, 'to'> {
+  const { reference, address, paymentRef, trackingNo, refund } = order;
+  const t = createTranslator(texts, language, { reference });
+  const createDetail = (label: keyof typeof texts, value?: string | null) =>
+    value ? [{ label: t(label), value }] : [];
+  const addressText =
+    address && [address.name, ...formatAddressLines(address, language)].join(', ');
+  const mail = {
+    language,
+    subject: t(`${event}Subject`),
+    paragraphs: [t(`${event}Body`)],
+    receipt: createReceipt(order, language),
+  };
+
+  switch (event) {
+    case 'paid':
+      return {
+        ...mail,
+        details: [
+          ...createDetail('address', addressText),
+          ...createDetail('paymentRef', paymentRef),
+        ],
+        link: {
+          label: distanceSalesTerms.title[language],
+          url: `${publicUrl}/legal/distance-sales?lang=${language}`,
+        },
+      };
+    case 'shipped':
+      return {
+        ...mail,
+        action: { label: t('track'), url: `${publicUrl}/track/${trackingNo}?lang=${language}` },
+        details: [
+          ...createDetail('trackingNo', trackingNo),
+          ...createDetail('address', addressText),
+        ],
+      };
+    case 'cancelled':
+      return { ...mail, details: createDetail('refund', refund?.reference) };
+  }
 }
 
 export const sendOrderMailJob = defineJob(
   'sendShopOrderMail',
-  z.object({ orderId: z.uuid(), event: z.enum(['paid', 'shipped', 'cancelled']) }),
+  z.object({ orderId: z.uuid(), event: OrderEventSchema }),
   async (dependencies, { orderId, event }) => {
     const { database, mailer, config } = dependencies;
     const [buyer] = await database
@@ -88,18 +120,7 @@ export const sendOrderMailJob = defineJob(
 
     const { language } = buyer;
     const order = await getOperatorOrder(dependencies, orderId, language);
-    await mailer.send({
-      to: buyer.email,
-      language,
-      subject: translate(MESSAGES[event].subject, language, { reference: order.reference }),
-      paragraphs: [MESSAGES[event].body[language]],
-      details: listDetails(order, language),
-      ...(event === 'paid' && {
-        action: {
-          label: LABELS.terms[language],
-          url: `${config.publicUrl}/legal/distance-sales?lang=${language}`,
-        },
-      }),
-    });
+    const mail = createOrderMail(order, event, { language, publicUrl: config.publicUrl });
+    await mailer.send({ ...mail, to: buyer.email });
   },
 );
