@@ -1,15 +1,25 @@
 import { eq, min } from 'drizzle-orm';
 import type { Database } from '../../database/client.ts';
+import { memoizeByDatabase } from '../../database/memoize.ts';
+import { createRevisionCache } from '../../database/revisionCache.ts';
 import { encodeJson, type EncodedJson } from '../../http/encodedJson.ts';
 import { compareTurkish, foldForSearch } from '../../i18n/turkishText.ts';
 import { PROVINCES, type Province } from './provinces.ts';
-import { createRevisionCache } from './revisionCache.ts';
 import type { PostalCodeList, ProvinceList } from './schemas.ts';
-import { postalCodes } from './tables.ts';
+import { postalCodeRevision, postalCodes } from './tables.ts';
+
+const getRevisionQuery = memoizeByDatabase((database) =>
+  database.select().from(postalCodeRevision).prepare('get_postal_code_revision'),
+);
+
+async function getRevision(database: Database) {
+  const [revision] = await getRevisionQuery(database).execute();
+  return revision?.id;
+}
 
 // The districts take a scan of the whole list, and a province has up to 4,300 rows.
-const getCachedProvinces = createRevisionCache<EncodedJson<ProvinceList>>();
-const getCachedCodes = createRevisionCache<EncodedJson<PostalCodeList>>();
+const getCachedProvinces = createRevisionCache<EncodedJson<ProvinceList>>(getRevision);
+const getCachedCodes = createRevisionCache<EncodedJson<PostalCodeList>>(getRevision);
 
 async function readProvinces(database: Database) {
   const rows = await database

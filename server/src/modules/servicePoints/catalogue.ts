@@ -2,6 +2,7 @@ import { eq, max } from 'drizzle-orm';
 import Supercluster from 'supercluster';
 import { getFirstRow, type Database } from '../../database/client.ts';
 import { memoizeByDatabase } from '../../database/memoize.ts';
+import { createRevisionCache } from '../../database/revisionCache.ts';
 import { buildSearchIndex, type SearchIndex } from './searchIndex.ts';
 import { servicePoints, type ServicePointRow, type ServicePointType } from './tables.ts';
 
@@ -15,13 +16,15 @@ export interface Catalogue {
   getClusterIndex(types: ServicePointType[]): ClusterIndex;
 }
 
-const cache = new WeakMap<Database, { revision: number | null; catalogue: Promise<Catalogue> }>();
-
 const getRevisionQuery = memoizeByDatabase((database) =>
   database
     .select({ revision: max(servicePoints.revision) })
     .from(servicePoints)
     .prepare('get_service_point_revision'),
+);
+
+const getCachedCatalogue = createRevisionCache<Catalogue>(
+  async (database) => getFirstRow(await getRevisionQuery(database).execute()).revision,
 );
 
 function buildClusterIndex(rows: ServicePointRow[]): ClusterIndex {
@@ -58,14 +61,6 @@ async function loadCatalogue(database: Database): Promise<Catalogue> {
 }
 
 /** Costs one index lookup while the table is unchanged, and reloads after any write. */
-export async function getCatalogue(database: Database): Promise<Catalogue> {
-  const { revision } = getFirstRow(await getRevisionQuery(database).execute());
-  const cached = cache.get(database);
-  if (cached?.revision === revision) return cached.catalogue;
-
-  // The promise is cached, so that concurrent requests share one load.
-  const catalogue = loadCatalogue(database);
-  cache.set(database, { revision, catalogue });
-  catalogue.catch(() => cache.delete(database));
-  return catalogue;
+export function getCatalogue(database: Database): Promise<Catalogue> {
+  return getCachedCatalogue(database, 'listed', () => loadCatalogue(database));
 }
