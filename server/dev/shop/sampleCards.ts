@@ -28,7 +28,7 @@ export const sampleCards: SampleProduct[] = [
   },
   {
     categorySlug: 'cards',
-    title: { en: 'Sarıkamış winter card', tr: 'Sarıkamış’ta kış kartı' },
+    title: { en: 'Sarıkamış winter card', tr: 'Sarıkamış kış kartı' },
     description: {
       en: 'A red fox in the crystal snow of the Scots pine forests.',
       tr: 'Sarıçam ormanlarının kristal karında bir kızıl tilki.',

@@ -53,7 +53,7 @@ export const sampleEnvelopes: SampleProduct[] = [
     title: { en: 'Saros seahorse cover', tr: 'Saros denizatı zarfı' },
     description: {
       en: 'Issued for World Oceans Day, from the reefs of the Gulf of Saros.',
-      tr: 'Dünya Okyanus Günü anısına, Saros Körfezi’nin resiflerinden.',
+      tr: 'Dünya Okyanuslar Günü anısına, Saros Körfezi’nin resiflerinden.',
     },
     price: '160.00',
     stock: 54,

@@ -49,7 +49,7 @@ export const commonProblems = defineProblems({
   },
   malformed_request: {
     status: 400,
-    en: 'The request could not be read.',
+    en: 'The request couldn’t be read.',
     tr: 'İstek okunamadı.',
   },
   unauthenticated: {
@@ -59,18 +59,18 @@ export const commonProblems = defineProblems({
   },
   forbidden: {
     status: 403,
-    en: 'You do not have permission to do this.',
+    en: 'You don’t have permission to do this.',
     tr: 'Bu işlem için yetkiniz yok.',
   },
   not_found: {
     status: 404,
-    en: 'We could not find what you were looking for.',
-    tr: 'Aradığınız kayıt bulunamadı.',
+    en: 'We couldn’t find what you were looking for.',
+    tr: 'Aradığınızı bulamadık.',
   },
   conflict: {
     status: 409,
     en: 'This has changed in the meantime. Refresh and try again.',
-    tr: 'Bu kayıt az önce değişti. Yenileyip tekrar deneyin.',
+    tr: 'Bu bilgiler az önce değişti. Yenileyip tekrar deneyin.',
   },
   body_too_large: {
     status: 413,

@@ -8,9 +8,10 @@ export const LOCALES: Record<Language, string> = { en: 'en-GB', tr: 'tr-TR' };
 
 /** Selects the text for `language` and fills its `{name}` placeholders. */
 export function translate(text: LocalizedText, language: Language, parameters?: TextParameters) {
-  return text[language].replace(/\{(\w+)\}/g, (placeholder, name: string) =>
-    String(parameters?.[name] ?? placeholder),
-  );
+  return text[language].replace(/\{(\w+)\}/g, (placeholder, name: string) => {
+    const value = parameters?.[name] ?? placeholder;
+    return typeof value === 'number' ? value.toLocaleString(LOCALES[language]) : value;
+  });
 }
 
 /** Returns a function that translates the entries of `texts` by key. */

@@ -5,21 +5,24 @@ import { translate, type LocalizedText, type TextParameters } from './language.t
 export type FieldMessages = Record<string, LocalizedText>;
 
 export const validationMessages = {
-  required: { en: 'This field is required.', tr: 'Bu alan zorunludur.' },
+  required: { en: 'This field is required.', tr: 'Bu alanı doldurun.' },
   invalid: { en: 'This value is not valid.', tr: 'Bu değer geçerli değil.' },
-  notAnOption: { en: 'Must be one of: {options}.', tr: 'Şunlardan biri olmalıdır: {options}.' },
+  notAnOption: { en: 'Must be one of: {options}.', tr: 'Şunlardan biri olmalı: {options}.' },
   invalidCharacters: {
     en: 'This text contains characters that are not allowed.',
     tr: 'Bu metin izin verilmeyen karakterler içeriyor.',
   },
   invalidEmail: { en: 'Enter a valid e-mail address.', tr: 'Geçerli bir e-posta adresi girin.' },
   textTooShort: { en: 'Enter at least {limit} characters.', tr: 'En az {limit} karakter girin.' },
-  textTooLong: { en: 'Enter at most {limit} characters.', tr: 'En fazla {limit} karakter girin.' },
-  tooFewItems: { en: 'Add at least {limit}.', tr: 'En az {limit} tane ekleyin.' },
-  tooManyItems: { en: 'Add at most {limit}.', tr: 'En fazla {limit} tane ekleyin.' },
-  numberTooSmall: { en: 'Must be at least {limit}.', tr: 'En az {limit} olmalıdır.' },
-  numberNotAbove: { en: 'Must be more than {limit}.', tr: '{limit} değerinden büyük olmalıdır.' },
-  numberTooLarge: { en: 'Must be at most {limit}.', tr: 'En fazla {limit} olmalıdır.' },
+  textTooLong: {
+    en: 'Enter at most {limit} characters.',
+    tr: 'En fazla {limit} karakter yazabilirsiniz.',
+  },
+  tooFewItems: { en: 'Add at least {limit}.', tr: 'En az {limit} öğe ekleyin.' },
+  tooManyItems: { en: 'Add at most {limit}.', tr: 'En fazla {limit} öğe ekleyebilirsiniz.' },
+  numberTooSmall: { en: 'Must be at least {limit}.', tr: 'En az {limit} olmalı.' },
+  numberNotAbove: { en: 'Must be more than {limit}.', tr: '{limit} değerinden büyük olmalı.' },
+  numberTooLarge: { en: 'Must be at most {limit}.', tr: 'En fazla {limit} olmalı.' },
 } satisfies Record<string, LocalizedText>;
 
 /** Gives a zod refinement its message: `.refine(isValid, withMessage({ en, tr }))`. */

@@ -36,7 +36,7 @@ describe('errors', () => {
       status: 400,
       code: 'validation_failed',
       detail: 'Bazı bilgiler eksik veya hatalı.',
-      errors: [{ field: 'name', message: 'Bu alan zorunludur.' }],
+      errors: [{ field: 'name', message: 'Bu alanı doldurun.' }],
       requestId: headers.get('X-Request-Id'),
     });
   });

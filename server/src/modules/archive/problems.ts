@@ -4,7 +4,7 @@ export const archiveProblems = defineProblems({
   already_saved: { status: 409, en: 'Already saved', tr: 'Zaten kayıtlı' },
   archive_full: {
     status: 409,
-    en: 'Your archive holds up to {limit} shipments. Remove one to save this.',
+    en: 'Your archive holds up to {limit} shipments. Remove one to make room.',
     tr: 'Arşivinize en fazla {limit} gönderi kaydedebilirsiniz. Yer açmak için birini kaldırın.',
   },
   shipment_not_found: {

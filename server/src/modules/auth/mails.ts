@@ -6,11 +6,11 @@ import type { Member } from './authTokens.ts';
 const texts = {
   verificationSubject: { en: 'Verify your e-mail address', tr: 'E-posta adresinizi doğrulayın' },
   verificationBody: {
-    en: 'Enter this code in the Turna app to see the locker parcels sent to your address. It is valid for {hours} hours.',
-    tr: 'Adresinize gelen kargo dolabı gönderilerini görmek için bu kodu Turna uygulamasına girin. Kod {hours} saat geçerlidir.',
+    en: 'Enter this code in the Turna app to see the locker parcels sent to you. It’s valid for {hours} hours.',
+    tr: 'Kargo dolabı gönderilerinizi görmek için bu kodu Turna uygulamasına girin. Kod {hours} saat geçerlidir.',
   },
   verificationFootnote: {
-    en: 'Never share this code. If you did not create a Turna account, you can ignore this e-mail.',
+    en: 'Never share this code. If you didn’t create a Turna account, you can ignore this message.',
     tr: 'Bu kodu kimseyle paylaşmayın. Turna hesabını siz oluşturmadıysanız bu e-postayı dikkate almayın.',
   },
   resetSubject: { en: 'Reset your password', tr: 'Şifrenizi sıfırlayın' },
@@ -20,7 +20,7 @@ const texts = {
   },
   resetAction: { en: 'Choose a new password', tr: 'Yeni şifre belirle' },
   resetFootnote: {
-    en: 'If you did not ask for this, you can ignore this e-mail. Your password stays the same.',
+    en: 'If you didn’t ask for this, you can ignore this message. Your password stays the same.',
     tr: 'Bu talebi siz yapmadıysanız bu e-postayı dikkate almayın. Şifreniz değişmez.',
   },
 } satisfies Record<string, LocalizedText>;

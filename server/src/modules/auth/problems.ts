@@ -28,7 +28,7 @@ export const authProblems = defineProblems({
   },
   incorrect_verification_code: {
     status: 400,
-    en: 'That code is not correct. Attempts left: {remainingCount}.',
+    en: 'That code isn’t correct. Attempts left: {remainingCount}.',
     tr: 'Kod hatalı. Kalan deneme hakkınız: {remainingCount}.',
   },
   verification_code_expired: {

@@ -24,14 +24,14 @@ export const consignmentProblems = defineProblems({
   label_unavailable: {
     status: 409,
     en: 'Only a shipment that is waiting to be handed in has a label.',
-    tr: 'Etiket yalnızca teslim alınmayı bekleyen gönderiler için hazırlanır.',
+    tr: 'Etiket yalnızca kargoya verilmeyi bekleyen gönderiler için hazırlanır.',
   },
 });
 
 export const consignmentMessages = {
   pickupDateUnavailable: {
     en: 'We can’t pick up on this day. Choose another.',
-    tr: 'Bu gün için adresten alım yapılamıyor. Başka bir gün seçin.',
+    tr: 'Seçtiğiniz gün adresten alım yapamıyoruz. Başka bir gün seçin.',
   },
   pickupDateRequired: { en: 'Choose a pickup day.', tr: 'Alım gününü seçin.' },
   pickupDateNotAllowed: {

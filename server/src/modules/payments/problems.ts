@@ -3,7 +3,7 @@ import { defineProblems } from '../../http/problems.ts';
 export const paymentProblems = defineProblems({
   purchase_already_paid: {
     status: 409,
-    en: 'This has already been paid for. You have not been charged again.',
+    en: 'This has already been paid for. You haven’t been charged again.',
     tr: 'Bu işlemin ödemesi zaten alındı. Kartınızdan yeniden çekim yapılmadı.',
   },
   purchase_not_payable: {
@@ -18,7 +18,7 @@ export const paymentProblems = defineProblems({
   },
   bank_unavailable: {
     status: 503,
-    en: 'We cannot confirm your earlier attempt with the bank yet. Please try again shortly.',
+    en: 'We can’t confirm your earlier attempt with the bank yet. Please try again shortly.',
     tr: 'Önceki denemenizi henüz bankadan teyit edemiyoruz. Lütfen birazdan tekrar deneyin.',
   },
 });

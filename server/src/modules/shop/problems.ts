@@ -20,7 +20,7 @@ export const shopProblems = defineProblems({
   basket_unavailable: {
     status: 409,
     en: 'Some items are no longer available. Please check your basket.',
-    tr: 'Bazı ürünlerin stoğu kalmadı. Lütfen sepetinizi kontrol edin.',
+    tr: 'Bazı ürünlerin stoğu yetersiz. Lütfen sepetinizi kontrol edin.',
   },
   order_status_conflict: {
     status: 409,

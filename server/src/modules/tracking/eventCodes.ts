@@ -8,11 +8,11 @@ interface EventType extends LocalizedText {
 
 /** UPU EMSEVT codes and our own, in order of progress: of simultaneous events, the later wins. */
 export const eventTypes = {
-  PRE_ACCEPTED: { en: 'Waiting to be handed in', tr: 'Gönderinin teslim alınması bekleniyor' },
+  PRE_ACCEPTED: { en: 'Waiting to be handed in', tr: 'Kargoya verilmesi bekleniyor' },
   PRE_ACCEPTANCE_CANCELLED: { en: 'Cancelled by the sender', tr: 'Gönderici iptal etti' },
   PRE_ACCEPTANCE_EXPIRED: {
     en: 'Not handed in on time',
-    tr: 'Gönderi süresi içinde teslim alınamadı',
+    tr: 'Süresi içinde kargoya verilmedi',
   },
   EMA: { status: 'accepted', en: 'Accepted', tr: 'Kabul edildi' },
   EDD: { status: 'in_transit', en: 'Arrived at the sorting centre', tr: 'İşleme merkezine ulaştı' },
@@ -40,7 +40,7 @@ export const eventTypes = {
   EMG: { status: 'at_branch', en: 'Arrived at the delivery branch', tr: 'Dağıtım şubesine ulaştı' },
   EDG: { status: 'out_for_delivery', en: 'Out for delivery', tr: 'Dağıtıma çıktı' },
   EMH: { status: 'at_branch', en: 'Delivery attempt failed', tr: 'Teslim edilemedi' },
-  EDH: { status: 'at_branch', en: 'Ready for collection', tr: 'Teslim noktasında bekliyor' },
+  EDH: { status: 'at_branch', en: 'Ready for pickup', tr: 'Şubede teslim almaya hazır' },
   LOCKER_DEPOSITED: {
     status: 'in_locker',
     en: 'Placed in the parcel locker',

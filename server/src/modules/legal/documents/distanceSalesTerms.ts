@@ -4,7 +4,7 @@ export const distanceSalesTerms: LegalDocument = {
   title: { en: 'Distance sales terms', tr: 'Mesafeli satış sözleşmesi' },
   sections: [
     {
-      heading: { en: 'Seller and buyer', tr: 'Taraflar' },
+      heading: { en: 'The parties', tr: 'Taraflar' },
       body: {
         en: 'The seller is {name}, {address} ({email}, {phone}). The buyer is the member who places the order. Consumer Protection Law No. 6502 and the Distance Contracts Regulation apply.',
         tr: 'Satıcı: {name}, {address} ({email}, {phone}). Alıcı, siparişi veren üyedir. Bu sözleşmeye 6502 sayılı Tüketicinin Korunması Hakkında Kanun ve Mesafeli Sözleşmeler Yönetmeliği uygulanır.',
@@ -14,7 +14,7 @@ export const distanceSalesTerms: LegalDocument = {
       heading: { en: 'Goods and price', tr: 'Ürünler ve fiyat' },
       body: {
         en: 'The products, quantities, shipping cost and total are those shown before you pay and repeated in your receipt. Prices are in Turkish lira and include VAT.',
-        tr: 'Ürünler, adetler, kargo ücreti ve toplam tutar ödeme öncesinde gösterilir ve e-postayla gönderilen sipariş özetinde yer alır. Fiyatlar Türk lirasıdır ve KDV dahildir.',
+        tr: 'Ürünler, adetler, kargo ücreti ve toplam tutar ödeme öncesinde gösterilir ve e-postayla gönderilen makbuzda yer alır. Fiyatlar Türk lirası cinsindendir; fiyatlara KDV dâhildir.',
       },
     },
     {

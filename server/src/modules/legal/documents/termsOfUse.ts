@@ -34,8 +34,8 @@ export const termsOfUse: LegalDocument = {
     {
       heading: { en: 'Lockers', tr: 'Kargo dolapları' },
       body: {
-        en: 'A parcel waits in its locker for 72 hours and is then returned. Anyone who has its pickup code or barcode can collect it, so share them only with someone you trust.',
-        tr: 'Gönderi dolapta 72 saat bekler, ardından iade edilir. Teslim kodunu veya barkodu bilen herkes gönderiyi alabilir; bunları yalnızca güvendiğiniz kişilerle paylaşın.',
+        en: 'A parcel waits in its locker for 72 hours and is then returned to the sender. Anyone who has its pickup code or barcode can collect it, so share them only with someone you trust.',
+        tr: 'Gönderi dolapta 72 saat bekler, ardından göndericiye iade edilir. Teslim kodunu veya barkodu bilen herkes gönderiyi alabilir; bunları yalnızca güvendiğiniz kişilerle paylaşın.',
       },
     },
     {
@@ -49,11 +49,11 @@ export const termsOfUse: LegalDocument = {
       heading: { en: 'Payments', tr: 'Ödemeler' },
       body: {
         en: 'Prices are in Turkish lira. You type your card details only on the bank’s page, and refunds go to the same card. The distance sales terms also apply to purchases from the shop.',
-        tr: 'Fiyatlar Türk lirasıdır. Kart bilgilerinizi yalnızca bankanın sayfasına girersiniz; iadeler aynı karta yapılır. Mağaza alışverişlerinde mesafeli satış sözleşmesi de geçerlidir.',
+        tr: 'Fiyatlar Türk lirası cinsindendir. Kart bilgilerinizi yalnızca bankanın sayfasına girersiniz; iadeler aynı karta yapılır. Mağaza alışverişlerinde mesafeli satış sözleşmesi de geçerlidir.',
       },
     },
     {
-      heading: { en: 'Ending your account', tr: 'Hesabın kapatılması' },
+      heading: { en: 'Deleting your account', tr: 'Hesabın silinmesi' },
       body: {
         en: 'You can delete your account in Settings at any time. Shipments and orders that you have paid for are still completed.',
         tr: 'Hesabınızı dilediğiniz zaman Ayarlar’dan silebilirsiniz. Ödemesi yapılmış gönderi ve siparişler yine de tamamlanır.',
