@@ -19,7 +19,7 @@ const test = baseTest.extend<{
 });
 
 async function createPaidOrder(api: ApiClient) {
-  const lines = [{ productId: (await findProduct(api, 'Gediz flamingo')).id, qty: 2 }];
+  const lines = [{ productId: (await findProduct(api, 'Istanbul tulip')).id, qty: 2 }];
   const { email, token } = await registerBuyer(api, lines);
   const memberApi = api.withToken(token);
   const { total } = await memberApi.get<Schemas['Basket']>('/basket');

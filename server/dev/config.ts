@@ -24,7 +24,7 @@ export function createDevConfig(overrides: Partial<Config> = {}): Config {
     requestsPerMinutePerIp: 100_000,
     logLevel: 'info',
     // Too short for `parseConfig`, so production cannot start with it.
-    appSecret: 'dev-secret',
+    appSecrets: ['dev-secret'],
     smtpUrl: 'smtp://127.0.0.1:2525',
     mailFrom: 'Turna <no-reply@turna.example>',
     operator: {

@@ -26,7 +26,7 @@ export async function startDeployment(resources: Stoppable[]) {
     databaseUrl: cluster.url,
     host: '127.0.0.1',
     logLevel: 'silent',
-    appSecret: randomBytes(32).toString('base64'),
+    appSecrets: [randomBytes(32).toString('base64')],
     bank: { ...createFakeBankConfig(bank.url), timeoutMs: BANK_TIMEOUT_MS },
   });
 

@@ -2,12 +2,8 @@ import { requestId } from 'hono/request-id';
 import type { Dependencies } from './dependencies.ts';
 import { limitBodySize, setMaxBodySize } from './http/bodyLimit.ts';
 import { handleError } from './http/errorHandler.ts';
-import {
-  limitRequestsPerIp,
-  provideContext,
-  recordRequest,
-  setSecurityHeaders,
-} from './http/middleware.ts';
+import { limitRequestsPerIp } from './http/ipLimits.ts';
+import { provideContext, recordRequest, setSecurityHeaders } from './http/middleware.ts';
 import { createOpenApiDocument } from './http/openApi.ts';
 import { ApiError, commonProblems } from './http/problems.ts';
 import { createRouter } from './http/router.ts';
@@ -26,7 +22,7 @@ export function createApp(dependencies: Dependencies) {
     requestId(),
     recordRequest,
     setSecurityHeaders,
-    limitRequestsPerIp(dependencies),
+    limitRequestsPerIp,
     limitBodySize,
   );
   app.onError(handleError);

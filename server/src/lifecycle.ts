@@ -1,5 +1,5 @@
+import { unwrapQueryError } from './database/errors.ts';
 import type { Dependencies } from './dependencies.ts';
-import { unwrapQueryError } from './logger.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 

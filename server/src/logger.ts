@@ -1,13 +1,9 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { destination, pino, type DestinationStream, type Logger } from 'pino';
+import { unwrapQueryError } from './database/errors.ts';
 
 // While standard output is blocked, further lines are dropped.
 const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
-
-/** Drizzle's wrapper lists the query's parameters, which can be secrets; its cause does not. */
-export function unwrapQueryError(error: unknown): unknown {
-  return error instanceof DrizzleQueryError ? error.cause : error;
-}
 
 /** Keeps only these fields, because driver errors also carry row values and connection details. */
 function serializeError(thrown: unknown) {

@@ -17,11 +17,38 @@ describe('parseConfig', () => {
     expect(() => parseConfig({})).toThrow(/^Invalid configuration: DATABASE_URL .*APP_SECRET .*$/);
   });
 
+  const devEnvironment = toEnvironment(createDevConfig());
+  const validEnvironment = {
+    ...devEnvironment,
+    APP_SECRET: 'a'.repeat(32),
+    PUBLIC_URL: 'https://api.example.com',
+    BANK_PAGE_URL: 'https://bank.example.com/fim/est3Dgate',
+  };
+
   it('refuses the development secret', () => {
-    expect(() => parseConfig(toEnvironment(createDevConfig()))).toThrow(
+    const { APP_SECRET } = devEnvironment;
+
+    expect(() => parseConfig({ ...validEnvironment, APP_SECRET })).toThrow(
       /^Invalid configuration: APP_SECRET \([^)]+\)$/,
     );
   });
+
+  it('lists the fallback secrets after the current one', () => {
+    const fallbacks = ['b'.repeat(32), 'c'.repeat(32)];
+
+    const config = parseConfig({ ...validEnvironment, APP_SECRET_FALLBACKS: fallbacks.join(', ') });
+
+    expect(config.appSecrets).toEqual([validEnvironment.APP_SECRET, ...fallbacks]);
+  });
+
+  it.each(['PUBLIC_URL', 'BANK_PAGE_URL', 'BANK_API_URL'])(
+    'refuses a %s that crosses a network without TLS',
+    (name) => {
+      expect(() => parseConfig({ ...validEnvironment, [name]: 'http://example.com' })).toThrow(
+        `Invalid configuration: ${name} (`,
+      );
+    },
+  );
 });
 
 describe('migrateDatabase', () => {

@@ -49,7 +49,8 @@ async function seedParcel(dependencies: Dependencies, sample: (typeof sampleParc
     .select()
     .from(lockerParcels)
     .where(eq(lockerParcels.trackingNo, trackingNo));
-  const pickup = parcel && readPickup(config.appSecret, parcel, rewindClock(collected).clock.now());
+  const pickup =
+    parcel && readPickup(config.appSecrets, parcel, rewindClock(collected).clock.now());
   if (!pickup) return;
   await redeemPickup(rewindClock(collected), lockerId, { pickupCode: pickup.pickupCode });
 }

@@ -3,6 +3,7 @@ import { createMiddleware } from 'hono/factory';
 import { findMemberByToken, type Member } from '../modules/auth/authTokens.ts';
 import { findOperatorScopes, type OperatorScope } from '../modules/operatorKeys/keys.ts';
 import { hashToken } from '../values/secrets.ts';
+import { getIpLimit } from './ipLimits.ts';
 import { ApiError, commonProblems } from './problems.ts';
 import type { AppEnv } from './router.ts';
 
@@ -20,6 +21,17 @@ async function authenticateMember(c: Context, { dependencies }: AppEnv['Variable
   if (!member) throw new ApiError(commonProblems.unauthenticated);
   c.header('Cache-Control', 'no-store');
   return member;
+}
+
+/** A key cannot be guessed; the limit bounds the queries that strangers can cause. */
+async function authenticateOperator(c: Context<AppEnv>) {
+  const { dependencies, clientIp } = c.var;
+  const failureLimit = getIpLimit(dependencies.config, 'operatorKeyFailures');
+  await dependencies.rateLimiter.consume(failureLimit, clientIp);
+  const scopes = await findOperatorScopes(dependencies, getBearerToken(c));
+  if (!scopes) throw new ApiError(commonProblems.unauthenticated);
+  await dependencies.rateLimiter.refund(failureLimit, clientIp);
+  return scopes;
 }
 
 /** Provides `c.var.member` and `c.var.tokenHash`. */
@@ -52,8 +64,7 @@ export function requireOperator(scope: OperatorScope) {
   return {
     security: [{ operatorKey: [scope] }],
     middleware: createMiddleware<AppEnv>(async (c, next) => {
-      const scopes = await findOperatorScopes(c.var.dependencies, getBearerToken(c));
-      if (!scopes) throw new ApiError(commonProblems.unauthenticated);
+      const scopes = await authenticateOperator(c);
       if (!scopes.includes(scope)) throw new ApiError(commonProblems.forbidden);
       await next();
     }),

@@ -1,7 +1,7 @@
 import type { Context } from 'hono';
 import { accepts } from 'hono/accepts';
 import { HTTPException } from 'hono/http-exception';
-import { isDatabaseUnavailable } from '../database/outages.ts';
+import { isDatabaseUnavailable } from '../database/errors.ts';
 import { translate, type Language } from '../i18n/language.ts';
 import type { FieldMessages } from '../i18n/validationMessages.ts';
 import { renderErrorPage } from '../pages/errorPage.ts';

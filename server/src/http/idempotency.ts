@@ -40,14 +40,14 @@ export async function runIdempotently<Body extends object>(
       .onConflictDoUpdate({ target: idempotencyRecords.requestHash, set: { requestHash } })
       .returning();
     if (record?.encryptedResponse) {
-      return JSON.parse(decryptText(config.appSecret, record.encryptedResponse));
+      return JSON.parse(decryptText(config.appSecrets, record.encryptedResponse));
     }
 
     const body = await createResponseBody(transaction);
     await transaction
       .update(idempotencyRecords)
       // Responses hold addresses and payment tokens.
-      .set({ encryptedResponse: encryptText(config.appSecret, JSON.stringify(body)) })
+      .set({ encryptedResponse: encryptText(config.appSecrets, JSON.stringify(body)) })
       .where(eq(idempotencyRecords.requestHash, requestHash));
     return body;
   });

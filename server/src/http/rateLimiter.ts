@@ -2,7 +2,7 @@ import { getTableName } from 'drizzle-orm';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Config } from '../config.ts';
 import type { Database } from '../database/client.ts';
-import { hashWithSecret } from '../values/secrets.ts';
+import { hashWithSecrets } from '../values/secrets.ts';
 import { ApiError, commonProblems } from './problems.ts';
 import { rateLimits } from './tables.ts';
 
@@ -47,7 +47,7 @@ export function createRateLimiter(database: Database, config: Config): RateLimit
 
   // Keys are e-mail addresses, phone numbers and IP addresses, so they are stored hashed.
   const toStoredKey = (limit: RateLimit, key: string) =>
-    limit.store === 'database' ? hashWithSecret(config.appSecret, 'rateLimit', key) : key;
+    limit.store === 'database' ? hashWithSecrets(config.appSecrets, 'rateLimit', key)[0] : key;
 
   return {
     async consume(limit, key) {

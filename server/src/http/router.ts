@@ -12,6 +12,7 @@ export interface AppEnv {
     dependencies: Dependencies;
     language: Language;
     requestId: string;
+    /** The key of the limits per address: an IPv4 address or an IPv6 /64 prefix. */
     clientIp: string;
     maxBodyBytes?: number;
   };

@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger as WorkerLogger, parseCronItems, run, type TaskList } from 'graphile-worker';
 import type { Logger } from 'pino';
+import { unwrapQueryError } from '../database/errors.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Stoppable } from '../lifecycle.ts';
-import { unwrapQueryError } from '../logger.ts';
 
 const CONCURRENCY = 8;
 /** Ahead of the default of 0, so that a backlog of mail does not delay the payment sweeps. */

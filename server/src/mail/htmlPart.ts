@@ -65,8 +65,9 @@ function renderButton({ label, url }: NonNullable<Mail['action']>) {
 }
 
 function renderDetail({ label, value }: LabelledValue) {
+  const lines = value.split('\n').map((line) => html`<p ${applyStyle('detailValue')}>${line}</p>`);
   return html`<p ${applyStyle('detailLabel')}>${label}</p>
-    <p ${applyStyle('detailValue')}>${value}</p>`;
+    ${lines}`;
 }
 
 function renderBlocks(mail: Mail) {

@@ -21,7 +21,7 @@ export async function startListener(
   let reconnectTimer: NodeJS.Timeout | undefined;
   let isStopping = false;
 
-  async function connect() {
+  async function connectListener() {
     client = await connectClient(config.databaseUrl);
     if (isStopping) return client.end();
     client.on('notification', ({ payload = '[]' }) => {
@@ -37,12 +37,12 @@ export async function startListener(
     logger.warn('Realtime listener is disconnected');
     clearTimeout(reconnectTimer);
     reconnectTimer = setTimeout(
-      () => void connect().then(onReconnect, scheduleReconnect),
+      () => void connectListener().then(onReconnect, scheduleReconnect),
       RECONNECT_DELAY_MS,
     );
   }
 
-  await connect();
+  await connectListener();
   return {
     async stop() {
       isStopping = true;

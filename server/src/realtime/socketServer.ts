@@ -2,33 +2,18 @@ import type { Server as HttpServer } from 'node:http';
 import { Server, type Socket } from 'socket.io';
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies.ts';
+import { ApiError } from '../http/problems.ts';
 import type { Stoppable } from '../lifecycle.ts';
-import { findMemberByToken } from '../modules/auth/authTokens.ts';
-import { hashToken } from '../values/secrets.ts';
+import { authenticateSocket, countHandshake } from './handshake.ts';
 import { startListener } from './listener.ts';
 import type { RealtimeMessage } from './publish.ts';
 import { createRecentUpdates, type RecentUpdates } from './recentUpdates.ts';
+import { getMemberRoom, getShipmentRoom, getTokenRoom, SHIPMENT_ROOM_PREFIX } from './rooms.ts';
 
 const MAX_SUBSCRIPTION_COUNT = 150;
 const MAX_MESSAGE_BYTES = 16 * 1024;
 
 const SubscriptionSchema = z.array(z.string().max(64)).max(MAX_SUBSCRIPTION_COUNT);
-
-const SHIPMENT_ROOM_PREFIX = 'shipment:';
-const getShipmentRoom = (trackingNo: string) => SHIPMENT_ROOM_PREFIX + trackingNo;
-const getMemberRoom = (userId: string) => `member:${userId}`;
-const getTokenRoom = (tokenHash: string) => `token:${tokenHash}`;
-
-/** A socket without a token is a guest's. Returns whether the socket may connect. */
-async function authenticateSocket(dependencies: Dependencies, socket: Socket): Promise<boolean> {
-  const token: unknown = socket.handshake.auth.token;
-  if (!token) return true;
-  if (typeof token !== 'string') return false;
-  const member = await findMemberByToken(dependencies, token);
-  if (!member) return false;
-  await socket.join([getMemberRoom(member.id), getTokenRoom(hashToken(token))]);
-  return true;
-}
 
 /** Repeats what the socket missed between its client's last request and joining `rooms`. */
 function replayUpdates(socket: Socket, rooms: Iterable<string>, recentUpdates: RecentUpdates) {
@@ -89,6 +74,12 @@ export async function startRealtime(
     transports: ['websocket'],
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     serveClient: false,
+    allowRequest(request, respond) {
+      countHandshake(dependencies, request).then(
+        () => respond(null, true),
+        (error: Error) => respond(error.message, false),
+      );
+    },
   });
 
   const recentUpdates = createRecentUpdates();
@@ -97,7 +88,9 @@ export async function startRealtime(
     authenticateSocket(dependencies, socket).then(
       (isAllowed) => next(isAllowed ? undefined : new Error('unauthenticated')),
       (error: unknown) => {
-        dependencies.logger.error({ error }, 'Socket authentication failed');
+        if (!(error instanceof ApiError)) {
+          dependencies.logger.error({ error }, 'Socket authentication failed');
+        }
         // Clients retry after a closed transport, but not after a refusal.
         socket.conn.close();
       },

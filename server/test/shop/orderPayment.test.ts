@@ -59,12 +59,13 @@ describe('a paid order', () => {
     expect(server.sentMail).toMatchObject([
       { to: buyer.email, subject: `${reference} numaralı siparişinizin makbuzu` },
     ]);
-    expect(server.sentMail[0]?.details).toEqual(
-      expect.arrayContaining([
+    expect(server.sentMail[0]?.receipt).toEqual({
+      lines: [
         { label: '2 × Lale', value: '₺200,00' },
-        { label: 'Toplam (KDV dâhil)', value: '₺259,90' },
-      ]),
-    );
+        { label: 'Kargo', value: '₺59,90' },
+      ],
+      total: { label: 'Toplam (KDV dâhil)', value: '₺259,90' },
+    });
   });
 });
 

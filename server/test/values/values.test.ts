@@ -1,11 +1,20 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { translate } from '../../src/i18n/language.ts';
 import { compareTurkish, createSearchPattern, foldForSearch } from '../../src/i18n/turkishText.ts';
 import { EmailSchema, PhoneSchema } from '../../src/values/contact.ts';
 import { addCalendarDays, toIstanbulDate, toIstanbulInstant } from '../../src/values/dates.ts';
 import { formatMoney, MoneyInputSchema, serializeMoney } from '../../src/values/money.ts';
 import { decryptText, encryptText, generateReference } from '../../src/values/secrets.ts';
 import { createLineSchema, createMultilineSchema } from '../../src/values/text.ts';
+
+describe('translate', () => {
+  it('writes a number as the language does', () => {
+    const text = { en: 'At least {limit}', tr: 'En az {limit}' };
+
+    expect(translate(text, 'tr', { limit: 0.01 })).toBe('En az 0,01');
+  });
+});
 
 describe('phone numbers', () => {
   it.each(['+90 532 123 45 67', '0532 123 45 67', '5321234567'])('normalizes %s', (phone) => {
@@ -100,11 +109,11 @@ describe('text fields', () => {
 
 describe('secrets', () => {
   it('decrypts what it encrypted', () => {
-    expect(decryptText('secret', encryptText('secret', 'Iğdır'))).toBe('Iğdır');
+    expect(decryptText(['secret'], encryptText(['secret'], 'Iğdır'))).toBe('Iğdır');
   });
 
   it('refuses to decrypt with another secret', () => {
-    expect(() => decryptText('other', encryptText('secret', 'Iğdır'))).toThrow();
+    expect(() => decryptText(['other'], encryptText(['secret'], 'Iğdır'))).toThrow();
   });
 
   it('generates references without look-alike characters', () => {

@@ -5,7 +5,7 @@ import type { Queryable, Transaction } from '../../database/client.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/problems.ts';
 import { defineJob, enqueueJob } from '../../jobs/job.ts';
-import { generateDigits, hashWithSecret } from '../../values/secrets.ts';
+import { generateDigits, hashWithSecrets, type AppSecrets } from '../../values/secrets.ts';
 import type { Member } from './authTokens.ts';
 import { createVerificationMail } from './mails.ts';
 import { authProblems } from './problems.ts';
@@ -17,8 +17,8 @@ import { users, verificationCodes } from './tables.ts';
 const CODE_LIFETIME_HOURS = 24;
 const MAX_ATTEMPT_COUNT = 5;
 
-export function hashCode(appSecret: string, userId: string, code: string): string {
-  return hashWithSecret(appSecret, 'verificationCode', `${userId}:${code}`);
+export function hashCode(appSecrets: AppSecrets, userId: string, code: string) {
+  return hashWithSecrets(appSecrets, 'verificationCode', `${userId}:${code}`);
 }
 
 /** Generates the code itself, so that the stored payload holds no secret. */
@@ -29,9 +29,10 @@ export const sendVerificationCodeJob = defineJob(
     const [member] = await database.select().from(users).where(eq(users.id, userId));
     if (!member || member.emailVerifiedAt) return;
     const code = generateDigits(VERIFICATION_CODE_LENGTH);
+    const [codeHash] = hashCode(config.appSecrets, userId, code);
     // Stored before it is sent, so that the code is valid as soon as the member can read it.
     const values = {
-      codeHash: hashCode(config.appSecret, userId, code),
+      codeHash,
       attemptCount: 0,
       expiresAt: addHours(clock.now(), CODE_LIFETIME_HOURS),
     };
@@ -89,7 +90,7 @@ export async function verifyEmail(
     )
     .returning();
   if (!attempt) throw new ApiError(authProblems.verification_code_expired);
-  if (attempt.codeHash !== hashCode(config.appSecret, member.id, code)) {
+  if (!hashCode(config.appSecrets, member.id, code).includes(attempt.codeHash)) {
     const remainingCount = MAX_ATTEMPT_COUNT - attempt.attemptCount;
     if (remainingCount === 0) throw new ApiError(authProblems.verification_code_expired);
     throw new ApiError(authProblems.incorrect_verification_code, {

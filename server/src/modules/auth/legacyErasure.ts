@@ -1,13 +1,13 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/client.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { hashWithSecret } from '../../values/secrets.ts';
+import { hashWithSecrets, type AppSecrets } from '../../values/secrets.ts';
 import { deletedLegacyAccounts, legacyAccounts } from './tables.ts';
 
 type AccountKey = Pick<typeof legacyAccounts.$inferSelect, 'source' | 'username'>;
 
-function hashAccountKey(appSecret: string, { source, username }: AccountKey): string {
-  return hashWithSecret(appSecret, 'deletedLegacyAccount', `${source}:${username}`);
+function hashAccountKey(appSecrets: AppSecrets, { source, username }: AccountKey) {
+  return hashWithSecrets(appSecrets, 'deletedLegacyAccount', `${source}:${username}`);
 }
 
 /** Deletes the member's linked accounts, and records that no later import may restore them. */
@@ -23,7 +23,9 @@ export async function deleteLegacyAccounts(
   // Before the delete: the insert waits for a running import, which locks these accounts.
   await transaction
     .insert(deletedLegacyAccounts)
-    .values(accounts.map((account) => ({ accountHash: hashAccountKey(config.appSecret, account) })))
+    .values(
+      accounts.map((account) => ({ accountHash: hashAccountKey(config.appSecrets, account)[0] })),
+    )
     .onConflictDoNothing();
   await transaction.delete(legacyAccounts).where(isLinked);
 }
@@ -38,6 +40,7 @@ export async function omitDeletedAccounts<Account extends AccountKey>(
   const rows = await transaction.select().from(deletedLegacyAccounts);
   const deletedHashes = new Set(rows.map(({ accountHash }) => accountHash));
   return accounts.filter(
-    (account) => !deletedHashes.has(hashAccountKey(config.appSecret, account)),
+    (account) =>
+      !hashAccountKey(config.appSecrets, account).some((hash) => deletedHashes.has(hash)),
   );
 }

@@ -39,8 +39,9 @@ async function confirmEmailOwner(
 ): Promise<Member | undefined> {
   const isTaken = (await dependencies.database.$count(users, eq(users.email, email))) > 0;
   if (!isTaken) return undefined;
-  if (!password)
+  if (!password) {
     throw new ApiError(authProblems.member_password_required, { parameters: { email } });
+  }
   return confirmPassword(dependencies, { email, password, field: 'memberPassword' });
 }
 

@@ -43,8 +43,9 @@ export async function registerMember(
   const values = { name, email, phone, passwordHash, language, theme, createdAt: clock.now() };
   return database.transaction(async (transaction) => {
     const member = await insertMember(transaction, values);
-    if (!member)
+    if (!member) {
       throw new ApiError(authProblems.email_taken, { errors: { email: authProblems.email_taken } });
+    }
     return createSession(transaction, member, clock.now());
   });
 }

@@ -16,14 +16,17 @@ const documentsByName: Record<LegalDocumentName, LegalDocument> = {
   'distance-sales': distanceSalesTerms,
 };
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const versionText = { en: 'Last updated {date}', tr: 'Son güncelleme: {date}' };
 
 function renderDocument(c: Context<AppEnv>, name: LegalDocumentName) {
   const { dependencies, language } = c.var;
   const { title, sections } = documentsByName[name];
   const date = formatDate(LEGAL_VERSIONS[name], language);
-  const t = (text: LocalizedText) =>
-    translate(text, language, { ...dependencies.config.operator, date });
+  const { operator } = dependencies.config;
+  const phone = operator.phone.replaceAll(' ', NO_BREAK_SPACE);
+  const t = (text: LocalizedText) => translate(text, language, { ...operator, phone, date });
   const clauses = sections.map(
     ({ heading, body }, index) =>
       html`<section>

@@ -75,7 +75,7 @@ export function depositParcel(
       .from(lockerParcels)
       .where(and(eq(lockerParcels.lockerId, row.parcel.lockerId), isReady));
     const usedCodeHashes = readyParcels.map(({ codeHash }) => codeHash);
-    const pickupColumns = generatePickupColumns(config.appSecret, usedCodeHashes);
+    const pickupColumns = generatePickupColumns(config.appSecrets, usedCodeHashes);
     const now = clock.now();
     const expiresAt = addHours(now, HOLDING_HOURS);
 

@@ -46,7 +46,7 @@ export const sendPickupMailJob = defineJob(
       .innerJoin(servicePoints, eq(servicePoints.id, lockerParcels.lockerId))
       .leftJoin(users, eq(users.email, lockerParcels.recipientEmail))
       .where(eq(lockerParcels.trackingNo, trackingNo));
-    const pickup = row && readPickup(config.appSecret, row.parcel, clock.now());
+    const pickup = row && readPickup(config.appSecrets, row.parcel, clock.now());
     if (!pickup || !row.parcel.recipientEmail) return;
 
     const language = row.memberLanguage ?? 'tr';

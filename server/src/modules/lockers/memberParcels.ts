@@ -35,7 +35,7 @@ export async function listMemberParcels(
   const rows = await getParcelsQuery(database).execute({ email: member.email });
 
   return rows.map(({ parcel, locker }) => {
-    const pickup = readPickup(config.appSecret, parcel, clock.now());
+    const pickup = readPickup(config.appSecrets, parcel, clock.now());
     return {
       trackingNo: parcel.trackingNo,
       lockerId: parcel.lockerId,

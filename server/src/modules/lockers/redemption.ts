@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { Transaction } from '../../database/client.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/problems.ts';
@@ -31,12 +31,10 @@ export async function redeemPickup(
   runTransaction: TransactionRunner = (collectParcel) => database.transaction(collectParcel),
 ): Promise<ParcelState> {
   const isTyped = 'pickupCode' in redemption;
-  const hasValue = isTyped
-    ? eq(lockerParcels.pickupCodeHash, hashPickupValue(config.appSecret, redemption.pickupCode))
-    : eq(
-        lockerParcels.pickupBarcodeHash,
-        hashPickupValue(config.appSecret, redemption.pickupBarcode),
-      );
+  const [hashColumn, value] = isTyped
+    ? [lockerParcels.pickupCodeHash, redemption.pickupCode]
+    : [lockerParcels.pickupBarcodeHash, redemption.pickupBarcode];
+  const hasValue = inArray(hashColumn, hashPickupValue(config.appSecrets, value));
   if (isTyped) await rateLimiter.consume(WRONG_CODE_LIMIT, lockerId);
 
   const collectedParcel = await runTransaction(async (transaction) => {

@@ -5,7 +5,7 @@ import { operationsRouter } from './routes.ts';
 
 const migrateCommand: CliCommand = {
   usage: 'migrate',
-  description: 'apply pending migrations and load reference data',
+  description: 'Apply pending migrations and load reference data',
   async run(dependencies) {
     await migrateDatabase(dependencies);
     return 'The database is up to date.';

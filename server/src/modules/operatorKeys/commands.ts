@@ -6,7 +6,7 @@ const ScopesSchema = z.array(z.enum(OPERATOR_SCOPES));
 
 export const issueKeyCommand: CliCommand = {
   usage: 'issue-key <name> <scopes>',
-  description: `print a new operator API key; scopes, comma-separated: ${OPERATOR_SCOPES.join(', ')}`,
+  description: `Print a new operator API key; scopes, comma-separated: ${OPERATOR_SCOPES.join(', ')}`,
   async run(dependencies, name, scopeList) {
     const scopes = ScopesSchema.safeParse(scopeList.split(','));
     if (!scopes.success) {
@@ -18,7 +18,7 @@ export const issueKeyCommand: CliCommand = {
 
 export const revokeKeyCommand: CliCommand = {
   usage: 'revoke-key <name>',
-  description: 'revoke an operator API key',
+  description: 'Revoke an operator API key',
   async run(dependencies, name) {
     await revokeOperatorKey(dependencies, name);
     return `Revoked "${name}".`;
@@ -27,7 +27,7 @@ export const revokeKeyCommand: CliCommand = {
 
 export const listKeysCommand: CliCommand = {
   usage: 'list-keys',
-  description: 'list the name, scopes and creation time of each operator API key',
+  description: 'List the name, scopes and creation time of each operator API key',
   async run(dependencies) {
     const keys = await listOperatorKeys(dependencies);
     return keys

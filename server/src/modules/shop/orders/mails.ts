@@ -71,7 +71,7 @@ function createOrderMail(
   const createDetail = (label: keyof typeof texts, value?: string | null) =>
     value ? [{ label: t(label), value }] : [];
   const addressText =
-    address && [address.name, ...formatAddressLines(address, language)].join(', ');
+    address && [address.name, ...formatAddressLines(address, language)].join('\n');
   const mail = {
     language,
     subject: t(`${event}Subject`),

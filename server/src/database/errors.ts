@@ -1,4 +1,4 @@
-import { unwrapQueryError } from '../logger.ts';
+import { DrizzleQueryError } from 'drizzle-orm';
 
 const OUTAGE_CODES = new Set([
   '53300', // too_many_connections
@@ -15,6 +15,11 @@ const OUTAGE_CODES = new Set([
 // pg gives these errors no code.
 const OUTAGE_MESSAGE_PATTERN =
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
+
+/** Drizzle's wrapper lists the query's parameters, which can be secrets; its cause does not. */
+export function unwrapQueryError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
 
 /** Whether PostgreSQL is down or overloaded, so that the same request can succeed later. */
 export function isDatabaseUnavailable(thrown: unknown): boolean {
