@@ -20,7 +20,7 @@ export function Timeline({ entries, tone = 'brand' }: Props) {
   const colors = useColors();
   const { foreground, background } = tones[tone];
   const dotStyles = {
-    past: { backgroundColor: colors[foreground], opacity: 0.35 },
+    past: styles.pastDot,
     current: { backgroundColor: colors[foreground], boxShadow: `0 0 0 5px ${colors[background]}` },
     upcoming: styles.upcomingDot,
   };
@@ -56,6 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
   card: { gap: 0, padding: 20 },
   rail: { alignItems: 'center', paddingTop: 3 },
   dot: { width: 14, height: 14, borderRadius: radius.full, zIndex: 1 },
+  pastDot: { backgroundColor: colors.brand, opacity: 0.35 },
   upcomingDot: { borderWidth: 2, borderColor: colors.border },
   line: { flex: 1, width: 2, marginBottom: -3, backgroundColor: colors.border },
   spacedEntry: { paddingBottom: space.lg },

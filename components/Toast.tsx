@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,7 +6,14 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { getErrorMessage } from '@/lib/api/errors';
 import { playHaptic } from '@/lib/device/haptics';
-import { createThemedStyles, radius, sizes, space } from '@/theme';
+import {
+  ColorSchemeContext,
+  createThemedStyles,
+  radius,
+  sizes,
+  space,
+  useActiveColorScheme,
+} from '@/theme';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -68,10 +76,20 @@ function ToastMessage({ message, kind = 'success', action }: ToastContent) {
   );
 }
 
+/** The opposite theme keeps a toast from blending into the card under it. */
+function InverseTheme({ children }: { children: ReactNode }) {
+  const colorScheme = useActiveColorScheme() === 'dark' ? 'light' : 'dark';
+  return <ColorSchemeContext value={colorScheme}>{children}</ColorSchemeContext>;
+}
+
 const toastConfig: ToastConfig = {
   // A hidden toast stays mounted off screen, where a screen reader would still reach it.
   message: ({ props, isVisible }: ToastConfigParams<ToastContent>) =>
-    isVisible && <ToastMessage {...props} />,
+    isVisible && (
+      <InverseTheme>
+        <ToastMessage {...props} />
+      </InverseTheme>
+    ),
 };
 
 export function ToastHost() {
@@ -94,11 +112,9 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: '90%',
     minHeight: sizes.control,
     paddingHorizontal: space.lg,
-    borderWidth: 1,
-    borderColor: colors.border,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
-    boxShadow: `0 8px 24px ${colors.shadow}, 0 2px 8px ${colors.shadow}`,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
   },
   message: { flexShrink: 1, paddingVertical: space.md },
 }));

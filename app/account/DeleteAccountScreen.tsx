@@ -32,7 +32,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   if (!warningsQuery.data) {
     return (
       <Screen title={t('account.deletion.title')}>
-        <QueryFallback query={warningsQuery} skeleton={<CardListSkeleton />} />
+        <QueryFallback query={warningsQuery} skeleton={<CardListSkeleton count={2} />} />
       </Screen>
     );
   }

@@ -24,7 +24,12 @@ export function ProfileCard({ member }: { member: User }) {
             <Text variant="heading" color="onHero">
               {member.name}
             </Text>
-            <Text variant="caption" color="onHeroSecondary">
+            <Text
+              variant="caption"
+              color="onHeroSecondary"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+            >
               {member.email}
             </Text>
             <Text variant="caption" color="onHeroSecondary">

@@ -1,13 +1,16 @@
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useIsShortScreen } from '@/theme';
 
 import { MailIllustration } from './MailIllustration';
 
 /** Explains the mail that a screen sends. */
 export function MailIntro({ message }: { message: string }) {
+  const isShortScreen = useIsShortScreen();
   return (
     <Column gap="md" align="center">
-      <MailIllustration size={120} />
+      {/* On a short phone the picture would push the field under the keyboard. */}
+      {!isShortScreen && <MailIllustration size={120} />}
       <Text variant="small" color="textSecondary" align="center">
         {message}
       </Text>

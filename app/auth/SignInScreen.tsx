@@ -15,6 +15,7 @@ import { useAuthStore } from '@/lib/auth/authStore';
 import { changeSettings } from '@/lib/auth/memberSettings';
 import { continueAsGuest, useSessionDependencies } from '@/lib/auth/session';
 import { useLanguage } from '@/lib/settings/settingsStore';
+import { useIsShortScreen } from '@/theme';
 
 import { SignInForm } from './SignInForm';
 
@@ -25,6 +26,7 @@ export function SignInScreen() {
   const dependencies = useSessionDependencies();
   const routeName = useRoute().name;
   const isInTab = use(BottomTabBarHeightContext) !== undefined;
+  const isShortScreen = useIsShortScreen();
   const isExpired = useAuthStore(({ status }) => status === 'expired');
   const isRoot = routeName === 'Tabs';
   const hasBackButton = !isRoot && !isInTab && !isExpired;
@@ -52,7 +54,10 @@ export function SignInScreen() {
         <Text role="heading" variant="title">
           {t(`auth.${purpose}.title`)}
         </Text>
-        <Text color="textSecondary">{t(`auth.${purpose}.message`)}</Text>
+        {/* A short phone needs the room for Register and Continue as guest. */}
+        {(!isShortScreen || isExpired) && (
+          <Text color="textSecondary">{t(`auth.${purpose}.message`)}</Text>
+        )}
       </Column>
       <SignInForm />
       <Row wrap gap="md">

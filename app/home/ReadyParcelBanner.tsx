@@ -25,6 +25,8 @@ export function ReadyParcelBanner() {
   if (!parcel) return null;
 
   const { trackingNo, locker, expiresAt } = parcel;
+  // Non-breaking spaces move the whole duration to the next line on a narrow phone.
+  const timeLeft = formatTimeLeft(t, expiresAt, now).replaceAll(' ', '\u00A0');
   return (
     <HeroCard>
       <Row gap="md">
@@ -33,7 +35,7 @@ export function ReadyParcelBanner() {
             {t('lockers.readyCount', { count: readyParcels.length })}
           </Text>
           <Text variant="caption" color="onHeroSecondary">
-            {`${t('lockers.lockerName', { name: locker.name })} · ${formatTimeLeft(t, expiresAt, now)}`}
+            {`${t('lockers.lockerName', { name: locker.name })} · ${timeLeft}`}
           </Text>
           <Button
             variant="accent"

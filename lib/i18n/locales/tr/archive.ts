@@ -3,7 +3,7 @@ import type { archive as english } from '../en/archive';
 export const archive: typeof english = {
   title: 'Arşiv',
   search: 'Ad ya da numarayla ara',
-  filters: { all: 'Tümü', onTheWay: 'Yoldakiler', completed: 'Tamamlananlar' },
+  filters: { all: 'Tümü', onTheWay: 'Yolda', completed: 'Tamamlanan' },
   empty: {
     all: {
       title: 'Kayıtlı gönderi yok',
