@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 
-import { playHaptic } from '@/lib/device/haptics';
 import { createThemedStyles, radius, sizes, space, useIsLargeText } from '@/theme';
 
+import { RadioTouchable } from './form/RadioTouchable';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 type Props<Value extends string> = {
   /** Read by screen readers. */
@@ -27,14 +26,10 @@ export function SegmentedControl<Value extends string>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioTouchable
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => {
-              playHaptic('selection');
-              onChange(option.value);
-            }}
+            isSelected={isSelected}
+            onPress={() => onChange(option.value)}
             style={[styles.segment, !isStacked && styles.equalWidth, isSelected && styles.selected]}
           >
             <Text
@@ -44,7 +39,7 @@ export function SegmentedControl<Value extends string>({
             >
               {option.label}
             </Text>
-          </Touchable>
+          </RadioTouchable>
         );
       })}
     </View>

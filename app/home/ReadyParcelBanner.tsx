@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { Button } from '@/components/Button';
 import { HeroCard } from '@/components/HeroCard';
 import { LockerDoors } from '@/components/lockers/LockerIllustration';
+import { PickupCodeButton } from '@/components/lockers/PickupCodeButton';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useNow } from '@/lib/format/useNow';
@@ -17,7 +16,6 @@ import { space, useColors, useIsLargeText } from '@/theme';
 export function ReadyParcelBanner() {
   const { t } = useTranslation();
   const colors = useColors();
-  const { navigate } = useNavigation();
   const isLargeText = useIsLargeText();
   const now = useNow();
   const readyParcels = useReadyParcels();
@@ -37,14 +35,9 @@ export function ReadyParcelBanner() {
           <Text variant="caption" color="onHeroSecondary">
             {`${t('lockers.lockerName', { name: locker.name })} · ${timeLeft}`}
           </Text>
-          <Button
-            variant="accent"
-            size="small"
-            icon="qr-code"
-            label={t('lockers.showCode')}
-            onPress={() => navigate('LockerParcel', { trackingNo })}
-            style={styles.button}
-          />
+          <View style={styles.button}>
+            <PickupCodeButton trackingNo={trackingNo} />
+          </View>
         </Column>
         {!isLargeText && (
           <View aria-hidden>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { copyText } from '@/components/copyText';
 import { HeroCard } from '@/components/HeroCard';
 import { IconButton } from '@/components/IconButton';
+import { PickupCodeButton } from '@/components/lockers/PickupCodeButton';
 import { formatRoute } from '@/components/shipment/ShipmentCard';
 import { ShipmentProgress } from '@/components/shipment/ShipmentProgress';
 import { isOnTheWay } from '@/components/shipment/statusAppearance';
@@ -10,8 +11,6 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Shipment } from '@/lib/api/tracking';
 import { useFormat } from '@/lib/format/useFormat';
-
-import { PickupCodeButton } from './PickupCodeButton';
 
 /** When the shipment is expected, or when it reached its current status. */
 function useTimingText({ status, estimatedDeliveryDate, lastUpdate }: Shipment): string {

@@ -1,10 +1,9 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { playHaptic } from '@/lib/device/haptics';
 import { createThemedStyles, radius, sizes, space } from '@/theme';
 
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { RadioTouchable } from './RadioTouchable';
 
 type Props = {
   label: string;
@@ -18,13 +17,9 @@ type Props = {
 export function ChoiceTile({ label, detail, isSelected, onPress, style }: Props) {
   const styles = useStyles();
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={() => {
-        playHaptic('selection');
-        onPress();
-      }}
+    <RadioTouchable
+      isSelected={isSelected}
+      onPress={onPress}
       style={[styles.tile, isSelected && styles.selected, style]}
     >
       <Text variant="smallStrong" color={isSelected ? 'onBrand' : 'text'} align="center">
@@ -35,7 +30,7 @@ export function ChoiceTile({ label, detail, isSelected, onPress, style }: Props)
           {detail}
         </Text>
       ) : null}
-    </Touchable>
+    </RadioTouchable>
   );
 }
 

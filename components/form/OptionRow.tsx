@@ -1,10 +1,9 @@
-import { playHaptic } from '@/lib/device/haptics';
 import { createThemedStyles, radius, space } from '@/theme';
 
 import { Icon, type IconName } from '../Icon';
 import { Column } from '../Stack';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { RadioTouchable } from './RadioTouchable';
 
 export type Option<Value extends string = string> = {
   value: Value;
@@ -19,13 +18,9 @@ type Props = Omit<Option, 'value'> & { isSelected: boolean; onPress: () => void 
 export function OptionRow({ label, description, icon, isSelected, onPress }: Props) {
   const styles = useStyles();
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={() => {
-        playHaptic('selection');
-        onPress();
-      }}
+    <RadioTouchable
+      isSelected={isSelected}
+      onPress={onPress}
       style={[styles.row, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} color={isSelected ? 'brand' : 'textSecondary'} />}
@@ -40,7 +35,7 @@ export function OptionRow({ label, description, icon, isSelected, onPress }: Pro
         ) : null}
       </Column>
       {isSelected && <Icon name="checkmark-circle" color="brand" />}
-    </Touchable>
+    </RadioTouchable>
   );
 }
 

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { useReadyParcels } from '@/lib/lockers/useReadyParcels';
+
+import { Button } from '../Button';
 
 /** Opens the pickup code, if the shipment is waiting in a locker for this member. */
 export function PickupCodeButton({ trackingNo }: { trackingNo: string }) {
