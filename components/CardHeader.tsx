@@ -21,8 +21,7 @@ export function CardHeader({ icon, tone, title, subtitle, trailing }: Props) {
   const isLargeText = useIsLargeText();
   return (
     <Row gap="md" align="flex-start">
-      {/* Large text needs the card's full width for a tracking number. */}
-      {!isLargeText && <IconTile icon={icon} tone={tone} />}
+      <IconTile icon={icon} tone={tone} />
       <Row fill wrap gap="xs" justify="space-between" style={styles.content}>
         <Column style={[styles.titles, isLargeText && styles.fullWidth]}>
           <Text variant="smallStrong">{title}</Text>

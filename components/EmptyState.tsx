@@ -38,5 +38,5 @@ export function EmptyState({ illustration, title, message, action, secondaryActi
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: space.xl },
-  text: { maxWidth: 320 },
+  text: { width: '100%', maxWidth: 320 },
 });

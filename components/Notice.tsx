@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
-import { radius, space, tones, useColors, type Tone } from '@/theme';
+import { getMaxFontScale, radius, space, tones, useColors, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
@@ -15,10 +15,15 @@ const iconByTone: Record<Tone, IconName> = {
   error: 'alert-circle',
 };
 
-type Props = { message: string; tone?: Tone; icon?: IconName };
+type Props = { message: string; tone?: Tone; icon?: IconName; maxFontScale?: number };
 
 /** An inline message. Screen readers announce warnings and errors. */
-export function Notice({ message, tone = 'brand', icon = iconByTone[tone] }: Props) {
+export function Notice({
+  message,
+  tone = 'brand',
+  icon = iconByTone[tone],
+  maxFontScale = getMaxFontScale('small'),
+}: Props) {
   const colors = useColors();
   const { foreground, background } = tones[tone];
   const isAlert = tone === 'error' || tone === 'warning';
@@ -40,7 +45,12 @@ export function Notice({ message, tone = 'brand', icon = iconByTone[tone] }: Pro
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} size={18} color={foreground} />
-      <Text variant="small" color={foreground} style={styles.message}>
+      <Text
+        variant="small"
+        color={foreground}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.message}
+      >
         {message}
       </Text>
     </Row>
@@ -49,5 +59,5 @@ export function Notice({ message, tone = 'brand', icon = iconByTone[tone] }: Pro
 
 const styles = StyleSheet.create({
   notice: { paddingVertical: 10, paddingHorizontal: space.lg, borderRadius: radius.field },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

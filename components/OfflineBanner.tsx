@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConnectivityStore, useIsOnline } from '@/lib/connectivity/connectivityStore';
 import { useFormat } from '@/lib/format/useFormat';
+import { MAX_PINNED_FONT_SCALE } from '@/theme';
 
 import { Notice } from './Notice';
 
@@ -18,5 +19,12 @@ export function OfflineBanner({ updatedAt = 0 }: { updatedAt?: number }) {
     updatedAt > 0
       ? t('common.offlineWithAge', { cause, time: formatRecentTime(updatedAt) })
       : cause;
-  return <Notice tone="warning" icon="cloud-offline" message={message} />;
+  return (
+    <Notice
+      tone="warning"
+      icon="cloud-offline"
+      message={message}
+      maxFontScale={MAX_PINNED_FONT_SCALE}
+    />
+  );
 }

@@ -3,14 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { sizes } from '@/theme';
+import { MAX_PINNED_FONT_SCALE, sizes } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
-
-// Headers do not scroll away, so they grow less than body text does.
-const MAX_HEADER_FONT_SCALE = 1.3;
 
 type Props = { title: string; actions?: ReactNode };
 
@@ -21,7 +18,7 @@ export function TabHeader({ title, actions }: Props) {
         role="heading"
         variant="title"
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={styles.title}
       >
         {title}
@@ -46,7 +43,7 @@ export function StackHeader({ title, actions }: Props) {
         variant="heading"
         align="center"
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={styles.title}
       >
         {title}

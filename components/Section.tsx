@@ -16,7 +16,7 @@ type Props = {
 export function Section({ title, action, children }: Props) {
   return (
     <Column gap="md" style={styles.section}>
-      <Row gap="sm" justify="space-between">
+      <Row wrap gap="sm" justify="space-between">
         <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
   section: { marginTop: space.xs },
   title: { flexShrink: 1 },
   // Keeps the full touch target without making the title row taller.
-  action: { marginVertical: -space.md, marginRight: -space.sm },
+  action: { marginVertical: -space.md, marginHorizontal: -space.sm },
 });

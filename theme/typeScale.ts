@@ -25,6 +25,9 @@ export type TextVariant = keyof typeof typeScale;
 /** Body text follows the system text size up to 200%. */
 const MAX_FONT_SCALE = 2;
 
+/** Text that does not scroll away, such as a header, grows less so that content keeps its room. */
+export const MAX_PINNED_FONT_SCALE = 1.3;
+
 const maxFontScaleByTitle: Partial<Record<TextVariant, number>> = {
   display: 1.3,
   title: 1.5,

@@ -36,7 +36,7 @@ export function ProfileCard({ member }: { member: User }) {
               {formatPhoneInput(member.phone) || t('account.addPhone')}
             </Text>
           </Column>
-          <Icon name="create-outline" color="onHero" />
+          {!isLargeText && <Icon name="create-outline" color="onHero" />}
         </Row>
       </HeroCard>
     </Touchable>

@@ -8,9 +8,13 @@ import { MailIllustration } from './MailIllustration';
 export function MailIntro({ message }: { message: string }) {
   const isShortScreen = useIsShortScreen();
   return (
-    <Column gap="md" align="center">
+    <Column gap="md">
       {/* On a short phone the picture would push the field under the keyboard. */}
-      {!isShortScreen && <MailIllustration size={120} />}
+      {!isShortScreen && (
+        <Column align="center">
+          <MailIllustration size={120} />
+        </Column>
+      )}
       <Text variant="small" color="textSecondary" align="center">
         {message}
       </Text>

@@ -14,7 +14,7 @@ import { useMember } from '@/lib/auth/authStore';
 import { useIsOnline } from '@/lib/connectivity/connectivityStore';
 import { playHaptic } from '@/lib/device/haptics';
 import { limits } from '@/lib/validation/limits';
-import { space, typeScale } from '@/theme';
+import { getMaxFontScale, space, typeScale } from '@/theme';
 
 import { MailIntro } from './MailIntro';
 
@@ -78,6 +78,7 @@ export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>) {
           error={verifyEmail.error ? getErrorMessage(verifyEmail.error) : undefined}
           inputMode="numeric"
           autoComplete="one-time-code"
+          maxFontSizeMultiplier={getMaxFontScale('display')}
           style={styles.code}
         />
       </Card>

@@ -32,7 +32,7 @@ export function SavedEntryActions({ entry }: { entry: ArchiveEntry }) {
   const { removeEntry, isRemoving } = useRemoveWithUndo();
   const [isLabelSheetOpen, setIsLabelSheetOpen] = useState(false);
   return (
-    <Row gap="md">
+    <Row wrap gap="sm">
       <Button
         fill
         requiresConnection

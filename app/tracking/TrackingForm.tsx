@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import * as Clipboard from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -23,6 +23,9 @@ import { space, typeScale } from '@/theme';
 
 const MIN_LINE_COUNT = 3;
 const MAX_VISIBLE_LINE_COUNT = 6;
+/** Above this scale a tracking number no longer fits one line of the field. */
+const MAX_INPUT_FONT_SCALE = 1.4;
+const MIN_BUTTON_WIDTH = 100;
 
 /** `onSubmitUnchanged` runs when Track is pressed for the results that are already on screen. */
 export function TrackingForm({ onSubmitUnchanged }: { onSubmitUnchanged: () => void }) {
@@ -33,7 +36,13 @@ export function TrackingForm({ onSubmitUnchanged }: { onSubmitUnchanged: () => v
   const [wasSubmittedEmpty, setWasSubmittedEmpty] = useState(false);
   const count = parseTrackingInput(text).length;
   const limit = limits.trackingBatchSize;
-  const lineCount = Math.max(MIN_LINE_COUNT, text.split('\n').length);
+  const lineCount = Math.min(
+    Math.max(MIN_LINE_COUNT, text.split('\n').length),
+    MAX_VISIBLE_LINE_COUNT,
+  );
+  const { fontScale } = useWindowDimensions();
+  const lineHeight = typeScale.body.lineHeight * Math.min(fontScale, MAX_INPUT_FONT_SCALE);
+  const buttonStyle = { flexBasis: MIN_BUTTON_WIDTH * fontScale };
 
   let error: string | undefined;
   if (count > limit) error = t('tracking.tooMany', { limit, surplus: count - limit });
@@ -67,13 +76,17 @@ export function TrackingForm({ onSubmitUnchanged }: { onSubmitUnchanged: () => v
             onChangeText={setTrackingText}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            style={[styles.input, { minHeight: getInputHeight(lineCount) }]}
+            maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
+            style={[
+              styles.input,
+              { minHeight: lineCount * lineHeight, maxHeight: MAX_VISIBLE_LINE_COUNT * lineHeight },
+            ]}
           />
           <Row wrap justify="space-between">
             <Text variant="caption" color={count > limit ? 'error' : 'textSecondary'}>
               {`${count} / ${limit}`}
             </Text>
-            <Row style={styles.fieldActions}>
+            <Row wrap style={styles.fieldActions}>
               {text !== '' && (
                 <Button
                   variant="text"
@@ -94,40 +107,34 @@ export function TrackingForm({ onSubmitUnchanged }: { onSubmitUnchanged: () => v
         </Column>
       </FieldBox>
       {error && <FieldError message={error} />}
-      <Row gap="md">
+      <Row wrap gap="md">
         <Button
           fill
           variant="secondary"
           icon="barcode-outline"
           label={t('tracking.scan')}
           onPress={() => navigation.navigate('Scanner')}
-          style={styles.button}
+          style={buttonStyle}
         />
         <Button
           fill
           requiresConnection
           label={t('tracking.submit')}
           onPress={submit}
-          style={styles.button}
+          style={buttonStyle}
         />
       </Row>
     </Card>
   );
 }
 
-function getInputHeight(lineCount: number): number {
-  return Math.min(lineCount, MAX_VISIBLE_LINE_COUNT) * typeScale.body.lineHeight;
-}
-
 const styles = StyleSheet.create({
   input: {
     flex: 0,
     flexBasis: 'auto',
-    maxHeight: getInputHeight(MAX_VISIBLE_LINE_COUNT),
     marginTop: space.md,
     lineHeight: typeScale.body.lineHeight,
     textAlignVertical: 'top',
   },
-  fieldActions: { marginRight: -space.sm },
-  button: { flexBasis: 0 },
+  fieldActions: { flexShrink: 1, marginRight: -space.sm },
 });

@@ -6,7 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
 import { limits } from '@/lib/validation/limits';
-import { createThemedStyles, radius, space, useColors } from '@/theme';
+import { createThemedStyles, MAX_PINNED_FONT_SCALE, radius, space, useColors } from '@/theme';
 
 const FRAME_CORNERS =
   'M4 44V28A24 24 0 0 1 28 4h16M196 4h16a24 24 0 0 1 24 24v16M236 116v16a24 24 0 0 1-24 24h-16M44 156H28a24 24 0 0 1-24-24v-16';
@@ -29,7 +29,12 @@ export function Viewfinder({ entries, children }: Props) {
       {children}
       <View style={styles.overlay}>
         <View style={styles.caption}>
-          <Text variant="smallStrong" color="onHero" align="center">
+          <Text
+            variant="smallStrong"
+            color="onHero"
+            align="center"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          >
             {t('tracking.scannerHint')}
           </Text>
         </View>

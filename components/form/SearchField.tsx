@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createThemedStyles, radius, sizes, space } from '@/theme';
+import { createThemedStyles, MAX_PINNED_FONT_SCALE, radius, sizes, space } from '@/theme';
 
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -30,6 +30,7 @@ export function SearchField({ label, isOnSurface = false, trailing, ...inputProp
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         {...inputProps}
       />
       {inputProps.value !== '' && (
