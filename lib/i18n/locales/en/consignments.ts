@@ -67,7 +67,7 @@ export const consignments = {
     booked:
       'The courier comes on {{day}}. Have your parcel packed and show the barcode. Any branch also takes it.',
     accepted: 'We received your parcel on {{time}}. You can follow it all the way.',
-    cancelled: 'As of {{time}}, this parcel won’t be sent.',
+    cancelled: 'This parcel was cancelled on {{time}} and won’t be sent.',
     expired: 'It didn’t reach us by {{time}}, so it won’t be sent.',
   },
 

@@ -17,7 +17,7 @@ export const consignments: typeof english = {
   steps: {
     sender: 'Kim gönderiyor?',
     recipient: 'Kime gidecek?',
-    parcel: 'Ne gönderiyorsunuz?',
+    parcel: 'Gönderiniz nedir?',
     review: 'Özet ve onay',
   },
 
@@ -33,7 +33,7 @@ export const consignments: typeof english = {
     confirmationRequired: 'Yurt dışına göndermek için onaylayın.',
     payAtBranch: '30 gün içinde şubede ödeyin',
     payNow: 'Adresinizden alalım, şimdi ödeyin',
-    payNowWithFee: 'Adresinizden alalım: +{{fee}}',
+    payNowWithFee: '{{fee}} ek ücretle adresten',
     totalWithPickup: 'Kurye dâhil toplam',
     getBarcode: 'Barkod al',
   },
@@ -48,7 +48,7 @@ export const consignments: typeof english = {
 
   status: {
     draft: 'Ödenmedi',
-    submitted: 'Gönderime hazır',
+    submitted: 'Hazırlandı',
     booked: 'Kurye gelecek',
     accepted: 'Kabul edildi',
     cancelled: 'İptal edildi',
@@ -67,7 +67,7 @@ export const consignments: typeof english = {
     submitted:
       'Barkodu dilediğiniz şubede gösterip ödemenizi yapın. İnternetsiz de açılır, yazdırmanız gerekmez.',
     booked:
-      'Kurye {{day}} günü gelecek. Paketinizi hazırlayıp barkodu gösterin. Dilerseniz şubeye de bırakabilirsiniz.',
+      'Alım günü: {{day}}. Paketinizi hazırlayıp barkodu gösterin. Dilerseniz şubeye de bırakabilirsiniz.',
     accepted: 'Gönderinizi {{time}} tarihinde teslim aldık. Her adımını takip edebilirsiniz.',
     cancelled: 'Gönderiniz {{time}} tarihinde iptal edildi, yola çıkmayacak.',
     expired: 'Gönderiniz {{time}} tarihine kadar bize ulaşmadığı için yola çıkmayacak.',
