@@ -33,7 +33,7 @@ export function ConsignmentCard({ consignment }: { consignment: Consignment }) {
         trailing={<Badge tone={toneByStatus[status]} label={label} />}
       />
       <Separator />
-      <Row gap="sm" justify="space-between">
+      <Row wrap gap="sm" justify="space-between">
         <Column style={styles.facts}>
           <Text variant="captionStrong">{dateLine}</Text>
           <Text isUnbreakable variant="caption" color="textSecondary">

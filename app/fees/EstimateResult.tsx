@@ -2,15 +2,11 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
-import { FeeEstimateCard } from '@/components/parcel/FeeEstimateCard';
-import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
+import { FeeEstimateCard, FeeEstimateSkeleton } from '@/components/parcel/FeeEstimateCard';
 import { Text } from '@/components/Text';
-import { radius } from '@/theme';
 
 import type { FeeFormValues } from './feeForm';
 import { useLiveEstimate } from './useLiveEstimate';
-
-const CARD_HEIGHT = 170;
 
 export function EstimateResult({ control }: { control: Control<FeeFormValues> }) {
   const { t } = useTranslation();
@@ -31,9 +27,5 @@ export function EstimateResult({ control }: { control: Control<FeeFormValues> })
   if (isPaused) return <Notice tone="warning" icon="cloud-offline" message={t('fees.offline')} />;
   // The footer shows the error, beside the button that retries.
   if (error) return null;
-  return (
-    <SkeletonGroup>
-      <Skeleton height={CARD_HEIGHT} borderRadius={radius.hero} />
-    </SkeletonGroup>
-  );
+  return <FeeEstimateSkeleton />;
 }

@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { PostalCode } from '@/lib/api/postalCodes';
-import { createThemedStyles, radius, sizes, space } from '@/theme';
+import { createThemedStyles, radius, sizes, space, useIsLargeText } from '@/theme';
 
 const SKELETON_WIDTHS = ['48%', '36%', '56%', '42%', '52%', '32%'] as const;
 
@@ -25,6 +25,7 @@ type Props = {
 export function PostalCodeRow({ postalCode, showsRegion, isFirst, isLast }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { province, district, neighbourhood, code } = postalCode;
   const region = `${district}, ${province}`;
   return (
@@ -35,7 +36,7 @@ export function PostalCodeRow({ postalCode, showsRegion, isFirst, isLast }: Prop
         onPress={() => copyText(code)}
         style={[styles.row, !isFirst && styles.separated]}
       >
-        <Column fill>
+        <Column style={isLargeText ? styles.fullWidth : styles.place}>
           <Text variant="smallStrong">{neighbourhood}</Text>
           {showsRegion && (
             <Text variant="caption" color="textSecondary">
@@ -74,11 +75,14 @@ const useStyles = createThemedStyles((colors) => ({
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    columnGap: space.sm,
     minHeight: sizes.control,
     paddingVertical: space.md,
   },
+  place: { flex: 1 },
+  fullWidth: { width: '100%' },
   separated: { borderTopWidth: 1, borderTopColor: colors.border },
   code: { fontVariant: ['tabular-nums'] },
   skeletonRow: { minHeight: sizes.touchTarget },

@@ -3,9 +3,11 @@ import { Trans, useTranslation } from 'react-i18next';
 import type { FeeEstimate } from '@/lib/api/fees';
 import { useFormat } from '@/lib/format/useFormat';
 import { useParcelFormat } from '@/lib/parcel/useParcelFormat';
+import { radius } from '@/theme';
 
 import { HeroCard } from '../HeroCard';
 import { Separator } from '../Separator';
+import { Skeleton, SkeletonGroup } from '../Skeleton';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 
@@ -19,6 +21,7 @@ type Props = {
 
 /** A longer fee fits beside the delivery time only in a smaller size. */
 const MAX_DISPLAY_FEE_LENGTH = 7;
+const SKELETON_HEIGHT = 170;
 
 export function FeeEstimateCard({ estimate, weightKg, feeLabel }: Props) {
   const { t } = useTranslation();
@@ -62,5 +65,13 @@ export function FeeEstimateCard({ estimate, weightKg, feeLabel }: Props) {
         />
       </Text>
     </HeroCard>
+  );
+}
+
+export function FeeEstimateSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={SKELETON_HEIGHT} borderRadius={radius.hero} />
+    </SkeletonGroup>
   );
 }

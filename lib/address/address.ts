@@ -12,5 +12,7 @@ const joinParts = (parts: (string | undefined)[], separator: string) =>
 export function formatAddressLines(address: Address, countryName = address.country): string[] {
   const { country, province, district, neighbourhood, line, postalCode } = address;
   const region = joinParts([district, province, country === HOME_COUNTRY ? '' : countryName], ', ');
-  return [joinParts([neighbourhood, line], ', '), joinParts([postalCode, region], ' ')];
+  // “No: 17” and “D: 5” wrap as a whole.
+  const street = line.replace(/: (?=\d)/g, ':\u00A0');
+  return [joinParts([neighbourhood, street], ', '), joinParts([postalCode, region], ' ')];
 }

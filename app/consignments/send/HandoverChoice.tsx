@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { ChoiceTile } from '@/components/form/ChoiceTile';
 import { Field } from '@/components/form/Field';
+import { FieldCell } from '@/components/form/FieldRow';
 import { OptionRow } from '@/components/form/OptionRow';
 import { Column, Row } from '@/components/Stack';
 import { useFormat } from '@/lib/format/useFormat';
@@ -13,6 +14,8 @@ import { space } from '@/theme';
 import { iconByKind } from '../appearance';
 import { KINDS, type ConsignmentValues, type StepProps } from './consignmentForm';
 import type { ReviewQuote } from './useReviewQuote';
+
+const MIN_DAY_WIDTH = 92;
 
 type Props = StepProps & Pick<ReviewQuote, 'pickupOptions' | 'pickupDate'>;
 
@@ -59,13 +62,13 @@ export function HandoverChoice({ form: { control }, pickupOptions, pickupDate }:
               align="stretch"
             >
               {pickupOptions?.dates.map((date) => (
-                <ChoiceTile
-                  key={date}
-                  label={formatWeekdayDate(date)}
-                  isSelected={date === pickupDate}
-                  onPress={() => dateField.onChange(date)}
-                  style={styles.day}
-                />
+                <FieldCell key={date} minWidth={MIN_DAY_WIDTH}>
+                  <ChoiceTile
+                    label={formatWeekdayDate(date)}
+                    isSelected={date === pickupDate}
+                    onPress={() => dateField.onChange(date)}
+                  />
+                </FieldCell>
               ))}
             </Row>
           </Field>
@@ -78,5 +81,4 @@ export function HandoverChoice({ form: { control }, pickupOptions, pickupDate }:
 const styles = StyleSheet.create({
   card: { padding: space.sm },
   days: { paddingHorizontal: space.sm, paddingBottom: space.sm },
-  day: { flexGrow: 1, flexBasis: 92 },
 });

@@ -3,14 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
-import { FeeEstimateCard } from '@/components/parcel/FeeEstimateCard';
-import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
+import { FeeEstimateCard, FeeEstimateSkeleton } from '@/components/parcel/FeeEstimateCard';
 import { getErrorMessage } from '@/lib/api/errors';
-import { radius } from '@/theme';
 
 import type { ReviewQuote } from './useReviewQuote';
-
-const ESTIMATE_CARD_HEIGHT = 176;
 
 type Props = { reviewQuote: ReviewQuote; weightKg: number };
 
@@ -33,9 +29,5 @@ export function QuoteCard({
       </Card>
     );
   }
-  return (
-    <SkeletonGroup>
-      <Skeleton height={ESTIMATE_CARD_HEIGHT} borderRadius={radius.hero} />
-    </SkeletonGroup>
-  );
+  return <FeeEstimateSkeleton />;
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { Screen } from '@/components/Screen';
-import { DetailSkeleton } from '@/components/Skeleton';
 import { useConsignments, usePickupOptions } from '@/lib/api/consignments';
 import { useProvinces } from '@/lib/api/postalCodes';
 import { useSavedRecipients } from '@/lib/api/savedItems';
@@ -11,6 +10,7 @@ import { useHasSettled } from '@/lib/api/useHasSettled';
 import { useMember } from '@/lib/auth/authStore';
 import { getDraft } from '@/lib/drafts/draftStore';
 
+import { FormSkeleton } from './FormSkeleton';
 import { createDefaultValues } from './initialValues';
 import { PrefillPrompt } from './PrefillPrompt';
 import { SendParcelFlow } from './SendParcelFlow';
@@ -37,7 +37,7 @@ export function SendParcelScreen({ route, navigation }: ScreenProps<'SendParcel'
   if (defaultValues && !prefill) return <SendParcelFlow defaultValues={defaultValues} />;
   return (
     <Screen title={t('consignments.sendTitle')}>
-      <DetailSkeleton />
+      <FormSkeleton />
       {defaultValues && prefill && (
         <PrefillPrompt
           prefill={prefill}

@@ -86,7 +86,7 @@ export const consignments: typeof english = {
     validUntil: 'Son geçerlilik: {{time}}',
     label: 'Etiketi yazdır',
     shareLink: 'Paylaş',
-    findBranch: 'En yakın şubeyi bul',
+    findBranch: 'En yakın şube',
     track: 'Takip et',
     notFoundTitle: 'Gönderi bulunamadı',
   },

@@ -7,7 +7,7 @@ export const fees: typeof english = {
   from: 'Nereden',
   to: 'Nereye',
   calculate: 'Ücreti hesapla',
-  sendParcel: 'Hemen gönder · {{fee}}',
+  sendParcel: 'Gönder · {{fee}}',
   send: 'Gönder',
   estimateSummary: 'Tahmini · {{days}}',
   prompt: 'Güzergâhı seçin, ağırlığı ve ölçüleri girin. Ücret siz yazarken hesaplanır.',

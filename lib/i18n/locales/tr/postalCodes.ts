@@ -2,7 +2,7 @@ import type { postalCodes as english } from '../en/postalCodes';
 
 export const postalCodes: typeof english = {
   title: 'Posta kodları',
-  searchEverywhere: 'Mahalle veya posta kodu',
+  searchEverywhere: 'Mahalle veya kod',
   searchIn: '{{place}} içinde ara',
   chooseProvince: 'İl seç',
   promptTitle: 'Posta kodunu bulun',
