@@ -3,7 +3,7 @@ import { readResetLink } from '../support/accounts';
 import { generateTrackingNo } from '../support/api';
 import { startTelegramPayment } from '../support/paymentAttempts';
 import { expect, test } from '../support/screenshots';
-import { reportEvent, seededNumbers } from '../support/shipments';
+import { createAcceptedShipment, reportEvent, seededNumbers } from '../support/shipments';
 
 test.use({
   colorScheme: ({ theme }, use) => use(theme === 'dark' ? 'dark' : 'light'),
@@ -13,9 +13,13 @@ test.use({
 test('shared shipment', async ({ page, api, operator, capture }) => {
   const waitingNumber = generateTrackingNo();
   await reportEvent(operator, waitingNumber, 'PRE_ACCEPTED');
+  const returnedNumber = await createAcceptedShipment(operator);
+  await reportEvent(operator, returnedNumber, 'RETURN_STARTED');
   const trackingNumbersByState = {
     'out-for-delivery': seededNumbers.outForDelivery,
     delivered: seededNumbers.delivered,
+    'in-locker': seededNumbers.inLocker,
+    returned: returnedNumber,
     waiting: waitingNumber,
     'not-found': generateTrackingNo(),
   };
@@ -39,8 +43,12 @@ test('password reset', async ({ page, api, capture }) => {
   await page.goto(link);
   await capture('reset');
 
-  await submitPasswords('a new password', 'another password');
+  await submitPasswords('too long '.repeat(20));
   await expect(page.getByRole('alert')).toBeVisible();
+  await capture('reset-too-long');
+
+  await submitPasswords('a new password', 'another password');
+  await expect(page.locator('#confirmation')).toHaveAttribute('aria-invalid', 'true');
   await capture('reset-mismatch');
 
   await submitPasswords('a new password');

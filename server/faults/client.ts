@@ -7,8 +7,6 @@ const REQUEST_TIMEOUT_MS = 20_000;
 const RETRY_DELAY_MS = 300;
 const RETRY_TIMEOUT_MS = 5 * 60_000;
 
-export type Client = ReturnType<typeof createClient>;
-
 export async function retryAction<Result>(journal: Journal, action: () => Promise<Result>) {
   const deadline = performance.now() + RETRY_TIMEOUT_MS;
   for (;;) {

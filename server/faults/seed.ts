@@ -13,7 +13,6 @@ const MEMBER_COUNT = 8;
 const INITIAL_STOCKS = [5, 20, 10_000, 10_000];
 
 export type SeedData = Awaited<ReturnType<typeof seedDatabase>>;
-export type Customer = SeedData['customers'][number];
 
 async function seedCustomers({ database, clock }: Dependencies) {
   const now = clock.now();

@@ -1,8 +1,8 @@
 import { html, raw } from 'hono/html';
 import sharp from 'sharp';
 import type { Config } from '../config.ts';
-import { LOGO_SVG } from '../pages/illustrations.ts';
 import type { Html } from '../pages/layout.ts';
+import { LOGO_SVG } from '../pages/logo.ts';
 import type { LabelledValue, Mail } from './mailer.ts';
 import { applyStyle, DARK_STYLE_SHEET } from './styles.ts';
 

@@ -33,6 +33,6 @@ export function renderErrorPage(c: Context<AppEnv>, status: ContentfulStatusCode
     title: t('errorTitle'),
     message: detail,
     // An empty `href` is the page's own URL.
-    action: canRetry ? html`<a class="button pinned" href="">${t('retry')}</a>` : undefined,
+    action: canRetry ? html`<a class="button" href="">${t('retry')}</a>` : undefined,
   });
 }

@@ -5,7 +5,7 @@ import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { AppEnv } from '../http/router.ts';
 import { privacyNotice } from '../modules/legal/documents/privacyNotice.ts';
 import { termsOfUse } from '../modules/legal/documents/termsOfUse.ts';
-import { LOGO_SVG } from './illustrations.ts';
+import { LOGO_SVG } from './logo.ts';
 import { PAGE_STYLES } from './styles.ts';
 
 export type Html = ReturnType<typeof html>;
@@ -14,6 +14,8 @@ export interface Page {
   title: string;
   /** Holds the `h1`. Built with the `html` tag of hono/html, which escapes interpolated values. */
   content: Html;
+  /** The page's one button, pinned to the bottom of the screen. */
+  action?: Html;
   status?: ContentfulStatusCode;
   /** Constant JavaScript, never built from a request's or a user's values. */
   script?: string;
@@ -60,7 +62,7 @@ function renderFooter({ language }: AppEnv['Variables']) {
 
 /** Responds with `page` in the app's style and the request's language. */
 export function renderPage(c: Context<AppEnv>, page: Page) {
-  const { title, content, status = 200, script } = page;
+  const { title, content, action, status = 200, script } = page;
   const document = html`<!doctype html>
     <html lang="${c.var.language}">
       <head>
@@ -76,7 +78,7 @@ export function renderPage(c: Context<AppEnv>, page: Page) {
           <span class="brand">${raw(LOGO_SVG)} Turna</span>
           ${renderLanguageLink(c)}
         </header>
-        <main>${content}</main>
+        <main>${content} ${action && html`<div class="pinned">${action}</div>`}</main>
         ${renderFooter(c.var)} ${script && raw(`<script>${script}</script>`)}
       </body>
     </html>`;

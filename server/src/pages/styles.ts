@@ -8,12 +8,12 @@ function declareColors(palette: Palette): string {
 }
 
 const BASE_STYLES = `
-:root { color-scheme: light dark; ${declareColors(lightPalette)} }
+:root { color-scheme: light dark; --gutter: 24px; ${declareColors(lightPalette)} }
 @media (prefers-color-scheme: dark) { :root { ${declareColors(darkPalette)} } }
 * { box-sizing: border-box; margin: 0; }
 html { background: var(--background); }
 body { display: flex; flex-direction: column; max-width: 640px; min-height: 100svh; margin: 0 auto;
-  padding: 16px 24px 8px; color: var(--text); font: 500 1rem/1.5 Montserrat, system-ui, sans-serif;
+  padding: 16px var(--gutter) 8px; color: var(--text); font: 500 1rem/1.5 Montserrat, system-ui, sans-serif;
   overflow-wrap: anywhere; }
 body::before { content: ''; position: absolute; z-index: -1; inset: 0 0 auto; height: 260px;
   background: linear-gradient(var(--gridLine) 1px, transparent 0) 20px -1px / 40px 40px,
@@ -58,7 +58,8 @@ input + p { margin: 6px 4px 0; }
   box-shadow: 0 6px 16px var(--brandShadow); color: var(--onBrand); font: inherit; font-weight: 600;
   text-align: center; cursor: pointer; }
 .card .button { margin-top: 24px; }
-.pinned { position: sticky; bottom: 16px; margin-top: auto; }
+.pinned { position: sticky; bottom: 0; margin: auto calc(-1 * var(--gutter)) -16px; padding: 16px var(--gutter);
+  background: linear-gradient(transparent, var(--background) 16px); }
 `;
 
 const MESSAGE_STYLES = `
@@ -77,7 +78,7 @@ const SHIPMENT_STYLES = `
 .stages { display: flex; gap: 4px; margin: 12px 0; }
 .stages span { flex: 1; height: 6px; border-radius: 3px; background: var(--heroOverlay); }
 .stages .completed { background: var(--accent); }
-.timeline { list-style: none; }
+.timeline { list-style: none; isolation: isolate; }
 .timeline li { position: relative; padding: 0 0 20px 30px; }
 .timeline li:last-child { padding-bottom: 0; }
 .timeline li::before, .timeline li:not(:last-child)::after { content: ''; position: absolute; background: var(--border); }
@@ -96,7 +97,7 @@ const DOCUMENT_STYLES = `
 `;
 
 const NARROW_SCREEN_STYLES = `
-@media (max-width: 359px) { body { padding-inline: 16px; } h1 { font-size: 1.5rem; } }
+@media (max-width: 359px) { :root { --gutter: 16px; } h1 { font-size: 1.5rem; } }
 `;
 
 export const PAGE_STYLES = [

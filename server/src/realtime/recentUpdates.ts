@@ -1,7 +1,7 @@
 import type { RealtimeMessage } from './publish.ts';
 
 /** Covers the time between a client's request and its socket joining the room. */
-export const REPLAY_WINDOW_MS = 10_000;
+const REPLAY_WINDOW_MS = 10_000;
 
 type UpdateMessage = Extract<RealtimeMessage, { update: object }>;
 

@@ -28,3 +28,8 @@ export const PhoneSchema = z
     context.addIssue({ code: 'custom', ...withMessage(invalidPhoneMessage) });
     return z.NEVER;
   });
+
+/** For labels: `+905321234567` → `+90 532 123 45 67`. */
+export function formatPhone(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}

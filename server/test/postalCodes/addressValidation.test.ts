@@ -90,7 +90,8 @@ describe('AddressSchema', () => {
 describe('formatAddressLines', () => {
   it('writes a domestic address without its country', () => {
     expect(formatAddressLines(ISTANBUL_ADDRESS, 'tr')).toEqual([
-      'Caferağa Mah., Moda Cad. No: 42 D: 5',
+      'Caferağa Mah.',
+      'Moda Cad. No: 42 D: 5',
       '34710 Kadıköy/İstanbul',
     ]);
   });

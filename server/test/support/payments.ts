@@ -13,7 +13,7 @@ import type { TestServer } from './testServer.ts';
 /** The body of `POST /payments`, and the bearer token if a member pays. */
 type PayablePurchase = PaymentRequest & { token?: string };
 
-export interface PaymentSession {
+interface PaymentSession {
   id: string;
   token: string;
   pageUrl: string;

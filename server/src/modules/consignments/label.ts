@@ -2,6 +2,8 @@ import { buffer } from 'node:stream/consumers';
 import bwipjs from 'bwip-js';
 import PDFDocument from 'pdfkit';
 import { ApiError } from '../../http/problems.ts';
+import { CRANE_FACETS } from '../../pages/logo.ts';
+import { formatPhone } from '../../values/contact.ts';
 import { formatMoney } from '../../values/money.ts';
 import { formatAddressLines } from '../postalCodes/addressLines.ts';
 import type { Address } from '../postalCodes/addressSchemas.ts';
@@ -14,6 +16,7 @@ type Pdf = PDFKit.PDFDocument;
 // Lengths are in points. A6 is 297.64 × 419.53.
 const MARGIN = 16;
 const CONTENT_WIDTH = 265;
+const LOGO_SIZE = 26;
 const CAPTION_HEIGHT = 17;
 const MIN_FONT_SIZE = 4;
 const BARCODE = { top: 326, height: 56, moduleWidth: 1.3 };
@@ -68,10 +71,25 @@ function drawBarcode(pdf: Pdf, barcode: string): void {
   });
 }
 
+/** In black and white, for thermal printers. */
+function drawLogo(pdf: Pdf): void {
+  pdf
+    .save()
+    .translate(MARGIN, MARGIN)
+    .scale(LOGO_SIZE / 100);
+  pdf.roundedRect(0, 0, 100, 100, 28).fill('black');
+  for (const { path } of CRANE_FACETS) pdf.path(path).fill('white');
+  pdf.restore();
+  pdf
+    .font(BOLD_FONT)
+    .fontSize(20)
+    .text('Turna', MARGIN + LOGO_SIZE + 6, MARGIN + 1);
+}
+
 function drawHeader(pdf: Pdf, { reference, paymentRef }: ConsignmentRow): void {
   const options = { width: CONTENT_WIDTH, align: 'right' } as const;
-  pdf.font(BOLD_FONT).fontSize(22).text('Turna', MARGIN, MARGIN);
-  pdf.fontSize(11).text(reference, MARGIN, MARGIN, options);
+  drawLogo(pdf);
+  pdf.font(BOLD_FONT).fontSize(11).text(reference, MARGIN, MARGIN, options);
   const paymentNote = paymentRef
     ? 'Ücreti ödendi / Postage paid'
     : 'Şubede ödenecek / Pay at branch';
@@ -79,7 +97,7 @@ function drawHeader(pdf: Pdf, { reference, paymentRef }: ConsignmentRow): void {
 }
 
 function listAddressLines(address: Address): string[] {
-  return [address.name, ...formatAddressLines(address, 'en'), address.phone];
+  return [address.name, ...formatAddressLines(address, 'en'), formatPhone(address.phone)];
 }
 
 function listParcelLines({ parcel, contentDesc, declaredValueKurus }: ConsignmentRow): string[] {
@@ -107,14 +125,14 @@ export function renderLabel(row: ConsignmentRow): Promise<Buffer> {
       font: REGULAR_FONT,
       maxFontSize: 9,
       top: 50,
-      bottom: 122,
+      bottom: 132,
     },
     {
       caption: 'Alıcı / To',
       lines: listAddressLines(row.recipient),
       font: BOLD_FONT,
       maxFontSize: 14,
-      top: 122,
+      top: 132,
       bottom: 250,
     },
     {

@@ -36,7 +36,7 @@ export function renderBankFormPage(c: Context<AppEnv>, { actionUrl, fields }: Ho
     illustration: 'card',
     title: t('bankTitle'),
     message: t('bankMessage'),
-    action: html`<form class="pinned" method="post" action="${actionUrl}">
+    action: html`<form method="post" action="${actionUrl}">
       ${inputs}<button class="button">${t('continueToBank')}</button>
     </form>`,
     script: 'document.forms[0].submit();',

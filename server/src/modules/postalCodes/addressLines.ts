@@ -8,10 +8,10 @@ const joinParts = (parts: string[], separator: string) => parts.filter(Boolean).
 /** The lines below the name, for mail and labels. */
 export function formatAddressLines(address: Address, language: Language): string[] {
   const { country, province, district, neighbourhood, line, postalCode } = address;
-  const streetLine = joinParts([neighbourhood, line], ', ');
-  if (country === HOME_COUNTRY) return [streetLine, `${postalCode} ${district}/${province}`];
+  if (country === HOME_COUNTRY)
+    return [neighbourhood, line, `${postalCode} ${district}/${province}`];
   return [
-    streetLine,
+    joinParts([neighbourhood, line], ', '),
     joinParts([postalCode, joinParts([district, province], ', ')], ' '),
     getCountryName(country, language),
   ];

@@ -87,7 +87,7 @@ sharedPageRouter.get('/track/:trackingNo', async (c) => {
   }
   return renderPage(c, {
     title: `${trackingNo} · ${stagesByStatus[shipment.status][language]}`,
-    content: html`${renderHero(shipment, language)} ${renderHistory(shipment, language)}
-    ${renderAppButton(language, `shipment/${trackingNo}`)}`,
+    content: html`${renderHero(shipment, language)} ${renderHistory(shipment, language)}`,
+    action: renderAppButton(language, `shipment/${trackingNo}`),
   });
 });

@@ -36,7 +36,7 @@ const texts = {
   },
   cancelledBody: {
     en: 'We’re refunding the full amount to your card. It can take a few days to appear.',
-    tr: 'Tutarın tamamını kartınıza iade ediyoruz. Kartınıza yansıması birkaç gün sürebilir.',
+    tr: 'Tutarın tamamını kartınıza iade ediyoruz. Hesabınıza yansıması birkaç gün sürebilir.',
   },
   shipping: { en: 'Shipping', tr: 'Kargo' },
   total: { en: 'Total, including VAT', tr: 'Toplam (KDV dâhil)' },
