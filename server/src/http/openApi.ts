@@ -20,21 +20,24 @@ export const ProblemSchema = z
 
 export const IdParamsSchema = z.object({ id: z.uuid() });
 
-export function jsonBody<Schema extends z.ZodType>(schema: Schema) {
+export function defineJsonBody<Schema extends z.ZodType>(schema: Schema) {
   return { required: true, content: { 'application/json': { schema } } };
 }
 
-export function jsonResponse<Schema extends z.ZodType>(schema: Schema, description: string) {
+export function defineJsonResponse<Schema extends z.ZodType>(schema: Schema, description: string) {
   return { description, content: { 'application/json': { schema } } };
 }
 
-export function problemResponse<Schema extends z.ZodType>(schema: Schema, description: string) {
+export function defineProblemResponse<Schema extends z.ZodType>(
+  schema: Schema,
+  description: string,
+) {
   return { description, content: { 'application/problem+json': { schema } } };
 }
 
 /** Spread into the `responses` of every route. */
 export const problemResponses = {
-  default: problemResponse(ProblemSchema, 'The request failed; `code` gives the cause.'),
+  default: defineProblemResponse(ProblemSchema, 'The request failed; `code` gives the cause.'),
 };
 
 export function createOpenApiDocument(app: Router): object {

@@ -3,7 +3,7 @@ import { createRoute, z } from '@hono/zod-openapi';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { allowMemberOrGuest } from '../../src/http/authentication.ts';
 import { IdempotencyHeadersSchema, runIdempotently } from '../../src/http/idempotency.ts';
-import { jsonBody, jsonResponse } from '../../src/http/openApi.ts';
+import { defineJsonBody, defineJsonResponse } from '../../src/http/openApi.ts';
 import { createRouter } from '../../src/http/router.ts';
 import { idempotencyRecords } from '../../src/http/tables.ts';
 import { purgeRequestRecordsJob } from '../../src/modules/operations/jobs.ts';
@@ -18,8 +18,11 @@ router.openapi(
     method: 'post',
     path: '/test/orders',
     ...allowMemberOrGuest(),
-    request: { headers: IdempotencyHeadersSchema, body: jsonBody(z.object({ qty: z.int() })) },
-    responses: { 201: jsonResponse(z.object({ id: z.uuid() }), 'The order.') },
+    request: {
+      headers: IdempotencyHeadersSchema,
+      body: defineJsonBody(z.object({ qty: z.int() })),
+    },
+    responses: { 201: defineJsonResponse(z.object({ id: z.uuid() }), 'The order.') },
   }),
   async (c) => c.json(await runIdempotently(c, createOrder), 201),
 );

@@ -1,7 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { jsonBody, jsonResponse } from '../../src/http/openApi.ts';
+import { defineJsonBody, defineJsonResponse } from '../../src/http/openApi.ts';
 import { createRouter } from '../../src/http/router.ts';
 import { startTestServer } from '../support/testServer.ts';
 
@@ -10,8 +10,10 @@ router.openapi(
   createRoute({
     method: 'post',
     path: '/test/echo',
-    request: { body: jsonBody(z.object({ name: z.string(), extra: z.unknown().optional() })) },
-    responses: { 200: jsonResponse(z.object({ name: z.string() }), 'The name.') },
+    request: {
+      body: defineJsonBody(z.object({ name: z.string(), extra: z.unknown().optional() })),
+    },
+    responses: { 200: defineJsonResponse(z.object({ name: z.string() }), 'The name.') },
   }),
   (c) => c.json({ name: c.req.valid('json').name }, 200),
 );

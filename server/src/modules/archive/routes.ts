@@ -1,6 +1,11 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireMember } from '../../http/authentication.ts';
-import { IdParamsSchema, jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import {
+  IdParamsSchema,
+  defineJsonBody,
+  defineJsonResponse,
+  problemResponses,
+} from '../../http/openApi.ts';
 import { createRouter } from '../../http/router.ts';
 import { addEntry, listEntries, removeEntry, setEntryLabel } from './entries.ts';
 import {
@@ -18,7 +23,10 @@ archiveRouter.openapi(
     path: '/archive',
     summary: 'List saved shipments',
     ...requireMember(),
-    responses: { 200: jsonResponse(ArchiveSchema, 'The whole archive.'), ...problemResponses },
+    responses: {
+      200: defineJsonResponse(ArchiveSchema, 'The whole archive.'),
+      ...problemResponses,
+    },
   }),
   async (c) => {
     const { dependencies, member, language } = c.var;
@@ -32,8 +40,11 @@ archiveRouter.openapi(
     path: '/archive',
     summary: 'Save a shipment',
     ...requireMember(),
-    request: { body: jsonBody(NewArchiveEntrySchema) },
-    responses: { 201: jsonResponse(ArchiveEntrySchema, 'The new entry.'), ...problemResponses },
+    request: { body: defineJsonBody(NewArchiveEntrySchema) },
+    responses: {
+      201: defineJsonResponse(ArchiveEntrySchema, 'The new entry.'),
+      ...problemResponses,
+    },
   }),
   async (c) => {
     const { dependencies, member, language } = c.var;
@@ -47,7 +58,7 @@ archiveRouter.openapi(
     path: '/archive/{id}',
     summary: 'Label a saved shipment',
     ...requireMember(),
-    request: { params: IdParamsSchema, body: jsonBody(ArchiveEntryChangeSchema) },
+    request: { params: IdParamsSchema, body: defineJsonBody(ArchiveEntryChangeSchema) },
     responses: { 204: { description: 'The label is saved.' }, ...problemResponses },
   }),
   async (c) => {

@@ -1,6 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireMember } from '../../http/authentication.ts';
-import { jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import { defineJsonBody, defineJsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createRouter } from '../../http/router.ts';
 import { deleteAccount, getDeletionWarnings } from './accountDeletion.ts';
 import { changePassword } from './credentials.ts';
@@ -21,7 +21,7 @@ profileRouter.openapi(
     path: '/me',
     summary: 'Get the signed-in member',
     ...requireMember(),
-    responses: { 200: jsonResponse(UserSchema, 'The member.'), ...problemResponses },
+    responses: { 200: defineJsonResponse(UserSchema, 'The member.'), ...problemResponses },
   }),
   (c) => c.json(toUser(c.var.member), 200),
 );
@@ -32,8 +32,8 @@ profileRouter.openapi(
     path: '/me',
     summary: 'Change the member’s name, phone, language or theme',
     ...requireMember(),
-    request: { body: jsonBody(ProfileUpdateSchema) },
-    responses: { 200: jsonResponse(UserSchema, 'The updated member.'), ...problemResponses },
+    request: { body: defineJsonBody(ProfileUpdateSchema) },
+    responses: { 200: defineJsonResponse(UserSchema, 'The updated member.'), ...problemResponses },
   }),
   async (c) =>
     c.json(await updateProfile(c.var.dependencies, c.var.member, c.req.valid('json')), 200),
@@ -45,7 +45,7 @@ profileRouter.openapi(
     path: '/me/password',
     summary: 'Change the password and sign out every other phone',
     ...requireMember(),
-    request: { body: jsonBody(PasswordChangeSchema) },
+    request: { body: defineJsonBody(PasswordChangeSchema) },
     responses: { 204: { description: 'The password is changed.' }, ...problemResponses },
   }),
   async (c) => {
@@ -60,7 +60,10 @@ profileRouter.openapi(
     path: '/me/deletion-warnings',
     summary: 'Count what is still open for the member',
     ...requireMember(),
-    responses: { 200: jsonResponse(DeletionWarningsSchema, 'The counts.'), ...problemResponses },
+    responses: {
+      200: defineJsonResponse(DeletionWarningsSchema, 'The counts.'),
+      ...problemResponses,
+    },
   }),
   async (c) => c.json(await getDeletionWarnings(c.var.dependencies, c.var.member), 200),
 );
@@ -71,7 +74,7 @@ profileRouter.openapi(
     path: '/me',
     summary: 'Delete the account',
     ...requireMember(),
-    request: { body: jsonBody(AccountDeletionSchema) },
+    request: { body: defineJsonBody(AccountDeletionSchema) },
     responses: { 204: { description: 'The account is deleted.' }, ...problemResponses },
   }),
   async (c) => {

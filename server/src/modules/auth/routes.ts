@@ -1,7 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 import { createMiddleware } from 'hono/factory';
 import { requireMember } from '../../http/authentication.ts';
-import { jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import { defineJsonBody, defineJsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createRouter, type AppEnv } from '../../http/router.ts';
 import { revokeAuthToken } from './authTokens.ts';
 import { resendVerificationCode, verifyEmail } from './emailVerification.ts';
@@ -30,7 +30,7 @@ const limitSignInFailures = createMiddleware<AppEnv>(async (c, next) => {
   if (c.res.ok) await rateLimiter.refund(SIGN_IN_FAILURES_PER_IP, c.var.clientIp);
 });
 
-const sessionResponse = jsonResponse(SessionSchema, 'The member and a new bearer token.');
+const sessionResponse = defineJsonResponse(SessionSchema, 'The member and a new bearer token.');
 
 export const authRouter = createRouter();
 
@@ -44,7 +44,7 @@ authRouter.openapi(
     method: 'post',
     path: '/auth/register',
     summary: 'Create a member and mail a verification code',
-    request: { body: jsonBody(RegistrationSchema) },
+    request: { body: defineJsonBody(RegistrationSchema) },
     responses: { 201: sessionResponse, ...problemResponses },
   }),
   async (c) => {
@@ -60,7 +60,7 @@ authRouter.openapi(
     path: '/auth/login',
     summary: 'Sign in with an e-mail address and a password',
     middleware: limitSignInFailures,
-    request: { body: jsonBody(CredentialsSchema) },
+    request: { body: defineJsonBody(CredentialsSchema) },
     responses: { 200: sessionResponse, ...problemResponses },
   }),
   async (c) => c.json(await signIn(c.var.dependencies, c.req.valid('json')), 200),
@@ -72,7 +72,7 @@ authRouter.openapi(
     path: '/auth/legacy',
     summary: 'Sign in with an account of the old telegram or philately app',
     middleware: limitSignInFailures,
-    request: { body: jsonBody(LegacyCredentialsSchema) },
+    request: { body: defineJsonBody(LegacyCredentialsSchema) },
     responses: { 200: sessionResponse, ...problemResponses },
   }),
   async (c) => {
@@ -100,7 +100,7 @@ authRouter.openapi(
     method: 'post',
     path: '/auth/password-reset',
     summary: 'Mail a password reset link',
-    request: { body: jsonBody(PasswordResetRequestSchema) },
+    request: { body: defineJsonBody(PasswordResetRequestSchema) },
     responses: {
       204: { description: 'The same for a known and an unknown address.' },
       ...problemResponses,
@@ -134,8 +134,8 @@ authRouter.openapi(
     path: '/auth/email-verification/confirm',
     summary: 'Verify the member’s e-mail address',
     ...requireMember(),
-    request: { body: jsonBody(EmailVerificationSchema) },
-    responses: { 200: jsonResponse(UserSchema, 'The verified member.'), ...problemResponses },
+    request: { body: defineJsonBody(EmailVerificationSchema) },
+    responses: { 200: defineJsonResponse(UserSchema, 'The verified member.'), ...problemResponses },
   }),
   async (c) =>
     c.json(await verifyEmail(c.var.dependencies, c.var.member, c.req.valid('json').code), 200),

@@ -1,6 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireOperator } from '../../http/authentication.ts';
-import { jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import { defineJsonBody, defineJsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { createRouter } from '../../http/router.ts';
 import { getConsignmentRow, hasBarcodeOrReference, listPickups } from './lookup.ts';
@@ -23,7 +23,7 @@ consignmentsOperatorRouter.openapi(
     ...requireOperator('consignments'),
     request: { query: PickupListQuerySchema },
     responses: {
-      200: jsonResponse(createPageSchema(OperatorConsignmentSchema), 'Oldest first.'),
+      200: defineJsonResponse(createPageSchema(OperatorConsignmentSchema), 'Oldest first.'),
       ...problemResponses,
     },
   }),
@@ -38,7 +38,7 @@ consignmentsOperatorRouter.openapi(
     ...requireOperator('consignments'),
     request: { params: CodeParamsSchema },
     responses: {
-      200: jsonResponse(OperatorConsignmentSchema, 'The consignment.'),
+      200: defineJsonResponse(OperatorConsignmentSchema, 'The consignment.'),
       ...problemResponses,
     },
   }),
@@ -55,9 +55,9 @@ consignmentsOperatorRouter.openapi(
     path: '/operator/consignments/{code}/accept',
     summary: 'Accept a consignment at a branch or on pickup',
     ...requireOperator('consignments'),
-    request: { params: CodeParamsSchema, body: jsonBody(AcceptanceSchema) },
+    request: { params: CodeParamsSchema, body: defineJsonBody(AcceptanceSchema) },
     responses: {
-      200: jsonResponse(OperatorConsignmentSchema, 'The accepted consignment.'),
+      200: defineJsonResponse(OperatorConsignmentSchema, 'The accepted consignment.'),
       ...problemResponses,
     },
   }),

@@ -1,6 +1,6 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { requireMember } from '../../http/authentication.ts';
-import { IdParamsSchema, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import { IdParamsSchema, defineJsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createPageSchema, PageQuerySchema } from '../../http/pagination.ts';
 import type { RateLimit } from '../../http/rateLimiter.ts';
 import { createRouter } from '../../http/router.ts';
@@ -28,7 +28,7 @@ consignmentsRouter.openapi(
     ...requireMember(),
     request: { query: PageQuerySchema },
     responses: {
-      200: jsonResponse(createPageSchema(ConsignmentSchema), 'Newest first.'),
+      200: defineJsonResponse(createPageSchema(ConsignmentSchema), 'Newest first.'),
       ...problemResponses,
     },
   }),
@@ -45,7 +45,10 @@ consignmentsRouter.openapi(
     summary: 'Get one of the member’s consignments',
     ...requireMember(),
     request: { params: IdParamsSchema },
-    responses: { 200: jsonResponse(ConsignmentSchema, 'The consignment.'), ...problemResponses },
+    responses: {
+      200: defineJsonResponse(ConsignmentSchema, 'The consignment.'),
+      ...problemResponses,
+    },
   }),
   async (c) => {
     const { database, clock } = c.var.dependencies;
@@ -94,7 +97,7 @@ consignmentsRouter.openapi(
     ...requireMember(),
     request: { params: IdParamsSchema },
     responses: {
-      200: jsonResponse(ConsignmentSchema, 'The cancelled consignment.'),
+      200: defineJsonResponse(ConsignmentSchema, 'The cancelled consignment.'),
       ...problemResponses,
     },
   }),

@@ -1,7 +1,12 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireMember } from '../../http/authentication.ts';
 import { IdempotencyHeadersSchema, runIdempotently } from '../../http/idempotency.ts';
-import { jsonBody, jsonResponse, problemResponse, problemResponses } from '../../http/openApi.ts';
+import {
+  defineJsonBody,
+  defineJsonResponse,
+  defineProblemResponse,
+  problemResponses,
+} from '../../http/openApi.ts';
 import type { RateLimit } from '../../http/rateLimiter.ts';
 import { createRouter } from '../../http/router.ts';
 import { PriceChangedProblemSchema } from '../fees/schemas.ts';
@@ -33,7 +38,7 @@ consignmentSendingRouter.openapi(
     summary: 'Get the pickup fee and the days on which a parcel can be picked up',
     ...requireMember(),
     responses: {
-      200: jsonResponse(PickupOptionsSchema, 'Earliest day first.'),
+      200: defineJsonResponse(PickupOptionsSchema, 'Earliest day first.'),
       ...problemResponses,
     },
   }),
@@ -49,9 +54,9 @@ consignmentSendingRouter.openapi(
     path: '/consignments/quote',
     summary: 'Get the total fee and the delivery dates of a consignment',
     ...requireMember(),
-    request: { body: jsonBody(QuoteQuerySchema) },
+    request: { body: defineJsonBody(QuoteQuerySchema) },
     responses: {
-      200: jsonResponse(ConsignmentQuoteSchema, '`fee` is the total.'),
+      200: defineJsonResponse(ConsignmentQuoteSchema, '`fee` is the total.'),
       ...problemResponses,
     },
   }),
@@ -68,10 +73,10 @@ consignmentSendingRouter.openapi(
     path: '/consignments',
     summary: 'Create a pre-acceptance or an order',
     ...requireMember(),
-    request: { headers: IdempotencyHeadersSchema, body: jsonBody(ConsignmentInputSchema) },
+    request: { headers: IdempotencyHeadersSchema, body: defineJsonBody(ConsignmentInputSchema) },
     responses: {
-      201: jsonResponse(ConsignmentSchema, 'A submitted pre-acceptance, or a draft order.'),
-      409: problemResponse(PriceChangedProblemSchema, 'The fee differs from `confirmedFee`.'),
+      201: defineJsonResponse(ConsignmentSchema, 'A submitted pre-acceptance, or a draft order.'),
+      409: defineProblemResponse(PriceChangedProblemSchema, 'The fee differs from `confirmedFee`.'),
       ...problemResponses,
     },
   }),

@@ -1,5 +1,5 @@
 import { createRoute, z } from '@hono/zod-openapi';
-import { jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import { defineJsonBody, defineJsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createRouter } from '../../http/router.ts';
 import { toIstanbulDate } from '../../values/dates.ts';
 import { toPrice } from '../../values/money.ts';
@@ -15,8 +15,8 @@ feesRouter.openapi(
     method: 'post',
     path: '/fees/estimate',
     summary: 'Estimate the fee and delivery time of a shipment',
-    request: { body: jsonBody(FeeQuerySchema) },
-    responses: { 200: jsonResponse(FeeEstimateSchema, 'The estimate.'), ...problemResponses },
+    request: { body: defineJsonBody(FeeQuerySchema) },
+    responses: { 200: defineJsonResponse(FeeEstimateSchema, 'The estimate.'), ...problemResponses },
   }),
   async (c) => {
     const { database, clock } = c.var.dependencies;
@@ -37,7 +37,7 @@ feesRouter.openapi(
     path: '/fees/prices/{service}',
     summary: 'Get the flat price of a service',
     request: { params: z.object({ service: PricedServiceSchema }) },
-    responses: { 200: jsonResponse(PriceSchema, 'The current price.'), ...problemResponses },
+    responses: { 200: defineJsonResponse(PriceSchema, 'The current price.'), ...problemResponses },
   }),
   async (c) => {
     const { service } = c.req.valid('param');
@@ -51,7 +51,10 @@ feesRouter.openapi(
     path: '/holidays',
     summary: 'List the public holidays, on which offices and branches close',
     responses: {
-      200: jsonResponse(z.object({ dates: z.array(z.iso.date()) }), 'From today on, in order.'),
+      200: defineJsonResponse(
+        z.object({ dates: z.array(z.iso.date()) }),
+        'From today on, in order.',
+      ),
       ...problemResponses,
     },
   }),

@@ -1,7 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { requireOperator } from '../../http/authentication.ts';
 import { IdempotencyHeadersSchema, runIdempotently } from '../../http/idempotency.ts';
-import { jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import { defineJsonBody, defineJsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createRouter } from '../../http/router.ts';
 import { ServicePointIdSchema } from '../servicePoints/schemas.ts';
 import { TrackingNoSchema } from '../tracking/schemas.ts';
@@ -12,7 +12,7 @@ import { AnnouncementSchema, ParcelStateSchema, RedemptionSchema } from './schem
 export const lockersOperatorRouter = createRouter();
 
 const responses = {
-  200: jsonResponse(ParcelStateSchema, 'The parcel after the request.'),
+  200: defineJsonResponse(ParcelStateSchema, 'The parcel after the request.'),
   ...problemResponses,
 };
 
@@ -22,7 +22,7 @@ lockersOperatorRouter.openapi(
     path: '/operator/locker-parcels',
     summary: 'Announce a parcel that is on its way to a locker',
     ...requireOperator('lockers'),
-    request: { body: jsonBody(AnnouncementSchema) },
+    request: { body: defineJsonBody(AnnouncementSchema) },
     responses,
   }),
   async (c) => c.json(await announceParcel(c.var.dependencies, c.req.valid('json')), 200),
@@ -52,7 +52,7 @@ lockersOperatorRouter.openapi(
     request: {
       params: z.object({ lockerId: ServicePointIdSchema }),
       headers: IdempotencyHeadersSchema,
-      body: jsonBody(RedemptionSchema),
+      body: defineJsonBody(RedemptionSchema),
     },
     responses,
   }),

@@ -1,6 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireMember } from '../../http/authentication.ts';
-import { jsonResponse, problemResponses } from '../../http/openApi.ts';
+import { defineJsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createRouter } from '../../http/router.ts';
 import { listMemberParcels } from './memberParcels.ts';
 import { LockerParcelListSchema } from './schemas.ts';
@@ -14,7 +14,7 @@ lockersRouter.openapi(
     summary: "List the parcels sent to the member's verified e-mail address",
     ...requireMember(),
     responses: {
-      200: jsonResponse(
+      200: defineJsonResponse(
         LockerParcelListSchema,
         'Every awaited parcel, then recent ones, up to 100.',
       ),

@@ -1,7 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { sql } from 'drizzle-orm';
 import { requireOperator } from '../../http/authentication.ts';
-import { jsonResponse, problemResponses } from '../../http/openApi.ts';
+import { defineJsonResponse, problemResponses } from '../../http/openApi.ts';
 import { ApiError, commonProblems } from '../../http/problems.ts';
 import { createRouter } from '../../http/router.ts';
 import { updateGauges } from './gauges.ts';
@@ -15,7 +15,10 @@ operationsRouter.openapi(
     method: 'get',
     path: '/health',
     summary: 'Check that the process is running',
-    responses: { 200: jsonResponse(HealthSchema, 'The process is running.'), ...problemResponses },
+    responses: {
+      200: defineJsonResponse(HealthSchema, 'The process is running.'),
+      ...problemResponses,
+    },
   }),
   (c) => c.json({ status: 'ok' } as const, 200),
 );
@@ -25,7 +28,10 @@ operationsRouter.openapi(
     method: 'get',
     path: '/ready',
     summary: 'Check that the database answers',
-    responses: { 200: jsonResponse(HealthSchema, 'The database answers.'), ...problemResponses },
+    responses: {
+      200: defineJsonResponse(HealthSchema, 'The database answers.'),
+      ...problemResponses,
+    },
   }),
   async (c) => {
     const { database, logger } = c.var.dependencies;

@@ -1,6 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireOperator } from '../../http/authentication.ts';
-import { IdParamsSchema, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import { IdParamsSchema, defineJsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createPageSchema, PageQuerySchema } from '../../http/pagination.ts';
 import { createRouter } from '../../http/router.ts';
 import {
@@ -20,7 +20,7 @@ refundOperatorRouter.openapi(
     ...requireOperator('payments'),
     request: { query: PageQuerySchema },
     responses: {
-      200: jsonResponse(createPageSchema(RejectedRefundSchema), 'Oldest first.'),
+      200: defineJsonResponse(createPageSchema(RejectedRefundSchema), 'Oldest first.'),
       ...problemResponses,
     },
   }),

@@ -1,7 +1,12 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { allowMemberOrGuest } from '../../http/authentication.ts';
 import { IdempotencyHeadersSchema, runIdempotently } from '../../http/idempotency.ts';
-import { IdParamsSchema, jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import {
+  IdParamsSchema,
+  defineJsonBody,
+  defineJsonResponse,
+  problemResponses,
+} from '../../http/openApi.ts';
 import { ApiError, commonProblems } from '../../http/problems.ts';
 import { createRouter } from '../../http/router.ts';
 import { serializeMoney } from '../../values/money.ts';
@@ -22,9 +27,9 @@ paymentRouter.openapi(
     path: '/payments',
     summary: 'Start a card payment for a purchase',
     ...allowMemberOrGuest(),
-    request: { headers: IdempotencyHeadersSchema, body: jsonBody(PaymentRequestSchema) },
+    request: { headers: IdempotencyHeadersSchema, body: defineJsonBody(PaymentRequestSchema) },
     responses: {
-      201: jsonResponse(PaymentSessionSchema, 'A new attempt, which replaces a pending one.'),
+      201: defineJsonResponse(PaymentSessionSchema, 'A new attempt, which replaces a pending one.'),
       ...problemResponses,
     },
   }),
@@ -61,7 +66,7 @@ paymentRouter.openapi(
       headers: z.object({ 'x-payment-token': PaymentTokenSchema.optional() }),
     },
     responses: {
-      200: jsonResponse(PaymentSchema, 'A pending payment is first checked with the bank.'),
+      200: defineJsonResponse(PaymentSchema, 'A pending payment is first checked with the bank.'),
       ...problemResponses,
     },
   }),

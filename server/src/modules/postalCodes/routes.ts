@@ -1,6 +1,6 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { sendEncodedJson } from '../../http/encodedJson.ts';
-import { jsonResponse, problemResponses } from '../../http/openApi.ts';
+import { defineJsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createValidationError } from '../../http/problems.ts';
 import { createRouter } from '../../http/router.ts';
 import { validationMessages } from '../../i18n/validationMessages.ts';
@@ -22,7 +22,7 @@ postalCodesRouter.openapi(
     path: '/provinces',
     summary: 'List the provinces with their centres and districts',
     responses: {
-      200: jsonResponse(ProvinceListSchema, 'In Turkish alphabetical order.'),
+      200: defineJsonResponse(ProvinceListSchema, 'In Turkish alphabetical order.'),
       ...problemResponses,
     },
   }),
@@ -35,7 +35,7 @@ postalCodesRouter.openapi(
     path: '/countries',
     summary: 'List the countries that an address can name',
     responses: {
-      200: jsonResponse(z.object({ items: z.array(CountrySchema) }), 'In code order.'),
+      200: defineJsonResponse(z.object({ items: z.array(CountrySchema) }), 'In code order.'),
       ...problemResponses,
     },
   }),
@@ -49,7 +49,7 @@ postalCodesRouter.openapi(
     summary: 'List the postal codes of a province or district, or search all of them',
     request: { query: PostalCodeQuerySchema },
     responses: {
-      200: jsonResponse(
+      200: defineJsonResponse(
         PostalCodeListSchema,
         `The whole province or district, or the first ${MAX_SEARCH_RESULT_COUNT} matches.`,
       ),

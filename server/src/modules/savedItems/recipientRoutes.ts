@@ -1,6 +1,11 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { requireMember } from '../../http/authentication.ts';
-import { IdParamsSchema, jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import {
+  IdParamsSchema,
+  defineJsonBody,
+  defineJsonResponse,
+  problemResponses,
+} from '../../http/openApi.ts';
 import { createRouter } from '../../http/router.ts';
 import { deleteSavedItem } from './ownership.ts';
 import { addSavedRecipient, listSavedRecipients, updateSavedRecipient } from './recipients.ts';
@@ -16,7 +21,7 @@ savedRecipientsRouter.openapi(
     summary: 'List saved recipients',
     ...requireMember(),
     responses: {
-      200: jsonResponse(
+      200: defineJsonResponse(
         z.object({ items: z.array(SavedRecipientSchema) }),
         'All of them, by name.',
       ),
@@ -33,9 +38,9 @@ savedRecipientsRouter.openapi(
     path: '/saved-recipients',
     summary: 'Save a recipient',
     ...requireMember(),
-    request: { body: jsonBody(SavedRecipientInputSchema) },
+    request: { body: defineJsonBody(SavedRecipientInputSchema) },
     responses: {
-      201: jsonResponse(SavedRecipientSchema, 'The new entry, or an identical existing one.'),
+      201: defineJsonResponse(SavedRecipientSchema, 'The new entry, or an identical existing one.'),
       ...problemResponses,
     },
   }),
@@ -54,8 +59,8 @@ savedRecipientsRouter.openapi(
     path: '/saved-recipients/{id}',
     summary: 'Replace a saved recipient',
     ...requireMember(),
-    request: { params: IdParamsSchema, body: jsonBody(SavedRecipientInputSchema) },
-    responses: { 200: jsonResponse(SavedRecipientSchema, 'The entry.'), ...problemResponses },
+    request: { params: IdParamsSchema, body: defineJsonBody(SavedRecipientInputSchema) },
+    responses: { 200: defineJsonResponse(SavedRecipientSchema, 'The entry.'), ...problemResponses },
   }),
   async (c) => {
     const key = { id: c.req.valid('param').id, userId: c.var.member.id };

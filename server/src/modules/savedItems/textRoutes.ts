@@ -1,6 +1,11 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { requireMember } from '../../http/authentication.ts';
-import { IdParamsSchema, jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import {
+  IdParamsSchema,
+  defineJsonBody,
+  defineJsonResponse,
+  problemResponses,
+} from '../../http/openApi.ts';
 import { createRouter } from '../../http/router.ts';
 import { deleteSavedItem } from './ownership.ts';
 import { SavedTextInputSchema, SavedTextSchema } from './schemas.ts';
@@ -16,7 +21,10 @@ savedTextsRouter.openapi(
     summary: 'List saved texts',
     ...requireMember(),
     responses: {
-      200: jsonResponse(z.object({ items: z.array(SavedTextSchema) }), 'All of them, by title.'),
+      200: defineJsonResponse(
+        z.object({ items: z.array(SavedTextSchema) }),
+        'All of them, by title.',
+      ),
       ...problemResponses,
     },
   }),
@@ -29,9 +37,9 @@ savedTextsRouter.openapi(
     path: '/saved-texts',
     summary: 'Save a text',
     ...requireMember(),
-    request: { body: jsonBody(SavedTextInputSchema) },
+    request: { body: defineJsonBody(SavedTextInputSchema) },
     responses: {
-      201: jsonResponse(SavedTextSchema, 'The new entry, or an identical existing one.'),
+      201: defineJsonResponse(SavedTextSchema, 'The new entry, or an identical existing one.'),
       ...problemResponses,
     },
   }),
@@ -47,8 +55,8 @@ savedTextsRouter.openapi(
     path: '/saved-texts/{id}',
     summary: 'Replace a saved text',
     ...requireMember(),
-    request: { params: IdParamsSchema, body: jsonBody(SavedTextInputSchema) },
-    responses: { 200: jsonResponse(SavedTextSchema, 'The entry.'), ...problemResponses },
+    request: { params: IdParamsSchema, body: defineJsonBody(SavedTextInputSchema) },
+    responses: { 200: defineJsonResponse(SavedTextSchema, 'The entry.'), ...problemResponses },
   }),
   async (c) => {
     const key = { id: c.req.valid('param').id, userId: c.var.member.id };

@@ -1,5 +1,5 @@
 import { createRoute, z } from '@hono/zod-openapi';
-import { jsonResponse, problemResponses } from '../../http/openApi.ts';
+import { defineJsonResponse, problemResponses } from '../../http/openApi.ts';
 import { ApiError, commonProblems } from '../../http/problems.ts';
 import { createRouter } from '../../http/router.ts';
 import { getCatalogue } from './catalogue.ts';
@@ -23,7 +23,7 @@ servicePointsRouter.openapi(
     summary: 'List the nearest service points',
     request: { query: NearestQuerySchema },
     responses: {
-      200: jsonResponse(z.object({ items: z.array(ServicePointSchema) }), 'Nearest first.'),
+      200: defineJsonResponse(z.object({ items: z.array(ServicePointSchema) }), 'Nearest first.'),
       ...problemResponses,
     },
   }),
@@ -43,7 +43,7 @@ servicePointsRouter.openapi(
     summary: 'Get the points and clusters of a map viewport',
     request: { query: ViewportQuerySchema },
     responses: {
-      200: jsonResponse(MarkersSchema, `At most ${MAX_MARKER_COUNT} markers in all.`),
+      200: defineJsonResponse(MarkersSchema, `At most ${MAX_MARKER_COUNT} markers in all.`),
       ...problemResponses,
     },
   }),
@@ -60,7 +60,7 @@ servicePointsRouter.openapi(
     summary: 'Get a service point',
     request: { params: z.object({ id: ServicePointIdSchema }) },
     responses: {
-      200: jsonResponse(ServicePointSchema, 'The point, even if it is no longer listed.'),
+      200: defineJsonResponse(ServicePointSchema, 'The point, even if it is no longer listed.'),
       ...problemResponses,
     },
   }),

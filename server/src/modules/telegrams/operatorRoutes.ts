@@ -1,6 +1,11 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireOperator } from '../../http/authentication.ts';
-import { IdParamsSchema, jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import {
+  IdParamsSchema,
+  defineJsonBody,
+  defineJsonResponse,
+  problemResponses,
+} from '../../http/openApi.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { createRouter } from '../../http/router.ts';
 import { listQueuedTelegrams } from './queue.ts';
@@ -17,7 +22,7 @@ telegramsOperatorRouter.openapi(
     ...requireOperator('telegrams'),
     request: { query: QueueQuerySchema },
     responses: {
-      200: jsonResponse(createPageSchema(OperatorTelegramSchema), 'Earliest delivery first.'),
+      200: defineJsonResponse(createPageSchema(OperatorTelegramSchema), 'Earliest delivery first.'),
       ...problemResponses,
     },
   }),
@@ -30,7 +35,7 @@ telegramsOperatorRouter.openapi(
     path: '/operator/telegrams/{id}/status',
     summary: 'Report that a telegram is in delivery, was delivered or failed',
     ...requireOperator('telegrams'),
-    request: { params: IdParamsSchema, body: jsonBody(StatusReportSchema) },
+    request: { params: IdParamsSchema, body: defineJsonBody(StatusReportSchema) },
     responses: {
       204: { description: 'Recorded. A failed telegram is refunded.' },
       ...problemResponses,

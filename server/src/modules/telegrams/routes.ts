@@ -1,6 +1,11 @@
 import { createRoute } from '@hono/zod-openapi';
 import { allowMemberOrGuest, requireMember } from '../../http/authentication.ts';
-import { IdParamsSchema, jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import {
+  IdParamsSchema,
+  defineJsonBody,
+  defineJsonResponse,
+  problemResponses,
+} from '../../http/openApi.ts';
 import { createPageSchema, PageQuerySchema } from '../../http/pagination.ts';
 import { ApiError, commonProblems } from '../../http/problems.ts';
 import { createRouter } from '../../http/router.ts';
@@ -19,7 +24,7 @@ telegramsRouter.openapi(
     ...requireMember(),
     request: { query: PageQuerySchema },
     responses: {
-      200: jsonResponse(createPageSchema(TelegramSchema), 'Newest first.'),
+      200: defineJsonResponse(createPageSchema(TelegramSchema), 'Newest first.'),
       ...problemResponses,
     },
   }),
@@ -36,7 +41,7 @@ telegramsRouter.openapi(
     summary: 'Get one of the member’s telegrams',
     ...requireMember(),
     request: { params: IdParamsSchema },
-    responses: { 200: jsonResponse(TelegramSchema, 'The telegram.'), ...problemResponses },
+    responses: { 200: defineJsonResponse(TelegramSchema, 'The telegram.'), ...problemResponses },
   }),
   async (c) => {
     const { dependencies, member } = c.var;
@@ -50,8 +55,8 @@ telegramsRouter.openapi(
     method: 'post',
     path: '/telegrams/lookup',
     summary: 'Find a telegram by its reference and the sender’s phone',
-    request: { body: jsonBody(GuestProofSchema) },
-    responses: { 200: jsonResponse(TelegramSchema, 'The telegram.'), ...problemResponses },
+    request: { body: defineJsonBody(GuestProofSchema) },
+    responses: { 200: defineJsonResponse(TelegramSchema, 'The telegram.'), ...problemResponses },
   }),
   async (c) => {
     const { dependencies, clientIp } = c.var;
@@ -68,10 +73,10 @@ telegramsRouter.openapi(
     ...allowMemberOrGuest(),
     request: {
       params: IdParamsSchema,
-      body: { ...jsonBody(CancelRequestSchema), required: false },
+      body: { ...defineJsonBody(CancelRequestSchema), required: false },
     },
     responses: {
-      200: jsonResponse(TelegramSchema, 'The cancelled telegram with its refund.'),
+      200: defineJsonResponse(TelegramSchema, 'The cancelled telegram with its refund.'),
       ...problemResponses,
     },
   }),

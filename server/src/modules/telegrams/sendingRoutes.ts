@@ -1,7 +1,12 @@
 import { createRoute } from '@hono/zod-openapi';
 import { allowMemberOrGuest } from '../../http/authentication.ts';
 import { IdempotencyHeadersSchema, runIdempotently } from '../../http/idempotency.ts';
-import { jsonBody, jsonResponse, problemResponse, problemResponses } from '../../http/openApi.ts';
+import {
+  defineJsonBody,
+  defineJsonResponse,
+  defineProblemResponse,
+  problemResponses,
+} from '../../http/openApi.ts';
 import { createRouter } from '../../http/router.ts';
 import { PriceChangedProblemSchema } from '../fees/schemas.ts';
 import { createTelegram, quoteTelegram } from './creation.ts';
@@ -22,7 +27,7 @@ telegramSendingRouter.openapi(
     path: '/telegrams/delivery-options',
     summary: 'List the dates and hours at which a telegram can be delivered',
     responses: {
-      200: jsonResponse(DeliveryOptionsSchema, 'Dates and hours are in Istanbul time.'),
+      200: defineJsonResponse(DeliveryOptionsSchema, 'Dates and hours are in Istanbul time.'),
       ...problemResponses,
     },
   }),
@@ -34,8 +39,8 @@ telegramSendingRouter.openapi(
     method: 'post',
     path: '/telegrams/quote',
     summary: 'Get the fee, delivery time and cancellation deadline of a telegram',
-    request: { body: jsonBody(DeliveryChoiceSchema) },
-    responses: { 200: jsonResponse(TelegramQuoteSchema, 'The quote.'), ...problemResponses },
+    request: { body: defineJsonBody(DeliveryChoiceSchema) },
+    responses: { 200: defineJsonResponse(TelegramQuoteSchema, 'The quote.'), ...problemResponses },
   }),
   async (c) => {
     const { database, clock } = c.var.dependencies;
@@ -49,10 +54,10 @@ telegramSendingRouter.openapi(
     path: '/telegrams',
     summary: 'Create a telegram',
     ...allowMemberOrGuest(),
-    request: { headers: IdempotencyHeadersSchema, body: jsonBody(TelegramInputSchema) },
+    request: { headers: IdempotencyHeadersSchema, body: defineJsonBody(TelegramInputSchema) },
     responses: {
-      201: jsonResponse(TelegramSchema, 'The telegram, awaiting payment.'),
-      409: problemResponse(PriceChangedProblemSchema, 'The fee differs from `confirmedFee`.'),
+      201: defineJsonResponse(TelegramSchema, 'The telegram, awaiting payment.'),
+      409: defineProblemResponse(PriceChangedProblemSchema, 'The fee differs from `confirmedFee`.'),
       ...problemResponses,
     },
   }),

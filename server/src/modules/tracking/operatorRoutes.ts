@@ -1,6 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireOperator } from '../../http/authentication.ts';
-import { jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import { defineJsonBody, defineJsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createRouter } from '../../http/router.ts';
 import { ingestBatch } from './batches.ts';
 import {
@@ -20,9 +20,9 @@ trackingOperatorRouter.openapi(
     summary: 'Report shipments and their events',
     description: 'Idempotent; events may arrive in any order.',
     ...requireOperator('tracking'),
-    request: { body: jsonBody(IngestionRequestSchema) },
+    request: { body: defineJsonBody(IngestionRequestSchema) },
     responses: {
-      200: jsonResponse(IngestionResponseSchema, 'One result per item, in request order.'),
+      200: defineJsonResponse(IngestionResponseSchema, 'One result per item, in request order.'),
       ...problemResponses,
     },
   }),

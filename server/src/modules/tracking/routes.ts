@@ -1,5 +1,5 @@
 import { createRoute } from '@hono/zod-openapi';
-import { jsonBody, jsonResponse, problemResponses } from '../../http/openApi.ts';
+import { defineJsonBody, defineJsonResponse, problemResponses } from '../../http/openApi.ts';
 import { createRouter } from '../../http/router.ts';
 import { trackShipments } from './lookup.ts';
 import { TrackingRequestSchema, TrackingResponseSchema } from './schemas.ts';
@@ -11,9 +11,12 @@ trackingRouter.openapi(
     method: 'post',
     path: '/tracking',
     summary: 'Track shipments',
-    request: { body: jsonBody(TrackingRequestSchema) },
+    request: { body: defineJsonBody(TrackingRequestSchema) },
     responses: {
-      200: jsonResponse(TrackingResponseSchema, 'One result per distinct number, in input order.'),
+      200: defineJsonResponse(
+        TrackingResponseSchema,
+        'One result per distinct number, in input order.',
+      ),
       ...problemResponses,
     },
   }),

@@ -1,6 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireMember } from '../../../http/authentication.ts';
-import { jsonBody, jsonResponse, problemResponses } from '../../../http/openApi.ts';
+import { defineJsonBody, defineJsonResponse, problemResponses } from '../../../http/openApi.ts';
 import { createRouter } from '../../../http/router.ts';
 import { addToBasket, getBasket, removeFromBasket, setBasketQty } from './basket.ts';
 import {
@@ -10,7 +10,7 @@ import {
   QtyInputSchema,
 } from './schemas.ts';
 
-const basketResponse = jsonResponse(BasketSchema, 'The basket at current prices and stock.');
+const basketResponse = defineJsonResponse(BasketSchema, 'The basket at current prices and stock.');
 
 export const basketRouter = createRouter();
 
@@ -34,7 +34,7 @@ basketRouter.openapi(
     path: '/basket/lines',
     summary: 'Add units of a product to the basket',
     ...requireMember(),
-    request: { body: jsonBody(LineInputSchema) },
+    request: { body: defineJsonBody(LineInputSchema) },
     responses: { 200: basketResponse, ...problemResponses },
   }),
   async (c) => {
@@ -50,7 +50,7 @@ basketRouter.openapi(
     path: '/basket/lines/{productId}',
     summary: 'Set the quantity of a product in the basket',
     ...requireMember(),
-    request: { params: BasketLineParamsSchema, body: jsonBody(QtyInputSchema) },
+    request: { params: BasketLineParamsSchema, body: defineJsonBody(QtyInputSchema) },
     responses: { 200: basketResponse, ...problemResponses },
   }),
   async (c) => {

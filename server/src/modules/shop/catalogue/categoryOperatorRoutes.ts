@@ -1,6 +1,11 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { requireOperator } from '../../../http/authentication.ts';
-import { IdParamsSchema, jsonBody, jsonResponse, problemResponses } from '../../../http/openApi.ts';
+import {
+  IdParamsSchema,
+  defineJsonBody,
+  defineJsonResponse,
+  problemResponses,
+} from '../../../http/openApi.ts';
 import { createRouter } from '../../../http/router.ts';
 import { createCategory, deleteCategory, listCategories, updateCategory } from './categories.ts';
 import { CategoryInputSchema, CategoryUpdateSchema, OperatorCategorySchema } from './schemas.ts';
@@ -14,7 +19,10 @@ categoryOperatorRouter.openapi(
     summary: 'List categories in both languages',
     ...requireOperator('shop'),
     responses: {
-      200: jsonResponse(z.object({ items: z.array(OperatorCategorySchema) }), 'In display order.'),
+      200: defineJsonResponse(
+        z.object({ items: z.array(OperatorCategorySchema) }),
+        'In display order.',
+      ),
       ...problemResponses,
     },
   }),
@@ -27,8 +35,11 @@ categoryOperatorRouter.openapi(
     path: '/operator/categories',
     summary: 'Create a category',
     ...requireOperator('shop'),
-    request: { body: jsonBody(CategoryInputSchema) },
-    responses: { 201: jsonResponse(OperatorCategorySchema, 'The category.'), ...problemResponses },
+    request: { body: defineJsonBody(CategoryInputSchema) },
+    responses: {
+      201: defineJsonResponse(OperatorCategorySchema, 'The category.'),
+      ...problemResponses,
+    },
   }),
   async (c) => c.json(await createCategory(c.var.dependencies.database, c.req.valid('json')), 201),
 );
@@ -39,8 +50,11 @@ categoryOperatorRouter.openapi(
     path: '/operator/categories/{id}',
     summary: 'Rename or reorder a category',
     ...requireOperator('shop'),
-    request: { params: IdParamsSchema, body: jsonBody(CategoryUpdateSchema) },
-    responses: { 200: jsonResponse(OperatorCategorySchema, 'The category.'), ...problemResponses },
+    request: { params: IdParamsSchema, body: defineJsonBody(CategoryUpdateSchema) },
+    responses: {
+      200: defineJsonResponse(OperatorCategorySchema, 'The category.'),
+      ...problemResponses,
+    },
   }),
   async (c) => {
     const { id } = c.req.valid('param');

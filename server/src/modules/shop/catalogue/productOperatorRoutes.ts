@@ -1,7 +1,12 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireOperator } from '../../../http/authentication.ts';
 import { IdempotencyHeadersSchema, runIdempotently } from '../../../http/idempotency.ts';
-import { IdParamsSchema, jsonBody, jsonResponse, problemResponses } from '../../../http/openApi.ts';
+import {
+  IdParamsSchema,
+  defineJsonBody,
+  defineJsonResponse,
+  problemResponses,
+} from '../../../http/openApi.ts';
 import { createPageSchema } from '../../../http/pagination.ts';
 import { createRouter } from '../../../http/router.ts';
 import { addImage, deleteImage } from './images.ts';
@@ -31,7 +36,7 @@ productOperatorRouter.openapi(
     ...requireOperator('shop'),
     request: { query: ProductQuerySchema },
     responses: {
-      200: jsonResponse(createPageSchema(OperatorProductSchema), 'One page.'),
+      200: defineJsonResponse(createPageSchema(OperatorProductSchema), 'One page.'),
       ...problemResponses,
     },
   }),
@@ -46,7 +51,10 @@ productOperatorRouter.openapi(
     summary: 'Get a product in both languages',
     ...requireOperator('shop'),
     request: { params: IdParamsSchema },
-    responses: { 200: jsonResponse(OperatorProductSchema, 'The product.'), ...problemResponses },
+    responses: {
+      200: defineJsonResponse(OperatorProductSchema, 'The product.'),
+      ...problemResponses,
+    },
   }),
   async (c) =>
     c.json(await getOperatorProduct(c.var.dependencies.database, c.req.valid('param').id), 200),
@@ -58,8 +66,11 @@ productOperatorRouter.openapi(
     path: '/operator/products',
     summary: 'Create a product',
     ...requireOperator('shop'),
-    request: { body: jsonBody(ProductInputSchema) },
-    responses: { 201: jsonResponse(OperatorProductSchema, 'The product.'), ...problemResponses },
+    request: { body: defineJsonBody(ProductInputSchema) },
+    responses: {
+      201: defineJsonResponse(OperatorProductSchema, 'The product.'),
+      ...problemResponses,
+    },
   }),
   async (c) => c.json(await createProduct(c.var.dependencies.database, c.req.valid('json')), 201),
 );
@@ -70,8 +81,11 @@ productOperatorRouter.openapi(
     path: '/operator/products/{id}',
     summary: 'Replace a product’s texts, price, category and visibility',
     ...requireOperator('shop'),
-    request: { params: IdParamsSchema, body: jsonBody(ProductUpdateSchema) },
-    responses: { 200: jsonResponse(OperatorProductSchema, 'The product.'), ...problemResponses },
+    request: { params: IdParamsSchema, body: defineJsonBody(ProductUpdateSchema) },
+    responses: {
+      200: defineJsonResponse(OperatorProductSchema, 'The product.'),
+      ...problemResponses,
+    },
   }),
   async (c) => {
     const { id } = c.req.valid('param');
@@ -88,9 +102,12 @@ productOperatorRouter.openapi(
     request: {
       params: IdParamsSchema,
       headers: IdempotencyHeadersSchema,
-      body: jsonBody(StockAdjustmentSchema),
+      body: defineJsonBody(StockAdjustmentSchema),
     },
-    responses: { 200: jsonResponse(OperatorProductSchema, 'The product.'), ...problemResponses },
+    responses: {
+      200: defineJsonResponse(OperatorProductSchema, 'The product.'),
+      ...problemResponses,
+    },
   }),
   async (c) => {
     const { id } = c.req.valid('param');
@@ -113,7 +130,7 @@ productOperatorRouter.openapi(
         content: { 'image/*': { schema: { type: 'string', format: 'binary' } } },
       },
     },
-    responses: { 201: jsonResponse(IdParamsSchema, 'The image’s id.'), ...problemResponses },
+    responses: { 201: defineJsonResponse(IdParamsSchema, 'The image’s id.'), ...problemResponses },
   }),
   async (c) => {
     const { id } = c.req.valid('param');

@@ -1,5 +1,5 @@
 import { createRoute, z } from '@hono/zod-openapi';
-import { IdParamsSchema, jsonResponse, problemResponses } from '../../../http/openApi.ts';
+import { IdParamsSchema, defineJsonResponse, problemResponses } from '../../../http/openApi.ts';
 import { createPageSchema } from '../../../http/pagination.ts';
 import { createRouter } from '../../../http/router.ts';
 import { listCategories } from './categories.ts';
@@ -15,7 +15,7 @@ catalogueRouter.openapi(
     path: '/categories',
     summary: 'List the shop’s categories',
     responses: {
-      200: jsonResponse(z.object({ items: z.array(CategorySchema) }), 'In display order.'),
+      200: defineJsonResponse(z.object({ items: z.array(CategorySchema) }), 'In display order.'),
       ...problemResponses,
     },
   }),
@@ -37,7 +37,7 @@ catalogueRouter.openapi(
     summary: 'Browse and search products',
     request: { query: ProductQuerySchema },
     responses: {
-      200: jsonResponse(createPageSchema(ProductSchema), 'One page.'),
+      200: defineJsonResponse(createPageSchema(ProductSchema), 'One page.'),
       ...problemResponses,
     },
   }),
@@ -51,7 +51,7 @@ catalogueRouter.openapi(
     path: '/products/{id}',
     summary: 'Get a product',
     request: { params: IdParamsSchema },
-    responses: { 200: jsonResponse(ProductSchema, 'The product.'), ...problemResponses },
+    responses: { 200: defineJsonResponse(ProductSchema, 'The product.'), ...problemResponses },
   }),
   async (c) =>
     c.json(await getProduct(c.var.dependencies, c.req.valid('param').id, c.var.language), 200),
@@ -64,7 +64,7 @@ catalogueRouter.openapi(
     summary: 'List other products in stock from a product’s category',
     request: { params: IdParamsSchema },
     responses: {
-      200: jsonResponse(z.object({ items: z.array(ProductSchema) }), 'Newest first.'),
+      200: defineJsonResponse(z.object({ items: z.array(ProductSchema) }), 'Newest first.'),
       ...problemResponses,
     },
   }),

@@ -1,6 +1,11 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireOperator } from '../../../http/authentication.ts';
-import { IdParamsSchema, jsonBody, jsonResponse, problemResponses } from '../../../http/openApi.ts';
+import {
+  IdParamsSchema,
+  defineJsonBody,
+  defineJsonResponse,
+  problemResponses,
+} from '../../../http/openApi.ts';
 import { createPageSchema } from '../../../http/pagination.ts';
 import { createRouter } from '../../../http/router.ts';
 import { cancelOrder, deliverOrder, shipOrder } from './fulfilment.ts';
@@ -12,7 +17,7 @@ import {
   ShopOrderSchema,
 } from './schemas.ts';
 
-const orderResponse = jsonResponse(ShopOrderSchema, 'The order.');
+const orderResponse = defineJsonResponse(ShopOrderSchema, 'The order.');
 
 export const orderOperatorRouter = createRouter();
 
@@ -24,7 +29,7 @@ orderOperatorRouter.openapi(
     ...requireOperator('shop'),
     request: { query: OrderQueueQuerySchema },
     responses: {
-      200: jsonResponse(createPageSchema(ShopOrderSchema), 'Oldest first.'),
+      200: defineJsonResponse(createPageSchema(ShopOrderSchema), 'Oldest first.'),
       ...problemResponses,
     },
   }),
@@ -38,7 +43,7 @@ orderOperatorRouter.openapi(
     path: '/operator/shop-orders/{id}/ship',
     summary: 'Report that a paid order has been shipped',
     ...requireOperator('shop'),
-    request: { params: IdParamsSchema, body: jsonBody(ShippingReportSchema) },
+    request: { params: IdParamsSchema, body: defineJsonBody(ShippingReportSchema) },
     responses: { 200: orderResponse, ...problemResponses },
   }),
   async (c) => {
@@ -72,7 +77,7 @@ orderOperatorRouter.openapi(
     path: '/operator/shop-orders/{id}/cancel',
     summary: 'Cancel an order and refund it in full',
     ...requireOperator('shop'),
-    request: { params: IdParamsSchema, body: jsonBody(CancellationSchema) },
+    request: { params: IdParamsSchema, body: defineJsonBody(CancellationSchema) },
     responses: { 200: orderResponse, ...problemResponses },
   }),
   async (c) => {

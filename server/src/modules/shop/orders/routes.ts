@@ -1,7 +1,12 @@
 import { createRoute } from '@hono/zod-openapi';
 import { requireMember } from '../../../http/authentication.ts';
 import { IdempotencyHeadersSchema, runIdempotently } from '../../../http/idempotency.ts';
-import { IdParamsSchema, jsonBody, jsonResponse, problemResponses } from '../../../http/openApi.ts';
+import {
+  IdParamsSchema,
+  defineJsonBody,
+  defineJsonResponse,
+  problemResponses,
+} from '../../../http/openApi.ts';
 import { createPageSchema, PageQuerySchema } from '../../../http/pagination.ts';
 import { createRouter } from '../../../http/router.ts';
 import { checkOut } from './checkout.ts';
@@ -16,9 +21,9 @@ orderRouter.openapi(
     path: '/shop-orders',
     summary: 'Check out: reserve the basket’s stock and freeze its prices',
     ...requireMember(),
-    request: { headers: IdempotencyHeadersSchema, body: jsonBody(CheckoutSchema) },
+    request: { headers: IdempotencyHeadersSchema, body: defineJsonBody(CheckoutSchema) },
     responses: {
-      201: jsonResponse(ShopOrderSchema, 'The order, to be paid with `POST /payments`.'),
+      201: defineJsonResponse(ShopOrderSchema, 'The order, to be paid with `POST /payments`.'),
       ...problemResponses,
     },
   }),
@@ -40,7 +45,7 @@ orderRouter.openapi(
     ...requireMember(),
     request: { query: PageQuerySchema },
     responses: {
-      200: jsonResponse(createPageSchema(ShopOrderSchema), 'Newest first.'),
+      200: defineJsonResponse(createPageSchema(ShopOrderSchema), 'Newest first.'),
       ...problemResponses,
     },
   }),
@@ -58,7 +63,7 @@ orderRouter.openapi(
     summary: 'Get an order',
     ...requireMember(),
     request: { params: IdParamsSchema },
-    responses: { 200: jsonResponse(ShopOrderSchema, 'The order.'), ...problemResponses },
+    responses: { 200: defineJsonResponse(ShopOrderSchema, 'The order.'), ...problemResponses },
   }),
   async (c) => {
     const { dependencies, member, language } = c.var;
