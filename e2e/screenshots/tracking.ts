@@ -101,3 +101,18 @@ test('shipment without an answer', async ({ app, capture, network, page, t }) =>
   await expect(page.getByText(t('common.offlineTitle'))).toBeVisible();
   await capture('shipment-offline');
 });
+
+test('crash', async ({ api, app, capture, page, t }) => {
+  const trackingNo = seededNumbers.delivered;
+  await page.route(`${api.url}/tracking`, (route) =>
+    route.fulfill({
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { results: [{ trackingNo, shipment: { status: 'invalid' } }] },
+    }),
+  );
+  // The `app` fixture would fail the scenario on the error that it provokes.
+  await page.removeAllListeners('console', { behavior: 'ignoreErrors' });
+  await app.openAsGuest({ path: `shipment/${trackingNo}` });
+  await expect(page.getByText(t('common.crashTitle'))).toBeVisible();
+  await capture('crash');
+});
