@@ -35,7 +35,7 @@ test('the map with location denied', async ({ app, page }) => {
   await app.restart('nearby');
   await getPointRow(page, ', İzmir').first().click();
   await page.getByRole('button', { name: 'Route' }).click();
-  await expect(page.getByRole('dialog', { name: 'Where are you starting from?' })).toBeVisible();
+  await expect(page.getByRole('dialog', { name: 'Choose a start point' })).toBeVisible();
   await page.getByRole('button', { name: 'Choose on the map' }).click();
   await page.getByTestId('map').click({ position: { x: 80, y: 160 } });
 
@@ -71,4 +71,17 @@ test('a link opens the route to one point', async ({ app, page }) => {
 
   await expect(page.getByTestId('route')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Open in Maps' })).toBeVisible();
+});
+
+test('a route leaves half of a small phone’s map uncovered', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openAsGuest({ path: 'nearby', storage: LOCATION_GRANTED });
+  await getPointRow(page, 'Damga Sok. 3').dispatchEvent('click');
+
+  await page.getByRole('button', { name: 'Route' }).click();
+
+  await expect(page.getByRole('button', { name: 'Open in Maps' })).toBeVisible();
+  const mapBox = await page.getByTestId('map').boundingBox();
+  const panelBox = await page.getByRole('region', { name: 'Anadolu Yakası' }).boundingBox();
+  expect(panelBox!.height).toBeLessThan(mapBox!.height / 2);
 });

@@ -19,7 +19,7 @@ import { getCurrentStatus, isReady, type ReadyParcel } from '@/lib/lockers/expir
 import { usePickupStore, type Pickup } from '@/lib/lockers/pickupStore';
 
 import { ParcelDetails } from './ParcelDetails';
-import { ParcelStatusHero } from './ParcelStatusHero';
+import { ParcelProgress } from './ParcelProgress';
 import { PickupCard } from './PickupCard';
 import { VerificationPrompt } from './VerificationPrompt';
 
@@ -81,7 +81,7 @@ export function LockerParcelScreen({ route, navigation }: ScreenProps<'LockerPar
       {hasCode ? (
         <PickupCard pickup={pickup} expiresAt={parcel.expiresAt} now={now} />
       ) : (
-        <ParcelStatusHero status={status} />
+        <ParcelProgress parcel={parcel} status={status} />
       )}
       <ParcelDetails parcel={parcel} isAwaited={isAwaited} />
     </Screen>

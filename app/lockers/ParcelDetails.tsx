@@ -25,14 +25,14 @@ export function ParcelDetails({ parcel: { trackingNo, locker }, isAwaited }: Pro
         <CardHeader
           icon="grid"
           title={t('lockers.lockerName', { name: locker.name })}
-          subtitle={`${locker.address}\n${locker.hours}`}
+          subtitle={`${locker.address}\n${locker.hours.replaceAll('; ', '\n')}`}
         />
       </Card>
       <MenuGroup>
         <MenuItem
           icon="cube"
-          label={label ?? t('lockers.showTracking')}
-          description={trackingNo}
+          label={t('lockers.showTracking')}
+          description={label ? `${label} · ${trackingNo}` : trackingNo}
           onPress={() => navigation.navigate('ShipmentDetail', { trackingNo })}
         />
         {isAwaited && permission === 'undetermined' && (

@@ -4,7 +4,7 @@ import type { Tone } from '@/theme';
 
 export const appearanceByStatus: Record<LockerParcel['status'], { tone: Tone; icon: IconName }> = {
   on_way: { tone: 'brand', icon: 'cube' },
-  ready: { tone: 'success', icon: 'qr-code' },
+  ready: { tone: 'success', icon: 'grid' },
   collected: { tone: 'neutral', icon: 'checkmark-done' },
-  expired_returned: { tone: 'error', icon: 'return-up-back' },
+  expired_returned: { tone: 'error', icon: 'arrow-undo' },
 };

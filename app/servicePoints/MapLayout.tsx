@@ -13,7 +13,7 @@ export const TOOLBAR_HEIGHT = sizes.touchTarget + 2 * space.md;
 type Props = Omit<MapViewProps, 'focus' | 'insets'> & {
   /** Without it the map stays blank, so that it does not open in one place and jump to another. */
   focus: Bounds | undefined;
-  toolbar: ReactNode;
+  toolbar?: ReactNode;
   /** Floats above the panel, at the trailing edge. */
   action?: ReactNode;
   /** How much of the map `children` covers. */
@@ -27,15 +27,10 @@ export function MapLayout({ focus, toolbar, action, panelHeight, children, ...ma
   const gutter = useGutter();
   const { top } = useSafeAreaInsets();
   const { map } = useServices();
+  const mapInsets = { top: top + (toolbar ? TOOLBAR_HEIGHT : 0), bottom: panelHeight };
   return (
     <View style={styles.screen}>
-      {focus && (
-        <map.View
-          focus={focus}
-          insets={{ top: top + TOOLBAR_HEIGHT, bottom: panelHeight }}
-          {...mapProps}
-        />
-      )}
+      {focus && <map.View focus={focus} insets={mapInsets} {...mapProps} />}
       <View style={[styles.top, { top, paddingHorizontal: gutter }]}>
         {toolbar}
         <OfflineBanner />

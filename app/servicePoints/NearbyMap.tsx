@@ -15,6 +15,7 @@ import {
   getSpanAtZoom,
   STREET_SPAN,
 } from '@/lib/servicePoints/bounds';
+import { useIsShortScreen } from '@/theme';
 
 import { getRouteLayer } from './getRouteLayer';
 import { MapLayout } from './MapLayout';
@@ -36,6 +37,7 @@ export function NearbyMap() {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const isFocused = useIsFocused();
+  const isShortScreen = useIsShortScreen();
   const filter = useTypeFilter();
   const origin = useSearchOrigin();
   const [selectedPoint, setSelectedPoint] = useState<ServicePoint>();
@@ -49,6 +51,8 @@ export function NearbyMap() {
     {};
   const listHeight = Math.round(height * LIST_HEIGHT_RATIO);
   const isOriginVisible = containsPosition(camera.bounds, origin.position);
+  // A short screen needs all the map above a point's panel for the marker and the route.
+  const hasControls = !(isShortScreen && selectedPoint);
 
   const selectPoint = (point: ServicePoint, longitudeSpan?: number) => {
     Keyboard.dismiss();
@@ -90,14 +94,16 @@ export function NearbyMap() {
       onPress={routeLayer.onPress ?? closePoint}
       onBoundsChange={camera.setBounds}
       panelHeight={(selectedPoint && pointPanelHeight) || listHeight}
-      toolbar={<TypeChips filter={filter} />}
+      toolbar={hasControls && <TypeChips filter={filter} />}
       action={
-        <IconButton
-          icon="locate"
-          label={t('servicePoints.showLocation')}
-          disabled={origin.isLocating}
-          onPress={() => void showUserPosition()}
-        />
+        hasControls && (
+          <IconButton
+            icon="locate"
+            label={t('servicePoints.showLocation')}
+            disabled={origin.isLocating}
+            onPress={() => void showUserPosition()}
+          />
+        )
       }
     >
       {selectedPoint ? (

@@ -8,6 +8,7 @@ import { showErrorToast } from '@/components/Toast';
 import { useShareText } from '@/components/useShareText';
 import type { ServicePoint } from '@/lib/api/servicePoints';
 import { estimateRoute, getDirectionsUrl, getMapsAppUrl } from '@/lib/servicePoints/routeEstimate';
+import { useIsShortScreen } from '@/theme';
 
 import { RouteSummary } from './RouteSummary';
 import { StartPointPrompt } from './StartPointPrompt';
@@ -19,6 +20,8 @@ type Props = { point: ServicePoint; plan: RoutePlan };
 export function PointActions({ point, plan }: Props) {
   const { t } = useTranslation();
   const shareText = useShareText();
+  const isCompact = useIsShortScreen();
+  const buttonSize = isCompact ? 'small' : 'large';
   const origin = plan.start ?? plan.userPosition;
   const estimate = origin && estimateRoute(origin, point);
 
@@ -35,8 +38,9 @@ export function PointActions({ point, plan }: Props) {
   if (plan.prompt === 'map') {
     return (
       <Column gap="sm">
-        <Notice icon="pin" message={t('servicePoints.start.tapMap')} />
+        <Notice icon="location" message={t('servicePoints.start.tapMap')} />
         <Button
+          size={buttonSize}
           variant="secondary"
           label={t('common.cancel')}
           onPress={() => plan.setPrompt(undefined)}
@@ -46,7 +50,7 @@ export function PointActions({ point, plan }: Props) {
   }
   return (
     <Column gap="md">
-      {estimate && (
+      {estimate && (plan.start || !isCompact) && (
         <RouteSummary
           estimate={estimate}
           start={plan.start}
@@ -56,6 +60,7 @@ export function PointActions({ point, plan }: Props) {
       <Row wrap gap="sm">
         {plan.start ? (
           <Button
+            size={buttonSize}
             fill
             icon="open-outline"
             label={t('servicePoints.openInMaps')}
@@ -63,6 +68,7 @@ export function PointActions({ point, plan }: Props) {
           />
         ) : (
           <Button
+            size={buttonSize}
             fill
             icon="navigate"
             label={t('servicePoints.route')}
@@ -71,6 +77,7 @@ export function PointActions({ point, plan }: Props) {
           />
         )}
         <Button
+          size={buttonSize}
           fill
           variant="secondary"
           icon="share-outline"

@@ -5,7 +5,15 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { ServicePoint } from '@/lib/api/servicePoints';
-import { createThemedStyles, radius, sizes, space, useGutter, useIsLargeText } from '@/theme';
+import {
+  createThemedStyles,
+  radius,
+  sizes,
+  space,
+  useGutter,
+  useIsLargeText,
+  useIsShortScreen,
+} from '@/theme';
 
 import { PointActions } from './PointActions';
 import { PointDetails } from './PointDetails';
@@ -19,11 +27,12 @@ type Props = {
   onClose?: () => void;
 };
 
-/** The selected point, over the bottom of the map. */
+/** The selected point, over the bottom of the map. On a short screen the route replaces the hours. */
 export function PointPanel({ point, plan, bottomInset = 0, onHeightChange, onClose }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const gutter = useGutter();
+  const isCompact = useIsShortScreen();
   // Pinned actions in large text would leave no room for the address.
   const areActionsPinned = !useIsLargeText();
   const actions = <PointActions point={point} plan={plan} />;
@@ -32,18 +41,20 @@ export function PointPanel({ point, plan, bottomInset = 0, onHeightChange, onClo
       role="region"
       aria-label={point.name}
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
-      style={[styles.panel, { paddingHorizontal: gutter, paddingBottom: bottomInset + space.lg }]}
+      style={[styles.panel, { paddingHorizontal: gutter, paddingBottom: bottomInset + space.md }]}
     >
       <ScrollView alwaysBounceVertical={false}>
         <Row gap="sm" style={styles.header}>
-          <Text role="heading" variant="subtitle" style={styles.title}>
+          <Text role="heading" variant={isCompact ? 'heading' : 'subtitle'} style={styles.title}>
             {point.name}
           </Text>
           {onClose && (
             <IconButton icon="close" variant="plain" label={t('common.close')} onPress={onClose} />
           )}
         </Row>
-        {plan.prompt !== 'map' && <PointDetails point={point} />}
+        {plan.prompt !== 'map' && (
+          <PointDetails point={point} areHoursHidden={isCompact && plan.start !== undefined} />
+        )}
         {!areActionsPinned && <View style={styles.scrollingActions}>{actions}</View>}
       </ScrollView>
       {areActionsPinned && actions}
@@ -59,13 +70,14 @@ const useStyles = createThemedStyles((colors) => ({
     bottom: 0,
     maxHeight: '66%',
     gap: space.md,
-    paddingTop: space.md,
+    paddingTop: space.sm,
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,
     backgroundColor: colors.surface,
     boxShadow: `0 -4px 16px ${colors.shadow}`,
   },
-  header: { minHeight: sizes.touchTarget },
+  // The close button's touch target would otherwise push the status line away from the name.
+  header: { minHeight: sizes.touchTarget, marginBottom: -space.xs },
   title: { flex: 1 },
   scrollingActions: { marginTop: space.md },
 }));

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { IconTile } from '@/components/IconTile';
@@ -8,16 +7,14 @@ import { Touchable } from '@/components/Touchable';
 import type { NearestPoint } from '@/lib/api/servicePoints';
 import { space } from '@/theme';
 
+import { PointStatus } from './PointStatus';
 import { iconByPointType } from './pointTypes';
 import { useDistanceFormat } from './useDistanceFormat';
-import { useOpeningLabel } from './useOpeningLabel';
 
 type Props = NearestPoint & { onPress: () => void };
 
 export function PointRow({ point, metres, onPress }: Props) {
-  const { t } = useTranslation();
   const { formatDistance } = useDistanceFormat();
-  const opening = useOpeningLabel(point);
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <IconTile icon={iconByPointType[point.type]} />
@@ -30,12 +27,7 @@ export function PointRow({ point, metres, onPress }: Props) {
             {formatDistance(metres)}
           </Text>
         </Row>
-        <Text variant="caption" color="textSecondary">
-          {`${t(`servicePoints.types.${point.type}`)} · `}
-          <Text variant="captionStrong" color={opening.isOpen ? 'success' : 'warning'}>
-            {opening.label}
-          </Text>
-        </Text>
+        <PointStatus point={point} />
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {point.address}
         </Text>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { RouteEstimate } from '@/lib/servicePoints/routeEstimate';
@@ -18,8 +18,8 @@ export function RouteSummary({ estimate, start, onChangeStart }: Props) {
   const province = start?.source === 'province' ? start.name : '';
 
   return (
-    <Row gap="sm">
-      <Icon name={estimate.mode === 'walking' ? 'walk' : 'car'} color="brand" />
+    <Row gap="sm" align="flex-start">
+      <Icon name={estimate.mode === 'walking' ? 'walk' : 'car'} size={18} color="brand" />
       <Column fill accessible aria-live="polite">
         <Text variant="smallStrong">
           {t(`servicePoints.estimates.${estimate.mode}`, {
@@ -32,9 +32,9 @@ export function RouteSummary({ estimate, start, onChangeStart }: Props) {
         </Text>
       </Column>
       {source !== 'location' && (
-        <Button
-          variant="text"
-          size="small"
+        <IconButton
+          icon="pencil"
+          variant="secondary"
           label={t('servicePoints.start.change')}
           onPress={onChangeStart}
         />

@@ -39,7 +39,7 @@ export function StartPointPrompt({ plan, onOpenMapsApp }: Props) {
       <Column>
         {map.isAvailable && (
           <MenuItem
-            icon="pin"
+            icon="map"
             label={t('servicePoints.start.chooseOnMap')}
             onPress={() => plan.setPrompt('map')}
           />

@@ -9,14 +9,14 @@ test('locker parcels', async ({ api, app, capture, page, t }) => {
   await capture('lockers');
 
   for (const status of ['on_way', 'collected', 'expired_returned'] as const) {
-    await page.getByRole('button', { name: t(`lockers.status.${status}`) }).click();
+    await page.getByRole('button', { name: t(`lockers.shortStatus.${status}`) }).click();
     await expect(page.getByText(t(`lockers.explanation.${status}`))).toBeVisible();
     await capture(`parcel-${status}`);
     await page.getByRole('button', { name: t('common.back') }).click();
   }
 });
 
-test('pickup code', async ({ api, app, capture, network, page }) => {
+test('pickup code', async ({ api, app, capture, network, page, t }) => {
   const { member, path, shownCode } = await depositParcel(api);
   await app.openAsMember({ member, path });
   await expect(page.getByText(shownCode)).toBeVisible();
@@ -24,6 +24,11 @@ test('pickup code', async ({ api, app, capture, network, page }) => {
 
   await network.goOffline();
   await capture('parcel-offline');
+
+  await expect.poll(() => app.readStorage('queryCache')).toContain('lockerParcels');
+  await app.restart('lockers');
+  await expect(page.getByText(t('lockers.showCode'))).toBeVisible();
+  await capture('lockers-offline');
 });
 
 test('no locker parcels', async ({ api, app, capture, network, page, t }) => {
@@ -49,4 +54,10 @@ test('no locker parcels', async ({ api, app, capture, network, page, t }) => {
   await app.restart('lockers/KP00000000000');
   await expect(page.getByText(t('tracking.notFound'))).toBeVisible();
   await capture('parcel-not-found');
+});
+
+test('lockers as a guest', async ({ app, capture, page, t }) => {
+  await app.openAsGuest({ path: 'lockers' });
+  await expect(page.getByRole('textbox', { name: t('auth.email') })).toBeVisible();
+  await capture('lockers-guest');
 });

@@ -11,11 +11,13 @@ test('map and list', async ({ app, page, t, capture }) => {
   await expect(getPointRow(page, 'İstanbul').nth(1)).toBeVisible();
   await capture('map-province');
 
-  await page.getByRole('button', { name: t('servicePoints.useLocation') }).click();
+  // A real click would scroll the page to the button while the resized sheet is still moving.
+  await page.getByRole('button', { name: t('servicePoints.useLocation') }).dispatchEvent('click');
   await expect(getPointRow(page, MODA_ADDRESS)).toBeVisible();
   await capture('map-located');
 
-  await page.getByRole('button', { name: t('servicePoints.showList') }).click();
+  await page.getByRole('button', { name: t('servicePoints.showList') }).dispatchEvent('click');
+  await expect(page.getByRole('button', { name: t('servicePoints.showMap') })).toBeVisible();
   await capture('list');
 
   await page.getByRole('textbox', { name: t('servicePoints.search') }).fill('atlantis');
@@ -23,7 +25,7 @@ test('map and list', async ({ app, page, t, capture }) => {
   await capture('list-empty');
 });
 
-test('point and route', async ({ app, page, t, capture }) => {
+test('point and route', async ({ app, page, t, capture, network }) => {
   await app.openAsGuest({ path: 'nearby', storage: LOCATION_GRANTED });
   await page
     .getByRole('button', { name: `Anadolu Yakası, ${t('servicePoints.types.office')}` })
@@ -37,6 +39,9 @@ test('point and route', async ({ app, page, t, capture }) => {
   await app.restart('service-points/L-MODA');
   await expect(page.getByTestId('route')).toBeVisible();
   await capture('route');
+
+  await network.goOffline();
+  await capture('route-offline');
 });
 
 test('location denied', async ({ app, page, t, capture }) => {
@@ -49,6 +54,13 @@ test('location denied', async ({ app, page, t, capture }) => {
 
   await page.getByTestId('map').click({ position: { x: 80, y: 160 } });
   await capture('route-from-pin');
+});
+
+test('location denied on the map', async ({ app, page, t, capture }) => {
+  await app.openAsGuest({ path: 'nearby', storage: LOCATION_DENIED });
+  await page.getByRole('button', { name: t('servicePoints.showLocation') }).click();
+  await expect(page.getByRole('radio', { name: 'Adana' })).toBeVisible();
+  await capture('location-denied');
 });
 
 test('loading, error and offline', async ({ app, page, t, capture, network }) => {
@@ -78,4 +90,8 @@ test('without a map', async ({ app, page, capture }) => {
 
   await getPointRow(page, MODA_ADDRESS).click();
   await capture('list-only-point');
+
+  await app.restart('service-points/B-BAHARIYE');
+  await expect(page.getByRole('button', { name: t('servicePoints.openInMaps') })).toBeVisible();
+  await capture('list-only-route');
 });

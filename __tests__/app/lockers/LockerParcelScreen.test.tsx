@@ -66,6 +66,20 @@ describe('LockerParcelScreen', () => {
     expect(screen.queryByText('482 916')).toBeNull();
   });
 
+  it('dates the milestones of a collected parcel', async () => {
+    stubLockerParcels({
+      ...createReadyParcel(),
+      status: 'collected',
+      readyAt: '2020-03-04T12:00:00Z',
+      updatedAt: '2020-03-06T12:00:00Z',
+    });
+
+    await renderScreen(LockerParcelScreen, options);
+
+    expect(await screen.findByText(/^4 Mar 2020/)).toBeOnTheScreen();
+    expect(screen.getByText(/^6 Mar 2020/)).toBeOnTheScreen();
+  });
+
   it('raises the brightness for the code', async () => {
     const { services } = await renderReadyParcel();
 

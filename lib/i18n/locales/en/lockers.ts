@@ -6,13 +6,13 @@ export const lockers = {
   emptyMessage: 'Parcels sent to a locker for {{email}} appear here with their pickup code.',
   findLocker: 'Find a locker',
   verifyTitle: 'Verify your e-mail first',
-  verifyMessage: 'Pickup codes are shown only to the owner of {{email}}. It takes a minute.',
+  verifyMessage: 'Confirm that {{email}} is yours to see the parcels and pickup codes sent to it.',
   verify: 'Verify e-mail',
   notFoundMessage: '{{trackingNo}} isn’t among your locker parcels.',
   showAll: 'Show my parcels',
 
   status: {
-    on_way: 'On its way to the locker',
+    on_way: 'On its way',
     ready: 'Ready for pickup',
     collected: 'Collected',
     expired_returned: 'Returned to sender',
@@ -31,11 +31,15 @@ export const lockers = {
     expired_returned:
       'It wasn’t collected within 72 hours. Contact the sender to have it sent again.',
   },
+  announced: 'Sent to the locker',
+  deposited: 'Placed in the locker',
+  expired: 'Pickup time ran out',
 
   readyCount_one: 'Ready for pickup',
   readyCount_other: '{{count}} parcels ready',
   showCode: 'Show code',
   pickupCode: 'Pickup code',
+  pickupHint: 'Scan at the locker, or type this code',
   barcodeLabel: 'QR code and barcode for the locker’s scanner',
   collectBy: 'Collect by {{time}}',
   daysLeft_one: '{{count}} day {{hours}} h left',

@@ -6,7 +6,7 @@ export const servicePoints = {
   showList: 'Show list',
   showMap: 'Show map',
   emptyTitle: 'No points found',
-  emptyMessage: 'Try a district or street name, or show all types.',
+  emptyMessage: 'Try a district or street name, or change the filter.',
   listOffline: 'The list will load when you’re back online.',
 
   findingLocation: 'Finding your location…',
@@ -44,13 +44,13 @@ export const servicePoints = {
     province: 'Approximate, in a straight line from {{province}}',
   },
   start: {
-    title: 'Where are you starting from?',
+    title: 'Choose a start point',
     chooseOnMap: 'Choose on the map',
     chooseProvince: 'Start from a province centre',
     continueInMaps: 'Continue in the maps app',
     enableLocation: 'Turn on location in Settings',
     tapMap: 'Tap the map where your route starts.',
-    change: 'Change',
+    change: 'Change the start point',
     marker: 'Start point',
   },
 

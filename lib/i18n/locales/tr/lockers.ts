@@ -9,14 +9,13 @@ export const lockers: typeof english = {
     '{{email}} adresiyle dolaba gönderilen kargolar, teslim koduyla birlikte burada görünür.',
   findLocker: 'Kargo dolabı bul',
   verifyTitle: 'Önce e-postanızı doğrulayın',
-  verifyMessage:
-    'Teslim kodlarını yalnızca {{email}} adresinin sahibine gösteriyoruz. Bir dakikanızı alır.',
+  verifyMessage: 'Kargolarınızı ve teslim kodlarınızı görmek için {{email}} adresini doğrulayın.',
   verify: 'E-postayı doğrula',
-  notFoundMessage: '{{trackingNo}}, dolap kargolarınız arasında yok.',
+  notFoundMessage: 'Dolap kargolarınız arasında {{trackingNo}} numaralı gönderi yok.',
   showAll: 'Kargolarımı göster',
 
   status: {
-    on_way: 'Dolaba doğru yolda',
+    on_way: 'Kargonuz yolda',
     ready: 'Teslim almaya hazır',
     collected: 'Teslim alındı',
     expired_returned: 'Göndericiye iade edildi',
@@ -28,18 +27,21 @@ export const lockers: typeof english = {
     expired_returned: 'İade edildi',
   },
   explanation: {
-    on_way:
-      'Kargonuz dolaba bırakıldığında teslim kodunuz burada görünecek. Almak için 72 saatiniz olacak.',
+    on_way: 'Dolaba bırakılınca teslim kodunuz burada görünecek. Almak için 72 saatiniz olacak.',
     ready: 'Teslim kodunuzu yüklemek için bir kez internete bağlanın.',
     collected: 'Kargo dolaptan alındı; teslim kodu artık geçerli değil.',
     expired_returned:
       'Kargo 72 saat içinde alınmadı. Yeniden gönderilmesi için göndericiyle görüşün.',
   },
+  announced: 'Dolaba yönlendirildi',
+  deposited: 'Dolaba bırakıldı',
+  expired: 'Teslim alma süresi doldu',
 
   readyCount_one: 'Teslim almaya hazır',
   readyCount_other: '{{count}} kargonuz hazır',
   showCode: 'Kodu göster',
   pickupCode: 'Teslim kodu',
+  pickupHint: 'Dolapta okutun ya da bu kodu girin',
   barcodeLabel: 'Dolabın okuyucusu için karekod ve barkod',
   collectBy: 'Son teslim alma: {{time}}',
   daysLeft_one: '{{count}} gün {{hours}} sa kaldı',
