@@ -40,7 +40,7 @@ test('the map with location denied', async ({ app, page }) => {
   await page.getByTestId('map').click({ position: { x: 80, y: 160 } });
 
   await expect(page.getByTestId('route')).toBeVisible();
-  await expect(page.getByText('in a straight line from your pin')).toBeVisible();
+  await expect(page.getByText('straight line from your pin')).toBeVisible();
 });
 
 test('search finds a point in another province', async ({ app, page }) => {

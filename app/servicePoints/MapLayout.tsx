@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from '@/components/OfflineBanner';
+import { Column, Row } from '@/components/Stack';
+import { useIsOnline } from '@/lib/connectivity/connectivityStore';
 import type { Bounds, MapViewProps } from '@/lib/services/mapServices';
 import { useServices } from '@/lib/services/servicesContext';
 import { createThemedStyles, sizes, space, useGutter } from '@/theme';
@@ -14,6 +16,8 @@ type Props = Omit<MapViewProps, 'focus' | 'insets'> & {
   /** Without it the map stays blank, so that it does not open in one place and jump to another. */
   focus: Bounds | undefined;
   toolbar?: ReactNode;
+  /** Shares its row with the offline banner. */
+  backButton?: ReactNode;
   /** Floats above the panel, at the trailing edge. */
   action?: ReactNode;
   /** How much of the map `children` covers. */
@@ -22,18 +26,33 @@ type Props = Omit<MapViewProps, 'focus' | 'insets'> & {
 };
 
 /** A full-screen map under a toolbar and a bottom panel. */
-export function MapLayout({ focus, toolbar, action, panelHeight, children, ...mapProps }: Props) {
+export function MapLayout({
+  focus,
+  toolbar,
+  backButton,
+  action,
+  panelHeight,
+  children,
+  ...mapProps
+}: Props) {
   const styles = useStyles();
   const gutter = useGutter();
   const { top } = useSafeAreaInsets();
   const { map } = useServices();
-  const mapInsets = { top: top + (toolbar ? TOOLBAR_HEIGHT : 0), bottom: panelHeight };
+  const isOnline = useIsOnline();
+  const isTopCovered = Boolean(toolbar || backButton) || !isOnline;
+  const mapInsets = { top: top + (isTopCovered ? TOOLBAR_HEIGHT : 0), bottom: panelHeight };
   return (
     <View style={styles.screen}>
       {focus && <map.View focus={focus} insets={mapInsets} {...mapProps} />}
       <View style={[styles.top, { top, paddingHorizontal: gutter }]}>
         {toolbar}
-        <OfflineBanner />
+        <Row gap="sm" style={styles.bannerRow}>
+          {backButton}
+          <Column fill>
+            <OfflineBanner />
+          </Column>
+        </Row>
       </View>
       <View style={[styles.action, { right: gutter, bottom: panelHeight + space.lg }]}>
         {action}
@@ -53,5 +72,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: space.md,
     pointerEvents: 'box-none',
   },
+  bannerRow: { pointerEvents: 'box-none' },
   action: { position: 'absolute' },
 }));

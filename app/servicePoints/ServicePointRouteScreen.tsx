@@ -59,7 +59,7 @@ function PointRoute({ point }: { point: ServicePoint }) {
       {...getRouteLayer(t, plan, point)}
       focus={focus}
       panelHeight={panelHeight}
-      toolbar={
+      backButton={
         <IconButton
           icon="chevron-back"
           label={t('common.back')}

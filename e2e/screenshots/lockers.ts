@@ -27,7 +27,7 @@ test('pickup code', async ({ api, app, capture, network, page, t }) => {
 
   await expect.poll(() => app.readStorage('queryCache')).toContain('lockerParcels');
   await app.restart('lockers');
-  await expect(page.getByText(t('lockers.showCode'))).toBeVisible();
+  await expect(page.getByRole('button', { name: t('lockers.shortStatus.ready') })).toBeVisible();
   await capture('lockers-offline');
 });
 

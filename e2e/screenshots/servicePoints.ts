@@ -80,7 +80,7 @@ test('loading, error and offline', async ({ app, page, t, capture, network }) =>
   await capture('offline');
 });
 
-test('without a map', async ({ app, page, capture }) => {
+test('without a map', async ({ app, page, t, capture }) => {
   await app.openAsGuest({
     path: 'nearby',
     storage: { ...LOCATION_GRANTED, 'preview.map': 'unavailable' },

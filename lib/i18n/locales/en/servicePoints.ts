@@ -39,9 +39,9 @@ export const servicePoints = {
     driving: '{{distance}} · about {{duration}} by car',
   },
   approximateFrom: {
-    location: 'Approximate, in a straight line from you',
-    map: 'Approximate, in a straight line from your pin',
-    province: 'Approximate, in a straight line from {{province}}',
+    location: 'Approximate straight line from you',
+    map: 'Approximate straight line from your pin',
+    province: 'Approximate straight line from {{province}}',
   },
   start: {
     title: 'Choose a start point',
