@@ -34,11 +34,11 @@ export function PickupCard({ pickup: { code, barcode }, expiresAt, now }: Props)
         aria-label={`${t('lockers.pickupCode')}: ${[...code].join(' ')}`}
         align="center"
       >
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('lockers.pickupHint')}
-        </Text>
         <Text variant="display" style={styles.code}>
           {`${code.slice(0, 3)} ${code.slice(3)}`}
+        </Text>
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('lockers.pickupHint')}
         </Text>
       </Column>
       <Column gap="xs" align="center">

@@ -1,34 +1,38 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import type { QueryState } from '@/components/QueryView';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { Column, Row } from '@/components/Stack';
 import { getErrorMessage } from '@/lib/api/errors';
+import { refetchServicePoints } from '@/lib/api/servicePoints';
 import { radius, sizes, space } from '@/theme';
 
 /** The offline, error and loading states, small enough for the collapsed sheet. */
 export function PointListFallback({ query }: { query: QueryState<unknown> }) {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
 
   if (query.isPaused) {
     return <Notice tone="neutral" icon="cloud-offline" message={t('servicePoints.listOffline')} />;
   }
   if (query.error) {
     return (
-      <Column gap="sm">
-        <Notice tone="error" message={getErrorMessage(query.error)} />
-        <Button
-          variant="secondary"
-          size="small"
+      <Row gap="sm" align="flex-start">
+        <Column fill>
+          <Notice tone="error" message={getErrorMessage(query.error)} />
+        </Column>
+        <IconButton
+          variant="primary"
           icon="refresh"
           label={t('common.retry')}
-          isLoading={query.isFetching}
-          onPress={() => void query.refetch()}
+          disabled={query.isFetching}
+          onPress={() => void refetchServicePoints(queryClient)}
         />
-      </Column>
+      </Row>
     );
   }
   return (

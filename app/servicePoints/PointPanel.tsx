@@ -33,7 +33,7 @@ export function PointPanel({ point, plan, bottomInset = 0, onHeightChange, onClo
   const styles = useStyles();
   const gutter = useGutter();
   const isCompact = useIsShortScreen();
-  // Pinned actions in large text would leave no room for the address.
+  // Pinned actions in large text would leave no room for the address, so they scroll above it.
   const areActionsPinned = !useIsLargeText();
   const actions = <PointActions point={point} plan={plan} />;
   return (
@@ -52,10 +52,10 @@ export function PointPanel({ point, plan, bottomInset = 0, onHeightChange, onClo
             <IconButton icon="close" variant="plain" label={t('common.close')} onPress={onClose} />
           )}
         </Row>
+        {!areActionsPinned && <View style={styles.scrollingActions}>{actions}</View>}
         {plan.prompt !== 'map' && (
           <PointDetails point={point} areHoursHidden={isCompact && plan.start !== undefined} />
         )}
-        {!areActionsPinned && <View style={styles.scrollingActions}>{actions}</View>}
       </ScrollView>
       {areActionsPinned && actions}
     </View>
@@ -79,5 +79,5 @@ const useStyles = createThemedStyles((colors) => ({
   // The close button's touch target would otherwise push the status line away from the name.
   header: { minHeight: sizes.touchTarget, marginBottom: -space.xs },
   title: { flex: 1 },
-  scrollingActions: { marginTop: space.md },
+  scrollingActions: { marginVertical: space.md },
 }));

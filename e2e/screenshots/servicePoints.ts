@@ -50,6 +50,7 @@ test('location denied', async ({ app, page, t, capture }) => {
   await capture('start-options');
 
   await page.getByRole('button', { name: t('servicePoints.start.chooseOnMap') }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await capture('start-on-map');
 
   await page.getByTestId('map').click({ position: { x: 80, y: 160 } });

@@ -60,6 +60,11 @@ export function useMapMarkers(viewport: Viewport, { types, isEnabled }: SearchOp
   });
 }
 
+/** Retries the list and the markers together, because only the list shows an error. */
+export function refetchServicePoints(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries({ queryKey: ['servicePoints'], type: 'active' });
+}
+
 /** Lets `useServicePoint` answer offline for a point that came with another response. */
 export function cacheServicePoint(queryClient: QueryClient, point: ServicePoint): void {
   queryClient.setQueryData(['servicePoints', 'detail', point.id], point);

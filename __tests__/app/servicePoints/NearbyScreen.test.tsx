@@ -90,6 +90,18 @@ describe('the list', () => {
     expect(await screen.findByText(modaLocker.address)).toBeOnTheScreen();
   });
 
+  it('retries the markers along with the list', async () => {
+    api.on('GET /service-points', createProblem(500, 'internal_error'));
+    api.on('GET /service-point-markers', createProblem(500, 'internal_error'));
+    await renderNearby();
+    await screen.findByRole('button', { name: 'Try again' });
+    api.on('GET /service-point-markers', { points: [modaLocker], clusters: [] });
+
+    await pressButton('Try again');
+
+    await waitFor(() => expect(findMarker('Moda, Locker')).toBeDefined());
+  });
+
   it('waits for the connection while offline', async () => {
     await renderNearby({ isOffline: true });
 

@@ -6,7 +6,7 @@ export const lockers = {
   emptyMessage: 'Parcels sent to a locker for {{email}} appear here with their pickup code.',
   findLocker: 'Find a locker',
   verifyTitle: 'Verify your e-mail first',
-  verifyMessage: 'Confirm that {{email}} is yours to see the parcels and pickup codes sent to it.',
+  verifyMessage: 'Your locker parcels and their codes appear once you’ve verified {{email}}.',
   verify: 'Verify e-mail',
   notFoundMessage: '{{trackingNo}} isn’t among your locker parcels.',
   showAll: 'Show my parcels',

@@ -27,7 +27,7 @@ export const servicePoints = {
   closed: 'Closed',
   closesAt: 'Until {{time}}',
   opensToday: 'Opens at {{time}}',
-  opensTomorrow: 'Opens tomorrow at {{time}}',
+  opensTomorrow: 'Opens tomorrow {{time}}',
   opensOn: 'Opens {{date}} at {{time}}',
 
   route: 'Route',

@@ -54,7 +54,7 @@ export const lockers: typeof english = {
   showTracking: 'Gönderi hareketleri',
 
   remindMe: 'Bana hatırlat',
-  remindMeHint: 'Süre dolmadan 24 saat önce bildirim alın',
+  remindMeHint: 'Süre dolmadan 24 saat önce bildirim',
   reminderChannel: 'Dolap hatırlatmaları',
   reminderTitle: 'Kargonuzu almak için son bir gün',
   reminderBody: 'Kargonuz {{name}} dolabında. Son teslim alma: yarın {{time}}.',
