@@ -10,7 +10,7 @@ import { Column } from '@/components/Stack';
 import { showErrorToast, showToast } from '@/components/Toast';
 import { Touchable } from '@/components/Touchable';
 import { useIsOnline } from '@/lib/connectivity/connectivityStore';
-import { space } from '@/theme';
+import { space, useIsLargeText } from '@/theme';
 
 type Props = {
   icon: IconName;
@@ -25,6 +25,7 @@ type Props = {
 export function SavedItemCard({ icon, name, onEdit, onDelete, onRestore, children }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const [isDeleting, setIsDeleting] = useState(false);
 
   const offerUndo = () =>
@@ -46,7 +47,7 @@ export function SavedItemCard({ icon, name, onEdit, onDelete, onRestore, childre
         onPress={() => onEdit()}
         style={styles.content}
       >
-        <IconTile icon={icon} />
+        {!isLargeText && <IconTile icon={icon} />}
         <Column fill gap="xxs">
           {children}
         </Column>

@@ -7,7 +7,7 @@ import { SummaryRow } from '@/components/SummaryRow';
 import { Text } from '@/components/Text';
 import type { Basket, PricedLine } from '@/lib/api/basket';
 import { useFormat } from '@/lib/format/useFormat';
-import { sizes } from '@/theme';
+import { sizes, useIsLargeText } from '@/theme';
 
 import { ProductThumbnail } from './ProductThumbnail';
 
@@ -16,11 +16,12 @@ type Props = { totals: Pick<Basket, 'subtotal' | 'shipping' | 'total'>; lines?: 
 export function PriceSummary({ totals, lines }: Props) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       {lines?.map((line) => (
         <Row key={line.productId} accessible gap="md">
-          <ProductThumbnail url={line.thumbnailUrl} size={sizes.control} />
+          {!isLargeText && <ProductThumbnail url={line.thumbnailUrl} size={sizes.control} />}
           <Column fill gap="xxs">
             <Text variant="smallStrong">{line.title}</Text>
             <Row wrap justify="space-between">

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useCacheProduct, type Product } from '@/lib/api/catalogue';
 import { useFormat } from '@/lib/format/useFormat';
-import { radius, space, tones } from '@/theme';
+import { radius, space } from '@/theme';
 
 import { ProductThumbnail } from './ProductThumbnail';
 import { useStockStatus } from './useStockStatus';
@@ -28,21 +29,23 @@ export function ProductCard({ product, onPress }: Props) {
       onPress={openProduct}
       style={styles.card}
     >
-      <View style={product.stock === 0 && styles.soldOutImage}>
-        <ProductThumbnail url={product.thumbnailUrl} borderRadius={radius.field} />
+      <View>
+        <View style={product.stock === 0 && styles.soldOutImage}>
+          <ProductThumbnail url={product.thumbnailUrl} borderRadius={radius.field} />
+        </View>
+        {stockStatus.tone !== 'success' && (
+          <View style={styles.stockBadge}>
+            <Badge {...stockStatus} />
+          </View>
+        )}
       </View>
       <Column gap="xxs" justify="space-between" style={styles.caption}>
         <Text variant="smallStrong" numberOfLines={2}>
           {product.title}
         </Text>
-        <Column>
-          {stockStatus.tone !== 'success' && (
-            <Text variant="captionStrong" color={tones[stockStatus.tone].foreground}>
-              {stockStatus.label}
-            </Text>
-          )}
-          <Text variant="heading">{price}</Text>
-        </Column>
+        <Text isUnbreakable variant="heading">
+          {price}
+        </Text>
       </Column>
     </Card>
   );
@@ -51,5 +54,11 @@ export function ProductCard({ product, onPress }: Props) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: space.sm, padding: space.sm },
   soldOutImage: { opacity: 0.55 },
+  stockBadge: {
+    position: 'absolute',
+    inset: space.sm,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+  },
   caption: { flexGrow: 1, paddingHorizontal: space.sm, paddingBottom: space.xs },
 });

@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useCacheTelegram, type Telegram } from '@/lib/api/telegrams';
+import { useIsLargeText } from '@/theme';
 
 import { OccasionIllustration } from './illustrations/OccasionIllustration';
 import { toneByStatus } from './statusTones';
@@ -18,6 +19,7 @@ export function TelegramCard({ telegram }: { telegram: Telegram }) {
   const navigation = useNavigation();
   const { formatDayAndTime } = useTelegramTime();
   const cacheTelegram = useCacheTelegram();
+  const isLargeText = useIsLargeText();
   const { status } = telegram;
 
   const openDetail = () => {
@@ -28,9 +30,9 @@ export function TelegramCard({ telegram }: { telegram: Telegram }) {
   return (
     <Card onPress={openDetail}>
       <Row gap="md">
-        <OccasionIllustration occasion={telegram.occasion} size={56} />
+        {!isLargeText && <OccasionIllustration occasion={telegram.occasion} size={56} />}
         <Column fill gap="xxs">
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {telegram.recipient.name}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>

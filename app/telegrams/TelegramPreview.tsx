@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Telegram } from '@/lib/api/telegrams';
-import { createThemedStyles, radius, space } from '@/theme';
+import { createThemedStyles, radius, space, useIsLargeText } from '@/theme';
 
 import { AirmailStripes } from './illustrations/AirmailStripes';
 import { OccasionIllustration } from './illustrations/OccasionIllustration';
@@ -17,6 +17,7 @@ type Props = Pick<Telegram, 'occasion' | 'text' | 'senderName'> & { recipientNam
 export function TelegramPreview({ occasion, recipientName, text, senderName }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.border}>
       <AirmailStripes />
@@ -28,7 +29,7 @@ export function TelegramPreview({ occasion, recipientName, text, senderName }: P
             </Text>
             <Text variant="heading">{t('telegrams.addressedTo', { recipientName })}</Text>
           </Column>
-          <OccasionIllustration occasion={occasion} size={64} />
+          {!isLargeText && <OccasionIllustration occasion={occasion} size={64} />}
         </Row>
         <Text>{text}</Text>
         <Text variant="bodyStrong" align="right">

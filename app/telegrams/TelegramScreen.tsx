@@ -14,6 +14,7 @@ import { useHasDraft } from '@/lib/drafts/draftStore';
 import { useFormat } from '@/lib/format/useFormat';
 
 import { OccasionIllustration } from './illustrations/OccasionIllustration';
+import { TelegramFacts } from './TelegramFacts';
 
 export function TelegramScreen({ navigation }: ScreenProps<'Telegram'>) {
   const { t } = useTranslation();
@@ -66,7 +67,7 @@ export function TelegramScreen({ navigation }: ScreenProps<'Telegram'>) {
           onPress={() => navigation.navigate('TelegramLookup')}
         />
       </MenuGroup>
-      {member && (
+      {member ? (
         <Section title={t('telegrams.entry.savedItems')}>
           <MenuGroup>
             <MenuItem
@@ -81,6 +82,8 @@ export function TelegramScreen({ navigation }: ScreenProps<'Telegram'>) {
             />
           </MenuGroup>
         </Section>
+      ) : (
+        <TelegramFacts />
       )}
     </Screen>
   );

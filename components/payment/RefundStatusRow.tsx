@@ -26,7 +26,10 @@ export function RefundStatusRow({ refund }: Props) {
       />
       <Separator />
       <Row gap="sm">
-        <Column fill>
+        <Column accessible fill>
+          <Text variant="caption" color="textSecondary">
+            {t('payments.refund.reference')}
+          </Text>
           <Text isUnbreakable variant="bodyStrong">
             {refund.reference}
           </Text>

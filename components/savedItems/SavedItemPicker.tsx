@@ -1,13 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { playHaptic } from '@/lib/device/haptics';
+import { space } from '@/theme';
 
+import { Button } from '../Button';
 import { Chip, ChipRow } from '../Chip';
 import type { Option } from '../form/OptionRow';
 import { PickerSheet } from '../form/PickerSheet';
 import type { IconName } from '../Icon';
-import { Section } from '../Section';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
 
 const MAX_CHIP_COUNT = 6;
 const MAX_CHIP_LABEL_LENGTH = 24;
@@ -45,10 +49,20 @@ export function SavedItemPicker<Item extends { id: string }>({
   };
 
   return (
-    <Section
-      title={title}
-      action={{ label: t('savedItems.seeAll'), onPress: () => setIsSheetOpen(true) }}
-    >
+    <Column gap="sm">
+      {/* Smaller than a section's title, which would compete with the step's title above it. */}
+      <Row gap="sm" justify="space-between">
+        <Text role="heading" variant="smallStrong" color="textSecondary" style={styles.title}>
+          {title}
+        </Text>
+        <Button
+          variant="text"
+          size="small"
+          label={t('savedItems.seeAll')}
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.action}
+        />
+      </Row>
       <ChipRow>
         {options.slice(0, MAX_CHIP_COUNT).map(({ value, label }) => (
           <Chip
@@ -70,6 +84,11 @@ export function SavedItemPicker<Item extends { id: string }>({
         value={undefined}
         onChange={pickItem}
       />
-    </Section>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+  action: { marginVertical: -space.md, marginRight: -space.sm },
+});

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import type { BasketLine } from '@/lib/api/basket';
 import { useIsOnline } from '@/lib/connectivity/connectivityStore';
 import { useFormat } from '@/lib/format/useFormat';
-import { space } from '@/theme';
+import { space, useIsLargeText } from '@/theme';
 
 import { ProductThumbnail } from '../ProductThumbnail';
 import { QuantityStepper } from '../QuantityStepper';
@@ -25,6 +25,7 @@ export function BasketLineCard({ line, onChangeQty, onRemove }: Props) {
   const { formatMoney } = useFormat();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const { productId, title, qty, maxQty } = line;
 
   return (
@@ -32,10 +33,10 @@ export function BasketLineCard({ line, onChangeQty, onRemove }: Props) {
       <Row align="flex-start">
         <Touchable
           onPress={() => navigation.navigate('Product', { productId })}
-          style={styles.product}
+          style={[styles.product, isLargeText && styles.stacked]}
         >
           <ProductThumbnail url={line.thumbnailUrl} size={THUMBNAIL_SIZE} />
-          <Column fill gap="xxs">
+          <Column fill={!isLargeText} gap="xxs">
             <Text variant="smallStrong">{title}</Text>
             <Text variant="caption" color="textSecondary">
               {t('shop.unitPrice', { price: formatMoney(line.unitPrice) })}
@@ -76,4 +77,5 @@ export function BasketLineCard({ line, onChangeQty, onRemove }: Props) {
 
 const styles = StyleSheet.create({
   product: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
 });

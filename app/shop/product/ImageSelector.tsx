@@ -6,14 +6,22 @@ import { createThemedStyles, radius, sizes, space } from '@/theme';
 
 import { ProductThumbnail } from '../ProductThumbnail';
 
-type Props = { images: string[]; selectedIndex: number; onSelect: (index: number) => void };
+/** The side of one option with its border, plus the gap to the next. */
+export const IMAGE_OPTION_SPACING = sizes.touchTarget + 2 * (space.xxs + 2) + space.xs;
 
-export function ImageSelector({ images, selectedIndex, onSelect }: Props) {
+type Props = {
+  images: string[];
+  selectedIndex: number;
+  onSelect: (index: number) => void;
+  isVertical?: boolean;
+};
+
+export function ImageSelector({ images, selectedIndex, onSelect, isVertical }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   if (images.length < 2) return null;
   return (
-    <Row role="radiogroup" wrap gap="xs" justify="center">
+    <Row role="radiogroup" wrap gap="xs" justify="center" style={isVertical && styles.vertical}>
       {images.map((url, index) => (
         <Touchable
           key={url}
@@ -35,6 +43,7 @@ export function ImageSelector({ images, selectedIndex, onSelect }: Props) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  vertical: { flexDirection: 'column' },
   option: {
     padding: space.xxs,
     borderWidth: 2,

@@ -3,17 +3,19 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Section } from '@/components/Section';
 import type { Product } from '@/lib/api/catalogue';
-import { space, useGutter } from '@/theme';
+import { space, useGutter, useIsLargeText } from '@/theme';
 
 import { ProductCard } from '../ProductCard';
 
-const CARD_WIDTH = 156;
+const CARD_WIDTH = 148;
+const LARGE_TEXT_CARD_WIDTH = 232;
 
 type Props = { products: Product[]; onSelect: (productId: string) => void };
 
 export function RelatedProducts({ products, onSelect }: Props) {
   const { t } = useTranslation();
   const gutter = useGutter();
+  const width = useIsLargeText() ? LARGE_TEXT_CARD_WIDTH : CARD_WIDTH;
   if (products.length === 0) return null;
 
   return (
@@ -25,7 +27,7 @@ export function RelatedProducts({ products, onSelect }: Props) {
         contentContainerStyle={[styles.row, { paddingHorizontal: gutter }]}
       >
         {products.map((product) => (
-          <View key={product.id} style={styles.cell}>
+          <View key={product.id} style={{ width }}>
             <ProductCard product={product} onPress={() => onSelect(product.id)} />
           </View>
         ))}
@@ -36,5 +38,4 @@ export function RelatedProducts({ products, onSelect }: Props) {
 
 const styles = StyleSheet.create({
   row: { gap: space.md, paddingBottom: space.sm },
-  cell: { width: CARD_WIDTH },
 });

@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { playHaptic } from '@/lib/device/haptics';
-import { createThemedStyles, space } from '@/theme';
+import { createThemedStyles, space, useIsLargeText } from '@/theme';
 
 import { OccasionIllustration } from '../illustrations/OccasionIllustration';
 import { OCCASIONS, type StepProps } from './composerForm';
@@ -14,6 +14,7 @@ import { OCCASIONS, type StepProps } from './composerForm';
 export function OccasionStep({ form }: StepProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { field } = useController({ control: form.control, name: 'occasion' });
 
   return (
@@ -29,9 +30,9 @@ export function OccasionStep({ form }: StepProps) {
               playHaptic('selection');
               field.onChange(occasion);
             }}
-            style={[styles.option, isSelected && styles.selected]}
+            style={[styles.option, isLargeText && styles.textOnly, isSelected && styles.selected]}
           >
-            <OccasionIllustration occasion={occasion} size={80} />
+            {!isLargeText && <OccasionIllustration occasion={occasion} size={80} />}
             <Column fill gap="xxs">
               <Text variant="bodyStrong">{t(`telegrams.occasions.${occasion}.name`)}</Text>
               <Text variant="caption" color="textSecondary">
@@ -61,5 +62,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.surface,
   },
+  textOnly: { paddingVertical: space.md, paddingLeft: space.lg },
   selected: { borderColor: colors.brand },
 }));

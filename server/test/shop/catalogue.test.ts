@@ -138,6 +138,15 @@ describe('GET /products/{id}/related', () => {
     expect(await listRelatedIds(ids[9])).toEqual(ids.slice(1, 9).reverse());
   });
 
+  it('includes the products of sibling subcategories', async () => {
+    const parentId = await createCategoryId(server);
+    const createInSubcategory = async () =>
+      createProductId(server, { categoryId: await createCategoryId(server, parentId) });
+    const siblingId = await createInSubcategory();
+
+    expect(await listRelatedIds(await createInSubcategory())).toEqual([siblingId]);
+  });
+
   it.each([{ isListed: false }, { stock: 0 }])('leaves out a product with %o', async (columns) => {
     const { categoryId, ids } = await createPricedProducts([100]);
     await createProductId(server, { categoryId, ...columns });

@@ -23,8 +23,7 @@ export const payments = {
     },
     pending: {
       title: 'Waiting for the bank',
-      message:
-        'There’s no need to pay again. We’ll keep checking, even if you close this screen or the app.',
+      message: 'There’s no need to pay again. We’ll keep checking, even if you close the app.',
     },
     declined: {
       title: 'Payment declined',
@@ -76,14 +75,15 @@ export const payments = {
   },
 
   refund: {
+    reference: 'Refund reference',
     copyReference: 'Copy refund reference',
     pending: {
       title: 'Refund in progress',
-      message: 'The full amount goes back to the card you paid with. Keep this refund reference.',
+      message: 'The full amount goes back to the card you paid with.',
     },
     completed: {
       title: 'Refund complete',
-      message: 'Your bank may take a few days to show it. Keep this refund reference.',
+      message: 'Your bank may take a few days to show it.',
     },
   },
 };

@@ -24,6 +24,12 @@ export const telegrams = {
     listHint: 'Follow or cancel what you’ve sent',
     lookupHint: 'By reference and phone number',
     savedItems: 'Saved for next time',
+    factsTitle: 'Good to know',
+    facts: {
+      account: { title: 'No account needed', detail: 'Pay by card and follow it by reference.' },
+      schedule: { title: 'As soon as today', detail: 'Or on any day up to 60 days ahead.' },
+      cancellation: { title: 'Free cancellation', detail: 'Until 2 hours before delivery.' },
+    },
   },
   steps: {
     occasion: 'What’s the occasion?',

@@ -26,8 +26,7 @@ export const payments: typeof english = {
     },
     pending: {
       title: 'Bankanın yanıtı bekleniyor',
-      message:
-        'Yeniden ödeme yapmanıza gerek yok. Bu ekranı veya uygulamayı kapatsanız da takip etmeyi sürdüreceğiz.',
+      message: 'Yeniden ödeme yapmanıza gerek yok. Uygulamayı kapatsanız da sonucu takip edeceğiz.',
     },
     declined: {
       title: 'Ödeme onaylanmadı',
@@ -78,14 +77,15 @@ export const payments: typeof english = {
   },
 
   refund: {
+    reference: 'İade referansı',
     copyReference: 'İade referansını kopyala',
     pending: {
       title: 'İade sürüyor',
-      message: 'Tutarın tamamı ödeme yaptığınız karta iade edilir. Bu iade referansını saklayın.',
+      message: 'Tutarın tamamı ödeme yaptığınız karta iade edilir.',
     },
     completed: {
       title: 'İade tamamlandı',
-      message: 'Kartınıza yansıması birkaç gün sürebilir. Bu iade referansını saklayın.',
+      message: 'Kartınıza yansıması birkaç gün sürebilir.',
     },
   },
 };

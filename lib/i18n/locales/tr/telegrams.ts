@@ -23,8 +23,17 @@ export const telegrams: typeof english = {
     flatPrice: 'Türkiye’nin her yerine tek fiyat',
     continueDraft: 'Taslağa devam et',
     listHint: 'Gönderdiklerinizi izleyin veya iptal edin',
-    lookupHint: 'Referans ve gönderici telefonuyla',
+    lookupHint: 'Referans ve telefonla',
     savedItems: 'Kaydettikleriniz',
+    factsTitle: 'Bilmeniz gerekenler',
+    facts: {
+      account: { title: 'Üyelik gerekmez', detail: 'Kartla ödeyin, referans numarasıyla izleyin.' },
+      schedule: {
+        title: 'Bugün de ulaşır',
+        detail: '60 gün sonrasına kadar tarih seçebilirsiniz.',
+      },
+      cancellation: { title: 'Ücretsiz iptal', detail: 'Teslimattan 2 saat öncesine kadar.' },
+    },
   },
   steps: {
     occasion: 'Telgraf türünü seçin',
@@ -92,10 +101,10 @@ export const telegrams: typeof english = {
     in_delivery: 'Dağıtımda',
     delivered: 'Teslim edildi',
     cancelled: 'İptal edildi',
-    failed: 'Başarısız',
+    failed: 'İletilemedi',
   },
   statusHints: {
-    pending_payment: 'Ödeme tamamlanınca planlanacak: {{time}}',
+    pending_payment: 'Ödemeden sonra kesinleşecek teslimat: {{time}}',
     paid: 'Planlanan teslimat: {{time}}',
     in_delivery: 'Dağıtıcımız yolda. Teslimat: {{time}}',
     delivered: 'Teslim zamanı: {{time}}',

@@ -123,15 +123,15 @@ export async function listRelatedProducts(
   language: Language,
 ): Promise<Product[]> {
   const { categoryId } = await getListedRecord(database, id);
+  const [category] = await database.select().from(categories).where(eq(categories.id, categoryId));
   const { items } = await findProductPage(
     database,
-    { sort: 'newest', limit: MAX_RELATED_PRODUCT_COUNT },
-    and(
-      eq(products.categoryId, categoryId),
-      ne(products.id, id),
-      eq(products.isListed, true),
-      gt(products.stock, 0),
-    ),
+    {
+      categoryId: category?.parentId ?? categoryId,
+      sort: 'newest',
+      limit: MAX_RELATED_PRODUCT_COUNT,
+    },
+    and(ne(products.id, id), eq(products.isListed, true), gt(products.stock, 0)),
   );
   return items.map((record) => toProduct(record, config.publicUrl, language));
 }

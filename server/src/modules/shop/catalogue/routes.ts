@@ -61,7 +61,7 @@ catalogueRouter.openapi(
   createRoute({
     method: 'get',
     path: '/products/{id}/related',
-    summary: 'List other products in stock from a product’s category',
+    summary: 'List other products in stock from a product’s top-level category',
     request: { params: IdParamsSchema },
     responses: {
       200: defineJsonResponse(z.object({ items: z.array(ProductSchema) }), 'Newest first.'),
