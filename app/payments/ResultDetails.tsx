@@ -17,8 +17,6 @@ import { CardIllustration } from './CardIllustration';
 import { NextSteps } from './NextSteps';
 import { PaidReferenceCard } from './PaidReferenceCard';
 
-const PAID_ILLUSTRATION_SIZE = 128;
-
 /** Until the server's first answer: `checking`, or `unknown` if the request failed or is paused. */
 export type ResultOutcome = PaymentOutcome | 'checking' | 'unknown';
 
@@ -37,7 +35,7 @@ export function ResultDetails({ purchase, outcome, refund }: Props) {
     return (
       <Column gap="md" justify="center" style={styles.container}>
         <Column align="center" gap="sm">
-          <SuccessIllustration size={PAID_ILLUSTRATION_SIZE} />
+          <SuccessIllustration />
           <Headline
             title={t(`payments.kinds.${kind}.paidTitle`)}
             message={t('payments.paidMessage', { amount: formatMoney(amount) })}

@@ -47,7 +47,7 @@ test('empty catalogue', async ({ api, app, page, t, capture }) => {
 });
 
 test('product in the basket', async ({ app, page, api, t, capture }) => {
-  await app.openAsMember({ path: `products/${(await findProduct(api, 'Heritage album')).id}` });
+  await app.openAsMember({ path: `products/${(await findProduct(api, '2027 year album')).id}` });
   await getButton(page, t('shop.addToBasket')).click();
   await expect(page.getByText(t('shop.inBasket', { qty: 1 }))).toBeAttached();
   await capture('product-added');

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Separator } from '@/components/Separator';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
@@ -14,7 +15,7 @@ import { useTelegramTime } from '../useTelegramTime';
 
 type Props = { query: UseQueryResult<TelegramQuote>; onEditDelivery: () => void };
 
-/** The delivery time, cancellation deadline and fee, or why there are none. Goes inside a `Card`. */
+/** The delivery time, cancellation deadline and fee, or why there are none. */
 export function QuoteSummary({ query, onEditDelivery }: Props) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
@@ -34,20 +35,21 @@ export function QuoteSummary({ query, onEditDelivery }: Props) {
       </>
     );
   }
-  if (!quote && query.isPaused)
-    return <Notice tone="neutral" message={t('telegrams.composer.feeOffline')} />;
+  if (!quote && query.isPaused) return <Notice message={t('telegrams.composer.feeOffline')} />;
   if (!quote) {
     return (
       <SkeletonGroup>
-        <Skeleton height={20} />
-        <Skeleton height={20} />
-        <Skeleton height={39} />
+        <Card>
+          <Skeleton height={20} />
+          <Skeleton height={20} />
+          <Skeleton height={39} />
+        </Card>
       </SkeletonGroup>
     );
   }
 
   return (
-    <>
+    <Card>
       <SummaryRow label={t('telegrams.delivery')} value={formatDayAndTime(quote.deliverAt)} />
       {quote.cancelDeadline ? (
         <SummaryRow
@@ -59,6 +61,6 @@ export function QuoteSummary({ query, onEditDelivery }: Props) {
       )}
       <Separator />
       <SummaryRow isTotal label={t('common.total')} value={formatMoney(quote.fee)} />
-    </>
+    </Card>
   );
 }

@@ -34,9 +34,7 @@ export function ReviewStep({ form, quoteQuery, onEdit }: Props) {
         text={text}
         senderName={senderName}
       />
-      <Card>
-        <QuoteSummary query={quoteQuery} onEditDelivery={() => onEdit('delivery')} />
-      </Card>
+      <QuoteSummary query={quoteQuery} onEditDelivery={() => onEdit('delivery')} />
       <Card>
         <ReviewSection
           title={t('telegrams.occasion')}

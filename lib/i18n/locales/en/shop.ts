@@ -41,7 +41,7 @@ export const shop = {
   basketEmptyMessage: 'Discover stamps, first-day covers, cards and albums for your collection.',
   browse: 'Browse the shop',
   unitPrice: '{{price}} each',
-  stockLimitReached: 'That’s all we have in stock.',
+  stockLimitReached: 'No more in stock.',
   lineSoldOut: 'Sold out. Remove it to continue.',
   lineOverStock: 'Only {{maxQty}} left. Lower the quantity to continue.',
   removeLine: 'Remove {{title}}',

@@ -22,7 +22,7 @@ export const telegrams = {
     flatPrice: 'One price anywhere in Türkiye',
     continueDraft: 'Continue your draft',
     listHint: 'Follow or cancel what you’ve sent',
-    lookupHint: 'By reference and phone number',
+    lookupHint: 'By reference and phone',
     savedItems: 'Saved for next time',
     factsTitle: 'Good to know',
     facts: {
@@ -72,6 +72,7 @@ export const telegrams = {
     referenceHint: 'Starts with TG. It was shown after payment.',
     submit: 'Find telegram',
     remembered: 'On this phone',
+    rememberedHint: 'Telegrams that you find, or send as a guest, will be listed here.',
     showMore: 'Show more',
     statusUnavailable: 'Status unavailable',
   },

@@ -27,10 +27,10 @@ export const telegrams: typeof english = {
     savedItems: 'Kaydettikleriniz',
     factsTitle: 'Bilmeniz gerekenler',
     facts: {
-      account: { title: 'Üyelik gerekmez', detail: 'Kartla ödeyin, referans numarasıyla izleyin.' },
+      account: { title: 'Üyelik gerekmez', detail: 'Kartla ödeyin, referansla izleyin.' },
       schedule: {
-        title: 'Bugün de ulaşır',
-        detail: '60 gün sonrasına kadar tarih seçebilirsiniz.',
+        title: 'Aynı gün veya ileri tarihte',
+        detail: 'En geç 60 gün sonrasını seçin.',
       },
       cancellation: { title: 'Ücretsiz iptal', detail: 'Teslimattan 2 saat öncesine kadar.' },
     },
@@ -76,6 +76,7 @@ export const telegrams: typeof english = {
     referenceHint: 'TG ile başlar, ödemeden sonra gösterilir.',
     submit: 'Telgrafı bul',
     remembered: 'Bu telefondakiler',
+    rememberedHint: 'Bulduğunuz ve üye olmadan gönderdiğiniz telgraflar burada listelenir.',
     showMore: 'Daha fazla göster',
     statusUnavailable: 'Durum bilgisi alınamadı',
   },
