@@ -15,8 +15,8 @@ export function PaidReferenceCard({ purchase: { kind, reference } }: { purchase:
 
   return (
     <Card>
-      <Column accessible align="center">
-        <Text variant="caption" color="textSecondary">
+      <Column accessible>
+        <Text variant="caption" color="textSecondary" align="center">
           {t(`payments.kinds.${kind}.referenceLabel`)}
         </Text>
         <Text selectable isUnbreakable variant="subtitle" color="brand" align="center">

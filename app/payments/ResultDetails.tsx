@@ -58,7 +58,11 @@ export function ResultDetails({ purchase, outcome, refund }: Props) {
         />
       </Column>
       <Card>
-        <SummaryRow label={t(`payments.kinds.${kind}.name`)} value={purchase.reference} />
+        <SummaryRow
+          isUnbreakable
+          label={t(`payments.kinds.${kind}.name`)}
+          value={purchase.reference}
+        />
         <SummaryRow label={t('common.total')} value={formatMoney(amount)} />
       </Card>
       {refund && (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { RadioTouchable } from '@/components/form/RadioTouchable';
 import { Row } from '@/components/Stack';
-import { Touchable } from '@/components/Touchable';
 import { createThemedStyles, radius, sizes, space } from '@/theme';
 
 import { ProductThumbnail } from '../ProductThumbnail';
@@ -23,11 +23,10 @@ export function ImageSelector({ images, selectedIndex, onSelect, isVertical }: P
   return (
     <Row role="radiogroup" wrap gap="xs" justify="center" style={isVertical && styles.vertical}>
       {images.map((url, index) => (
-        <Touchable
+        <RadioTouchable
           key={url}
-          role="radio"
           aria-label={t('shop.imageLabel', { number: index + 1, total: images.length })}
-          aria-checked={index === selectedIndex}
+          isSelected={index === selectedIndex}
           onPress={() => onSelect(index)}
           style={[styles.option, index === selectedIndex && styles.selected]}
         >
@@ -36,7 +35,7 @@ export function ImageSelector({ images, selectedIndex, onSelect, isVertical }: P
             size={sizes.touchTarget}
             borderRadius={radius.icon - space.xs}
           />
-        </Touchable>
+        </RadioTouchable>
       ))}
     </Row>
   );

@@ -5,6 +5,7 @@ import { ChoiceTile } from '@/components/form/ChoiceTile';
 import { Field } from '@/components/form/Field';
 import { Row } from '@/components/Stack';
 import type { DeliveryOptions } from '@/lib/api/telegrams';
+import { useIsLargeText } from '@/theme';
 
 import { formatHour, useTelegramTime } from '../useTelegramTime';
 
@@ -25,6 +26,7 @@ type Props = {
 export function DeliveryHourChoice({ options, deliverOn, value, error, onChange }: Props) {
   const { t } = useTranslation();
   const { formatTime } = useTelegramTime();
+  const hourStyle = useIsLargeText() ? styles.largeTextHour : styles.hour;
   const asapProps = {
     label: t('telegrams.composer.asap'),
     detail: t('telegrams.composer.asapTime', { time: formatTime(options.asapDeliverAt) }),
@@ -41,7 +43,7 @@ export function DeliveryHourChoice({ options, deliverOn, value, error, onChange 
         {listHourChoices(options, deliverOn).map((choice) => (
           <ChoiceTile
             key={choice}
-            {...(choice === 'asap' ? asapProps : { label: formatHour(choice), style: styles.hour })}
+            {...(choice === 'asap' ? asapProps : { label: formatHour(choice), style: hourStyle })}
             isSelected={choice === value}
             onPress={() => onChange(choice)}
           />
@@ -53,6 +55,7 @@ export function DeliveryHourChoice({ options, deliverOn, value, error, onChange 
 
 const styles = StyleSheet.create({
   asap: { width: '100%' },
-  // Four to a row, and fewer when large text needs the width.
+  // Four to a row, or three with large text.
   hour: { minWidth: '22.5%' },
+  largeTextHour: { minWidth: '31%' },
 });
