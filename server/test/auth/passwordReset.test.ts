@@ -113,7 +113,7 @@ it('expires a link after an hour', async () => {
 
 it.each([
   ['short', 'short', 'Use 8 to 128 characters.'],
-  [NEW_PASSWORD, 'something else', 'The passwords do not match.'],
+  [NEW_PASSWORD, 'something else', 'The passwords don’t match.'],
 ])('keeps the link valid after refusing %j and %j', async (password, confirmation, message) => {
   const { link } = await registerAndRequestLink();
 

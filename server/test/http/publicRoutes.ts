@@ -19,6 +19,7 @@ export const publicRoutes = [
   'GET /categories',
   'GET /products',
   'GET /products/{id}',
+  'GET /products/{id}/related',
   'GET /product-images/{id}/{size}',
   'GET /telegrams/delivery-options',
   'POST /telegrams/quote',
