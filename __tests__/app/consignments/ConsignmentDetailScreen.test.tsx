@@ -93,7 +93,7 @@ describe('a submitted consignment', () => {
   it('shares the tracking link', async () => {
     const { services } = await openDetail(createConsignment());
 
-    await pressButton('Share link');
+    await pressButton('Share');
 
     expect(services.shareSheet.shareText).toHaveBeenCalledWith(
       expect.stringContaining('/track/KT04821937465'),
