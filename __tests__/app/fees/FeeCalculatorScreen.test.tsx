@@ -71,6 +71,8 @@ describe('FeeCalculatorScreen', () => {
 
     expect(await screen.findByText('Enter 0.01–30 kg.')).toBeOnTheScreen();
     expect(screen.queryByText('₺168.00')).not.toBeOnTheScreen();
+    // The pending debounce would otherwise fire outside act(), before the cleanup.
+    await screen.unmountAsync();
   });
 
   it('points out what is missing when Calculate is pressed', async () => {
