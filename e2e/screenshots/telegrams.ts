@@ -20,6 +20,7 @@ test('composer', async ({ api, app, capture, page, t }) => {
 
   await goForward();
   await page.getByText(t('telegrams.occasions.congratulation.templates.1.body')).last().click();
+  await page.getByText(t('savedItems.texts.title')).last().scrollIntoViewIfNeeded();
   await capture('step-2-text', { fullHeight: 1150 });
   await pressButton(page, t('savedItems.texts.saveForLater'));
   await capture('step-2-save-text');

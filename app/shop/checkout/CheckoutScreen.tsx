@@ -4,7 +4,7 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import { DetailSkeleton } from '@/components/Skeleton';
+import { CardListSkeleton } from '@/components/Skeleton';
 import { useBasket } from '@/lib/api/basket';
 import { useProvinces } from '@/lib/api/postalCodes';
 import { useSavedRecipients } from '@/lib/api/savedItems';
@@ -40,7 +40,7 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>) {
           action={{ label: t('shop.viewBasket'), onPress: () => navigation.popTo('Basket') }}
         />
       ) : (
-        <QueryFallback query={basketQuery} skeleton={<DetailSkeleton />} />
+        <QueryFallback query={basketQuery} skeleton={<CardListSkeleton count={2} />} />
       )}
     </Screen>
   );

@@ -22,7 +22,7 @@ export const shop: typeof english = {
   productGoneTitle: 'Artık satışta değil',
   productGoneMessage: 'Bu ürün satıştan kaldırıldı. Diğer ürünlere göz atabilirsiniz.',
   addToBasket: 'Sepete ekle',
-  addedToBasket: 'Sepetinize eklendi',
+  addedToBasket: 'Sepete eklendi',
   viewBasket: 'Sepete git',
   inBasket: 'Sepetinizde {{qty}} adet var.',
   allInBasket: 'Stoktaki {{qty}} adedin tamamı sepetinizde.',
