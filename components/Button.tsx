@@ -1,16 +1,9 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useIsOnline } from '@/lib/connectivity/connectivityStore';
-import {
-  createThemedStyles,
-  radius,
-  sizes,
-  space,
-  useColors,
-  useIsLargeText,
-  type ColorName,
-} from '@/theme';
+import { createThemedStyles, radius, sizes, space, useColors, type ColorName } from '@/theme';
 
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -28,7 +21,6 @@ export type ButtonProps = {
   onPress: () => void;
   variant?: keyof typeof foregroundByVariant;
   size?: 'large' | 'small';
-  /** Left out at large text sizes, where the label needs its width. */
   icon?: IconName;
   disabled?: boolean;
   /** Shows progress and ignores further presses. */
@@ -54,7 +46,6 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const colors = useColors();
-  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const isDisabled = disabled || (requiresConnection && !isOnline);
   const foreground = isDisabled ? 'textSecondary' : foregroundByVariant[variant];
@@ -69,7 +60,11 @@ export function Button({
       style={[styles.button, styles[size], background, fill && styles.fill, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isLoading && !isLargeText && icon && <Icon name={icon} size={20} color={foreground} />}
+      {!isLoading && icon && (
+        <Decoration>
+          <Icon name={icon} size={20} color={foreground} />
+        </Decoration>
+      )}
       <Text
         variant={size === 'large' ? 'bodyStrong' : 'smallStrong'}
         color={foreground}

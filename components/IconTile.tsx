@@ -1,22 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, sizes, tones, useColors, useIsLargeText, type Tone } from '@/theme';
+import { radius, sizes, tones, useColors, type Tone } from '@/theme';
 
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 
 type Props = { icon: IconName; tone?: Tone };
 
-/** The tinted square that leads a card or a row. At large text sizes the text needs its width. */
+/** The tinted square that leads a card or a row. */
 export function IconTile({ icon, tone = 'brand' }: Props) {
   const colors = useColors();
   const { foreground, background } = tones[tone];
-  const isLargeText = useIsLargeText();
-  if (isLargeText) return null;
-
   return (
-    <View style={[styles.tile, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} color={foreground} />
-    </View>
+    <Decoration>
+      <View style={[styles.tile, { backgroundColor: colors[background] }]}>
+        <Icon name={icon} color={foreground} />
+      </View>
+    </Decoration>
   );
 }
 

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { Button } from '@/components/Button';
+import { Decoration } from '@/components/Decoration';
 import { HeroCard } from '@/components/HeroCard';
 import { ParcelShape } from '@/components/illustrations/ParcelIllustration';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useMember } from '@/lib/auth/authStore';
 import { useReadyParcels } from '@/lib/lockers/useReadyParcels';
-import { useIsLargeText } from '@/theme';
 
 const routeByInvitation = { join: 'SignIn', send: 'SendParcel' } as const;
 
@@ -18,7 +18,6 @@ const routeByInvitation = { join: 'SignIn', send: 'SendParcel' } as const;
 export function InvitationCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
   const invitation = useMember() ? 'send' : 'join';
   const hasReadyParcel = useReadyParcels().length > 0;
   if (hasReadyParcel) return null;
@@ -34,13 +33,13 @@ export function InvitationCard() {
             {t(`home.${invitation}.message`)}
           </Text>
         </Column>
-        {!isLargeText && (
+        <Decoration>
           <View aria-hidden>
             <Svg width={72} height={74} viewBox="40 42 84 86">
               <ParcelShape />
             </Svg>
           </View>
-        )}
+        </Decoration>
       </Row>
       <Row>
         <Button

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { Decoration } from '@/components/Decoration';
 import { HeroCard } from '@/components/HeroCard';
 import { LockerDoors } from '@/components/lockers/LockerIllustration';
 import { PickupCodeButton } from '@/components/lockers/PickupCodeButton';
@@ -10,13 +11,12 @@ import { Text } from '@/components/Text';
 import { useNow } from '@/lib/format/useNow';
 import { formatTimeLeft } from '@/lib/lockers/expiry';
 import { useReadyParcels } from '@/lib/lockers/useReadyParcels';
-import { space, useColors, useIsLargeText } from '@/theme';
+import { space, useColors } from '@/theme';
 
 /** Puts the code of the most urgent ready parcel one tap away. */
 export function ReadyParcelBanner() {
   const { t } = useTranslation();
   const colors = useColors();
-  const isLargeText = useIsLargeText();
   const now = useNow();
   const readyParcels = useReadyParcels();
   const [parcel] = readyParcels;
@@ -39,13 +39,13 @@ export function ReadyParcelBanner() {
             <PickupCodeButton trackingNo={trackingNo} />
           </View>
         </Column>
-        {!isLargeText && (
+        <Decoration>
           <View aria-hidden>
             <Svg width={86} height={100}>
               <LockerDoors doorColor={colors.heroOverlay} />
             </Svg>
           </View>
-        )}
+        </Decoration>
       </Row>
     </HeroCard>
   );

@@ -6,7 +6,6 @@ import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { PurchaseKind } from '@/lib/payments/purchase';
-import { useIsLargeText } from '@/theme';
 
 const STEP_KEYS = ['firstStep', 'secondStep'] as const;
 
@@ -18,7 +17,6 @@ const stepIcons: Record<PurchaseKind, Record<(typeof STEP_KEYS)[number], IconNam
 
 export function NextSteps({ kind }: { kind: PurchaseKind }) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   return (
     <Card>
       <Text role="heading" variant="bodyStrong">
@@ -26,7 +24,7 @@ export function NextSteps({ kind }: { kind: PurchaseKind }) {
       </Text>
       {STEP_KEYS.map((stepKey) => (
         <Row key={stepKey} gap="md">
-          {!isLargeText && <IconTile icon={stepIcons[kind][stepKey]} />}
+          <IconTile icon={stepIcons[kind][stepKey]} />
           <Column fill>
             <Text variant="small" color="textSecondary">
               {t(`payments.kinds.${kind}.${stepKey}`)}

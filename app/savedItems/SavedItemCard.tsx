@@ -10,7 +10,7 @@ import { Column } from '@/components/Stack';
 import { showErrorToast, showToast } from '@/components/Toast';
 import { Touchable } from '@/components/Touchable';
 import { useIsOnline } from '@/lib/connectivity/connectivityStore';
-import { space, useIsLargeText } from '@/theme';
+import { space } from '@/theme';
 
 type Props = {
   icon: IconName;
@@ -25,7 +25,6 @@ type Props = {
 export function SavedItemCard({ icon, name, onEdit, onDelete, onRestore, children }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const isLargeText = useIsLargeText();
   const [isDeleting, setIsDeleting] = useState(false);
 
   const offerUndo = () =>
@@ -47,7 +46,7 @@ export function SavedItemCard({ icon, name, onEdit, onDelete, onRestore, childre
         onPress={() => onEdit()}
         style={styles.content}
       >
-        {!isLargeText && <IconTile icon={icon} />}
+        <IconTile icon={icon} />
         <Column fill gap="xxs">
           {children}
         </Column>

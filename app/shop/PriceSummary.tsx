@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
+import { Decoration } from '@/components/Decoration';
 import { Separator } from '@/components/Separator';
 import { Column, Row } from '@/components/Stack';
 import { SummaryRow } from '@/components/SummaryRow';
 import { Text } from '@/components/Text';
 import type { Basket, PricedLine } from '@/lib/api/basket';
 import { useFormat } from '@/lib/format/useFormat';
-import { sizes, useIsLargeText } from '@/theme';
+import { sizes } from '@/theme';
 
 import { ProductThumbnail } from './ProductThumbnail';
 
@@ -16,12 +17,13 @@ type Props = { totals: Pick<Basket, 'subtotal' | 'shipping' | 'total'>; lines?: 
 export function PriceSummary({ totals, lines }: Props) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const isLargeText = useIsLargeText();
   return (
     <Card>
       {lines?.map((line) => (
         <Row key={line.productId} accessible gap="md">
-          {!isLargeText && <ProductThumbnail url={line.thumbnailUrl} size={sizes.control} />}
+          <Decoration>
+            <ProductThumbnail url={line.thumbnailUrl} size={sizes.control} />
+          </Decoration>
           <Column fill gap="xxs">
             <Text variant="smallStrong">{line.title}</Text>
             <Row wrap justify="space-between">

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { Decoration } from '@/components/Decoration';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useCacheTelegram, type Telegram } from '@/lib/api/telegrams';
-import { useIsLargeText } from '@/theme';
 
 import { OccasionIllustration } from './illustrations/OccasionIllustration';
 import { toneByStatus } from './statusTones';
@@ -19,7 +19,6 @@ export function TelegramCard({ telegram }: { telegram: Telegram }) {
   const navigation = useNavigation();
   const { formatDayAndTime } = useTelegramTime();
   const cacheTelegram = useCacheTelegram();
-  const isLargeText = useIsLargeText();
   const { status } = telegram;
 
   const openDetail = () => {
@@ -30,7 +29,9 @@ export function TelegramCard({ telegram }: { telegram: Telegram }) {
   return (
     <Card onPress={openDetail}>
       <Row gap="md">
-        {!isLargeText && <OccasionIllustration occasion={telegram.occasion} size={56} />}
+        <Decoration>
+          <OccasionIllustration occasion={telegram.occasion} size={56} />
+        </Decoration>
         <Column fill gap="xxs">
           <Text variant="bodyStrong" numberOfLines={2}>
             {telegram.recipient.name}

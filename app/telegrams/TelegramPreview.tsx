@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Decoration } from '@/components/Decoration';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { Telegram } from '@/lib/api/telegrams';
-import { createThemedStyles, radius, space, useIsLargeText } from '@/theme';
+import { createThemedStyles, radius, space } from '@/theme';
 
 import { AirmailStripes } from './illustrations/AirmailStripes';
 import { OccasionIllustration } from './illustrations/OccasionIllustration';
@@ -17,7 +18,6 @@ type Props = Pick<Telegram, 'occasion' | 'text' | 'senderName'> & { recipientNam
 export function TelegramPreview({ occasion, recipientName, text, senderName }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
   return (
     <View style={styles.border}>
       <AirmailStripes />
@@ -29,7 +29,9 @@ export function TelegramPreview({ occasion, recipientName, text, senderName }: P
             </Text>
             <Text variant="heading">{t('telegrams.addressedTo', { recipientName })}</Text>
           </Column>
-          {!isLargeText && <OccasionIllustration occasion={occasion} size={64} />}
+          <Decoration>
+            <OccasionIllustration occasion={occasion} size={64} />
+          </Decoration>
         </Row>
         <Text>{text}</Text>
         <Text variant="bodyStrong" align="right">

@@ -14,7 +14,7 @@ import { ApiError, getErrorMessage } from '@/lib/api/errors';
 import { usePayPurchase } from '@/lib/api/payments';
 import { useFormat } from '@/lib/format/useFormat';
 import type { Purchase } from '@/lib/payments/purchase';
-import { createThemedStyles, radius, space, useIsLargeText } from '@/theme';
+import { createThemedStyles, radius, space } from '@/theme';
 
 import { purchaseIcons } from './purchaseIcons';
 
@@ -73,11 +73,10 @@ function PurchaseSummary({ purchase, lines }: { purchase: Purchase; lines: Summa
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
   return (
     <Column gap="md" style={styles.summary}>
       <Row gap="md">
-        {!isLargeText && <IconTile icon={purchaseIcons[purchase.kind]} />}
+        <IconTile icon={purchaseIcons[purchase.kind]} />
         <Column fill>
           <Text variant="bodyStrong">{t(`payments.kinds.${purchase.kind}.name`)}</Text>
           <Text isUnbreakable variant="caption" color="textSecondary">

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { Decoration } from '@/components/Decoration';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { ShopOrder } from '@/lib/api/shopOrders';
 import { useFormat } from '@/lib/format/useFormat';
-import { sizes, useIsLargeText } from '@/theme';
+import { sizes } from '@/theme';
 
 import { ProductThumbnail } from '../ProductThumbnail';
 import { toneByStatus } from './statusTones';
@@ -16,7 +17,6 @@ export function ShopOrderCard({ order }: { order: ShopOrder }) {
   const { t } = useTranslation();
   const { formatMoney, formatDateTime } = useFormat();
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
   const itemCount = order.lines.reduce((sum, line) => sum + line.qty, 0);
 
   return (
@@ -33,9 +33,9 @@ export function ShopOrderCard({ order }: { order: ShopOrder }) {
         <Badge label={t(`shop.status.${order.status}`)} tone={toneByStatus[order.status]} />
       </Row>
       <Row gap="md">
-        {!isLargeText && (
+        <Decoration>
           <ProductThumbnail url={order.lines[0]?.thumbnailUrl ?? null} size={sizes.control} />
-        )}
+        </Decoration>
         <Column fill gap="xxs">
           <Text variant="small" numberOfLines={2}>
             {order.lines.map((line) => line.title).join(', ')}

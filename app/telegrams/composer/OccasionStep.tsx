@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
+import { Decoration } from '@/components/Decoration';
 import { Icon } from '@/components/Icon';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -32,7 +33,9 @@ export function OccasionStep({ form }: StepProps) {
             }}
             style={[styles.option, isLargeText && styles.textOnly, isSelected && styles.selected]}
           >
-            {!isLargeText && <OccasionIllustration occasion={occasion} size={80} />}
+            <Decoration>
+              <OccasionIllustration occasion={occasion} size={80} />
+            </Decoration>
             <Column fill gap="xxs">
               <Text variant="bodyStrong">{t(`telegrams.occasions.${occasion}.name`)}</Text>
               <Text variant="caption" color="textSecondary">
