@@ -25,6 +25,12 @@ export function SignInForm() {
   });
   const submit = useSubmitHandler(form, signIn.mutateAsync, 'password');
 
+  const openForgotPassword = () => {
+    // The member returns with a new password, for which the old one and its error are stale.
+    form.resetField('password');
+    navigation.navigate('ForgotPassword', { email: form.getValues('email') });
+  };
+
   return (
     <Card>
       <FormEmailField
@@ -51,7 +57,7 @@ export function SignInForm() {
           variant="text"
           size="small"
           label={t('auth.forgotPassword')}
-          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+          onPress={openForgotPassword}
         />
       </Column>
     </Card>

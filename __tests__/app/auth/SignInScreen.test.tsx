@@ -69,6 +69,19 @@ it('takes the typed address to Forgot password', async () => {
   });
 });
 
+it('drops the refused password on opening Forgot password', async () => {
+  api.on('POST /auth/login', createProblem(401, 'invalid_credentials', { detail: 'Incorrect.' }));
+  await renderScreen(SignInScreen);
+  await fillFields(credentials);
+  await pressButton('Sign in');
+  await screen.findByText('Incorrect.');
+
+  await pressButton('Forgot password');
+
+  expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
+  expect(screen.queryByText('Incorrect.')).toBeNull();
+});
+
 it('reveals the password on request', async () => {
   await renderScreen(SignInScreen);
 
