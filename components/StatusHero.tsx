@@ -12,11 +12,19 @@ type Props = {
   explanation: string;
   reference: string;
   referenceLabel?: string;
+  copyLabel?: string;
   children?: ReactNode;
 };
 
 /** The status of a purchase, above its reference. */
-export function StatusHero({ title, explanation, reference, referenceLabel, children }: Props) {
+export function StatusHero({
+  title,
+  explanation,
+  reference,
+  referenceLabel,
+  copyLabel,
+  children,
+}: Props) {
   const { t } = useTranslation();
   return (
     <HeroCard>
@@ -32,7 +40,7 @@ export function StatusHero({ title, explanation, reference, referenceLabel, chil
       <HeroCopyRow
         label={referenceLabel ?? t('common.reference')}
         value={reference}
-        copyLabel={t('common.copyReference')}
+        copyLabel={copyLabel ?? t('common.copyReference')}
       />
       {children}
     </HeroCard>

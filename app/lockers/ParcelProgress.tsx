@@ -30,6 +30,7 @@ export function ParcelProgress({ parcel, status }: Props) {
         explanation={t(`lockers.explanation.${status}`)}
         reference={trackingNo}
         referenceLabel={t('tracking.numberLabel')}
+        copyLabel={t('tracking.copyNumber')}
       />
       <MilestoneTimeline
         milestones={milestones}

@@ -11,10 +11,10 @@ export function useTelegramTime() {
 
   return {
     formatTime: (instant: string) => toIstanbulTime(Date.parse(instant)).time,
-    /** "Tomorrow, 17:00" or "Sat 16 Jan, 17:00". */
+    /** "Tomorrow 17:00" or "Sat 16 Jan 17:00". */
     formatDayAndTime: (instant: string) => {
       const { date, time } = toIstanbulTime(Date.parse(instant));
-      return `${getRelativeDay(date) ?? formatWeekdayDate(date)}, ${time}`;
+      return `${getRelativeDay(date) ?? formatWeekdayDate(date)} ${time}`;
     },
   };
 }

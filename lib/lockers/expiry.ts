@@ -22,13 +22,17 @@ export function listReadyParcels(parcels: LockerParcel[], now: number): ReadyPar
     .sort((first, second) => Date.parse(first.expiresAt) - Date.parse(second.expiresAt));
 }
 
-/** "1 day 4 h left", "3 h 20 min left" or "5 min left". */
+/** "1 day 4 h left", "3 days left", "3 h 20 min left" or "5 min left". */
 export function formatTimeLeft(t: TFunction, expiresAt: string, now: number): string {
   const totalMinutes = Math.max(1, Math.floor((Date.parse(expiresAt) - now) / MINUTE_MS));
   const days = Math.floor(totalMinutes / (24 * 60));
   const hours = Math.floor(totalMinutes / 60) % 24;
   const minutes = totalMinutes % 60;
-  if (days > 0) return t('lockers.daysLeft', { count: days, hours });
-  if (hours > 0) return t('lockers.hoursLeft', { hours, minutes });
+  if (days > 0) {
+    return t(hours > 0 ? 'lockers.daysLeft' : 'lockers.wholeDaysLeft', { count: days, hours });
+  }
+  if (hours > 0) {
+    return t(minutes > 0 ? 'lockers.hoursLeft' : 'lockers.wholeHoursLeft', { hours, minutes });
+  }
   return t('lockers.minutesLeft', { minutes });
 }

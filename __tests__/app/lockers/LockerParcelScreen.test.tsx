@@ -66,6 +66,14 @@ describe('LockerParcelScreen', () => {
     expect(screen.queryByText('482 916')).toBeNull();
   });
 
+  it('offers to copy the tracking number of a collected parcel', async () => {
+    stubLockerParcels({ ...createReadyParcel(), status: 'collected' });
+
+    await renderScreen(LockerParcelScreen, options);
+
+    expect(await screen.findByRole('button', { name: 'Copy tracking number' })).toBeOnTheScreen();
+  });
+
   it('dates the milestones of a collected parcel', async () => {
     stubLockerParcels({
       ...createReadyParcel(),

@@ -37,7 +37,7 @@ beforeEach(stubPostalCodeApi);
 
 it('shows the cancellation deadline in Türkiye’s time', async () => {
   await renderAsMember();
-  expect(await screen.findByText('Free to cancel until: Sat 12 Jan, 15:00')).toBeOnTheScreen();
+  expect(await screen.findByText('Free to cancel until: Sat 12 Jan 15:00')).toBeOnTheScreen();
 });
 
 it('shows the refund reference after cancelling', async () => {

@@ -11,6 +11,10 @@ function extractPlaceholders(resource: object | string): object {
   );
 }
 
+it.each([en, tr])('gives the shop one name on Home and in the tab bar (%#)', ({ home }) => {
+  expect(home.tiles.shop).toBe(home.tabs.Shop);
+});
+
 it('has the same keys and placeholders in English and Turkish', () => {
   expect(extractPlaceholders(tr)).toEqual(extractPlaceholders(en));
 });

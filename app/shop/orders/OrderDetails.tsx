@@ -21,6 +21,7 @@ export function OrderDetails({ order }: { order: ShopOrder }) {
         explanation={t(`shop.statusHint.${status}`)}
         reference={order.reference}
         referenceLabel={t('payments.kinds.shop_order.referenceLabel')}
+        copyLabel={t('payments.kinds.shop_order.copyLabel')}
       >
         {trackingNo && (
           <HeroCopyRow

@@ -49,6 +49,7 @@ export const payments = {
       name: 'Shop order',
       paidTitle: 'Your order is confirmed',
       referenceLabel: 'Order number',
+      copyLabel: 'Copy order number',
       firstStep: 'Your receipt is on its way by e-mail.',
       secondStep: 'Once we ship the order, its tracking number appears in My orders.',
       openDetail: 'View order',
@@ -57,7 +58,7 @@ export const payments = {
     telegram: {
       name: 'Telegram',
       paidTitle: 'Your telegram is booked',
-      referenceLabel: 'Telegram reference',
+      referenceLabel: 'Reference number',
       firstStep: 'Follow its delivery with this reference and your phone number.',
       secondStep: 'You can cancel for free while delivery is more than 2 hours away.',
       openDetail: 'Follow telegram',
@@ -66,7 +67,7 @@ export const payments = {
     consignment: {
       name: 'Parcel pickup',
       paidTitle: 'Your pickup is booked',
-      referenceLabel: 'Order reference',
+      referenceLabel: 'Reference number',
       firstStep: 'Have your parcel packed and ready on the pickup day.',
       secondStep: 'Show the barcode to the courier, or print the label.',
       openDetail: 'Show barcode',

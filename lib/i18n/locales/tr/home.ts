@@ -16,7 +16,7 @@ export const home: typeof english = {
     fees: 'Ücret hesapla',
     sendParcel: 'Kargo gönder',
     lockers: 'Kargo dolabı',
-    shop: 'Filateli',
+    shop: 'Mağaza',
     telegram: 'Telgraf',
     nearestPoint: 'En yakın nokta',
     postalCodes: 'Posta kodları',

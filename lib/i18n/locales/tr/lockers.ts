@@ -47,6 +47,9 @@ export const lockers: typeof english = {
   daysLeft_one: '{{count}} gün {{hours}} sa kaldı',
   daysLeft_other: '{{count}} gün {{hours}} sa kaldı',
   hoursLeft: '{{hours}} sa {{minutes}} dk kaldı',
+  wholeDaysLeft_one: '{{count}} gün kaldı',
+  wholeDaysLeft_other: '{{count}} gün kaldı',
+  wholeHoursLeft: '{{hours}} sa kaldı',
   minutesLeft: '{{minutes}} dk kaldı',
   shareCode: 'Kodu paylaş',
   shareMessage:

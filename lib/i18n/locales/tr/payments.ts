@@ -51,6 +51,7 @@ export const payments: typeof english = {
       name: 'Mağaza siparişi',
       paidTitle: 'Siparişiniz alındı',
       referenceLabel: 'Sipariş numarası',
+      copyLabel: 'Sipariş numarasını kopyala',
       firstStep: 'Makbuzunuzu e-posta adresinize gönderiyoruz.',
       secondStep: 'Siparişiniz yola çıkınca takip numarası Siparişlerim’de görünür.',
       openDetail: 'Siparişi görüntüle',
@@ -59,7 +60,7 @@ export const payments: typeof english = {
     telegram: {
       name: 'Telgraf',
       paidTitle: 'Telgrafınız alındı',
-      referenceLabel: 'Telgraf referans numarası',
+      referenceLabel: 'Referans numarası',
       firstStep: 'Teslimatı bu referans ve telefon numaranızla takip edebilirsiniz.',
       secondStep: 'Teslimata 2 saatten fazla varsa ücretsiz iptal edebilirsiniz.',
       openDetail: 'Telgrafı takip et',
@@ -68,7 +69,7 @@ export const payments: typeof english = {
     consignment: {
       name: 'Adresten alım',
       paidTitle: 'Kurye talebiniz alındı',
-      referenceLabel: 'Sipariş referans numarası',
+      referenceLabel: 'Referans numarası',
       firstStep: 'Gönderinizi alım gününde paketlenmiş olarak hazır bulundurun.',
       secondStep: 'Barkodu kuryeye gösterin veya etiketi yazdırın.',
       openDetail: 'Barkodu göster',
