@@ -3,10 +3,16 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tansta
 import { useAccountId } from '@/lib/auth/authStore';
 import {
   ensureIdempotencyKey,
+  getLatestPurchaseId,
   resetIdempotencyKey,
   setDraftPurchase,
 } from '@/lib/drafts/draftStore';
-import { rememberTelegram, useRememberedTelegram } from '@/lib/telegrams/rememberedTelegramsStore';
+import {
+  forgetTelegram,
+  getRememberedTelegram,
+  rememberTelegram,
+  useRememberedTelegram,
+} from '@/lib/telegrams/rememberedTelegramsStore';
 
 import { useApi } from './ApiProvider';
 import { readBody, type ApiClient } from './client';
@@ -56,11 +62,29 @@ export function useTelegramQuote(choice: Schemas['TelegramDeliveryChoice'], isEn
   });
 }
 
+/** Fails silently: a telegram that was paid meanwhile must stay, and any other times out. */
+function useDiscardTelegram() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (id: string) => {
+      const proof = getRememberedTelegram(id);
+      const body = { guestProof: proof && toProof(proof) };
+      return readBody(api.POST('/telegrams/{id}/discard', { params: { path: { id } }, body }));
+    },
+    onSuccess: (_response, id) => {
+      forgetTelegram(id);
+      void queryClient.invalidateQueries({ queryKey: ['telegrams'] });
+    },
+  });
+}
+
 /** Resolves to the draft's telegram. Submitting an unchanged draft again reuses that telegram. */
 export function useCreateTelegram() {
   const api = useApi();
   const accountId = useAccountId();
   const queryClient = useQueryClient();
+  const discardMutation = useDiscardTelegram();
 
   const postDraft = (body: TelegramInput) => {
     const header = { 'idempotency-key': ensureIdempotencyKey('telegram') };
@@ -77,6 +101,8 @@ export function useCreateTelegram() {
       return postDraft(body);
     },
     onSuccess: (telegram) => {
+      const previousId = getLatestPurchaseId('telegram');
+      if (previousId && previousId !== telegram.id) discardMutation.mutate(previousId);
       setDraftPurchase('telegram', telegram.id);
       if (!accountId) rememberTelegram(telegram);
     },

@@ -48,6 +48,10 @@ export function forgetAccountTelegrams(accountId: string): void {
   }));
 }
 
+export function getRememberedTelegram(id: string): RememberedTelegram | undefined {
+  return useRememberedTelegramsStore.getState().telegrams.find((telegram) => telegram.id === id);
+}
+
 export function useRememberedTelegram(id: string): RememberedTelegram | undefined {
   return useRememberedTelegramsStore(({ telegrams }) =>
     telegrams.find((telegram) => telegram.id === id),

@@ -5,8 +5,11 @@ import { stubPostalCodeApi, testAddress } from '@/__tests__/support/postalCodes'
 import { createTelegram, testDeliveryOptions } from '@/__tests__/support/telegrams';
 import { ComposerScreen } from '@/app/telegrams/composer/ComposerScreen';
 import { toAddressValues } from '@/lib/address/addressForm';
-import { saveDraft } from '@/lib/drafts/draftStore';
-import { useRememberedTelegramsStore } from '@/lib/telegrams/rememberedTelegramsStore';
+import { saveDraft, setDraftPurchase } from '@/lib/drafts/draftStore';
+import {
+  rememberTelegram,
+  useRememberedTelegramsStore,
+} from '@/lib/telegrams/rememberedTelegramsStore';
 
 const STEP_NAMES = ['occasion', 'text', 'recipient', 'sender', 'delivery', 'review'];
 const telegram = createTelegram({ status: 'pending_payment' });
@@ -202,5 +205,35 @@ describe('review', () => {
   it('disables Pay offline', async () => {
     await renderStep('review', {}, { isOffline: true });
     expect(screen.getByRole('button', { name: /^Pay/ })).toBeDisabled();
+  });
+});
+
+describe('a draft that was edited after a submit', () => {
+  const DISCARD_ROUTE = 'POST /telegrams/{id}/discard';
+  const outdatedProof = { reference: 'TG3HW6PC9RNE', senderPhone: '+905321234567' };
+  const listRememberedIds = () =>
+    useRememberedTelegramsStore.getState().telegrams.map(({ id }) => id);
+
+  async function submitEditedDraft() {
+    saveDraft('telegram', { ...draftValues, text: 'First version' });
+    setDraftPurchase('telegram', 'outdated-id');
+    rememberTelegram({ id: 'outdated-id', ...outdatedProof });
+    await renderStep('review');
+    await pressButton('Pay ₺145.00');
+    await screen.findByRole('button', { name: 'Pay ₺145.00 by card' });
+  }
+
+  it('discards the outdated telegram', async () => {
+    api.on(DISCARD_ROUTE, null);
+    await submitEditedDraft();
+    await waitFor(() => expect(listRememberedIds()).toEqual([telegram.id]));
+    expect(api.getRequests(DISCARD_ROUTE)).toMatchObject([{ body: { guestProof: outdatedProof } }]);
+  });
+
+  it('keeps the outdated telegram if it was paid meanwhile', async () => {
+    api.on(DISCARD_ROUTE, createProblem(409, 'telegram_not_cancellable'));
+    await submitEditedDraft();
+    expect(api.getRequests(DISCARD_ROUTE)).toHaveLength(1);
+    expect(listRememberedIds()).toEqual([telegram.id, 'outdated-id']);
   });
 });

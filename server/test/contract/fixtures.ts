@@ -92,7 +92,8 @@ export async function createFixture(server: TestServer, path: string) {
 
   async function createTelegramValues() {
     const { id, reference } = await postResource('/telegrams', TELEGRAM);
-    await payFor('telegram', id);
+    // Only an unpaid telegram can be discarded.
+    if (path !== '/telegrams/{id}/discard') await payFor('telegram', id);
     return { id, reference, confirmedFee: TELEGRAM.confirmedFee };
   }
 

@@ -26,6 +26,7 @@ export const publicRoutes = [
   'POST /telegrams',
   'POST /telegrams/lookup',
   'POST /telegrams/{id}/cancel',
+  'POST /telegrams/{id}/discard',
   'POST /payments',
   'GET /payments/{id}',
 ];

@@ -61,6 +61,18 @@ export async function getMemberTelegramRow(
   return row;
 }
 
+/** Throws a 404 unless `guestProof`, or without one `userId`, identifies the sender of `id`. */
+export async function assertSender(
+  dependencies: Dependencies,
+  id: string,
+  { userId, guestProof, clientIp }: { userId?: string; guestProof?: GuestProof; clientIp: string },
+): Promise<void> {
+  let row: TelegramRow | undefined;
+  if (guestProof) row = await getTelegramRowByProof(dependencies, guestProof, clientIp);
+  else if (userId) row = await getMemberTelegramRow(dependencies, userId, id);
+  if (row?.id !== id) throw new ApiError(commonProblems.not_found);
+}
+
 /** Payment, cancellation and the operator's reports all take this lock before they decide. */
 export async function lockTelegram(
   transaction: Transaction,

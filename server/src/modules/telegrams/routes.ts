@@ -7,12 +7,16 @@ import {
   problemResponses,
 } from '../../http/openApi.ts';
 import { createPageSchema, PageQuerySchema } from '../../http/pagination.ts';
-import { ApiError, commonProblems } from '../../http/problems.ts';
 import { createRouter } from '../../http/router.ts';
-import { getMemberTelegramRow, getTelegramRowByProof, listMemberTelegrams } from './lookup.ts';
+import {
+  assertSender,
+  getMemberTelegramRow,
+  getTelegramRowByProof,
+  listMemberTelegrams,
+} from './lookup.ts';
 import { loadTelegram } from './responses.ts';
-import { CancelRequestSchema, GuestProofSchema, TelegramSchema } from './schemas.ts';
-import { cancelTelegram } from './transitions.ts';
+import { GuestProofSchema, SenderRequestSchema, TelegramSchema } from './schemas.ts';
+import { cancelTelegram, discardTelegram } from './transitions.ts';
 
 export const telegramsRouter = createRouter();
 
@@ -73,7 +77,7 @@ telegramsRouter.openapi(
     ...allowMemberOrGuest(),
     request: {
       params: IdParamsSchema,
-      body: { ...defineJsonBody(CancelRequestSchema), required: false },
+      body: { ...defineJsonBody(SenderRequestSchema), required: false },
     },
     responses: {
       200: defineJsonResponse(TelegramSchema, 'The cancelled telegram with its refund.'),
@@ -84,10 +88,29 @@ telegramsRouter.openapi(
     const { dependencies, member, clientIp } = c.var;
     const { id } = c.req.valid('param');
     const { guestProof } = c.req.valid('json');
-    const authorizedRow = guestProof
-      ? await getTelegramRowByProof(dependencies, guestProof, clientIp)
-      : member && (await getMemberTelegramRow(dependencies, member.id, id));
-    if (authorizedRow?.id !== id) throw new ApiError(commonProblems.not_found);
+    await assertSender(dependencies, id, { userId: member?.id, guestProof, clientIp });
     return c.json(await cancelTelegram(dependencies, id), 200);
+  },
+);
+
+telegramsRouter.openapi(
+  createRoute({
+    method: 'post',
+    path: '/telegrams/{id}/discard',
+    summary: 'Discard an unpaid telegram that a newer one replaces',
+    ...allowMemberOrGuest(),
+    request: {
+      params: IdParamsSchema,
+      body: { ...defineJsonBody(SenderRequestSchema), required: false },
+    },
+    responses: { 204: { description: 'The telegram can no longer be paid.' }, ...problemResponses },
+  }),
+  async (c) => {
+    const { dependencies, member, clientIp } = c.var;
+    const { id } = c.req.valid('param');
+    const { guestProof } = c.req.valid('json');
+    await assertSender(dependencies, id, { userId: member?.id, guestProof, clientIp });
+    await discardTelegram(dependencies, id);
+    return c.body(null, 204);
   },
 );

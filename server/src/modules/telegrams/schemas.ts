@@ -72,7 +72,7 @@ export const GuestProofSchema = z
   })
   .openapi('TelegramProof');
 
-export const CancelRequestSchema = z.object({
+export const SenderRequestSchema = z.object({
   guestProof: GuestProofSchema.optional().describe('Required unless the member sent it.'),
 });
 

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { getFirstRow, type Transaction } from '../../database/client.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, commonProblems } from '../../http/problems.ts';
+import { findPendingPayment } from '../payments/attempts.ts';
 import { requestRefund } from '../payments/refunds.ts';
 import { eraseClosedTelegrams } from './erasure.ts';
 import { lockTelegram } from './lookup.ts';
@@ -45,6 +46,29 @@ export function cancelTelegram({ database, clock }: Dependencies, id: string): P
 
     const outcome = { status: 'cancelled', failureReason: null } as const;
     return loadTelegram(transaction, await closeTelegram(transaction, id, outcome, now), now);
+  });
+}
+
+/**
+ * Deletes a telegram that awaits payment. One with a pending payment fails instead, so that the
+ * refund of a late approval shows. The caller must have authorized `id`.
+ */
+export function discardTelegram({ database, clock }: Dependencies, id: string): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const row = await lockTelegram(transaction, id);
+    if (!row) throw new ApiError(commonProblems.not_found);
+    if (row.status !== 'pending_payment') {
+      throw new ApiError(telegramProblems.telegram_not_cancellable);
+    }
+
+    if (await findPendingPayment(transaction, id)) {
+      await transaction
+        .update(telegrams)
+        .set({ status: 'failed', failureReason: 'payment_timed_out', closedAt: clock.now() })
+        .where(eq(telegrams.id, id));
+    } else {
+      await transaction.delete(telegrams).where(eq(telegrams.id, id));
+    }
   });
 }
 
