@@ -52,7 +52,7 @@ export function AccountScreen() {
         />
         <MenuItem
           icon="mail-outline"
-          label={t('account.telegrams')}
+          label={t(member ? 'telegrams.list.title' : 'telegrams.lookup.title')}
           onPress={() => navigate('Telegrams')}
         />
       </MenuGroup>

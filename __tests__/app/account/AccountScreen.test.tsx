@@ -15,7 +15,7 @@ it.each([
   ['My shipments', 'Consignments'],
   ['Lockers', 'Lockers'],
   ['My orders', 'ShopOrders'],
-  ['Telegrams', 'Telegrams'],
+  ['My telegrams', 'Telegrams'],
   ['Saved texts', 'SavedTexts'],
   ['Saved recipients', 'SavedRecipients'],
   ['Settings', 'Settings'],
@@ -35,6 +35,12 @@ it('hides saved items from a guest', async () => {
 
   expect(screen.getByRole('button', { name: 'Register' })).toBeOnTheScreen();
   expect(screen.queryByText(/^Saved/)).toBeNull();
+});
+
+it('offers a guest the telegram lookup by its name', async () => {
+  await renderScreen(AccountScreen, { isTab: true });
+
+  expect(screen.getByRole('button', { name: 'Follow a telegram' })).toBeOnTheScreen();
 });
 
 it('offers verification to an unverified member', async () => {

@@ -20,7 +20,7 @@ const getIdempotencyKeys = () =>
 
 async function acceptTermsAndContinue() {
   await renderScreen(CheckoutScreen, { member: testMember });
-  await userEvent.press(await screen.findByRole('checkbox', { name: /distance-sales terms/ }));
+  await userEvent.press(await screen.findByRole('checkbox', { name: /distance sales terms/ }));
   await userEvent.press(await findButton('Continue to payment'));
 }
 
@@ -95,7 +95,7 @@ it('does not carry consent over from an abandoned checkout', async () => {
 
   await renderScreen(CheckoutScreen, { member: testMember });
 
-  expect(await screen.findByRole('checkbox', { name: /distance-sales terms/ })).not.toBeChecked();
+  expect(await screen.findByRole('checkbox', { name: /distance sales terms/ })).not.toBeChecked();
 });
 
 it('orders nothing until the terms are accepted', async () => {

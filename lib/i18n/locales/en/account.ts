@@ -3,7 +3,6 @@ export const account = {
   guestTitle: 'You’re using Turna as a guest',
   guestMessage: 'Members can save shipments, send parcels, open lockers and shop for stamps.',
   verificationReason: 'Needed to see your locker parcels',
-  telegrams: 'Telegrams',
 
   editProfile: 'Edit profile',
   addPhone: 'Add your phone number',

@@ -55,7 +55,7 @@ export const shop = {
   deliveryAddress: 'Delivery address',
   changeAddress: 'Change',
   orderSummary: 'Order summary',
-  acceptTerms: 'I have read and accept the distance-sales terms.',
+  acceptTerms: 'I have read and accept the distance sales terms.',
   readTerms: 'Read the terms',
   termsRequired: 'Accept the terms to place your order.',
   continueToPayment: 'Continue to payment',

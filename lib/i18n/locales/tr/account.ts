@@ -6,7 +6,6 @@ export const account: typeof english = {
   guestMessage:
     'Üye olun; gönderilerinizi kaydedin, kargo gönderin, dolaptan teslim alın, pul satın alın.',
   verificationReason: 'Kargo dolabı gönderileri için gerekli',
-  telegrams: 'Telgraflar',
 
   editProfile: 'Profili düzenle',
   addPhone: 'Telefon numaranızı ekleyin',
