@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CountryField } from '@/components/address/CountryField';
 import { OptionsFallback } from '@/components/address/OptionsFallback';
 import { estimateSelectWidth, FieldCell, FieldRow } from '@/components/form/FieldRow';
+import { FocusTarget } from '@/components/form/FocusTarget';
 import { FormPickerField } from '@/components/form/PickerField';
 import { useCountryName } from '@/lib/address/useCountryName';
 import { useProvinces, type Province } from '@/lib/api/postalCodes';
@@ -21,19 +22,17 @@ function listDistrictOptions({ name: province, districts }: Province) {
   }));
 }
 
+type Props = { control: Control<FeeFormValues> };
+
 /** One searchable list has every district, so either its name or its province's finds it. */
-export function RouteFields({ control }: { control: Control<FeeFormValues> }) {
+export function RouteFields({ control }: Props) {
   const { t } = useTranslation();
   const provincesQuery = useProvinces();
-  const [scope, originId, destinationId] = useWatch({
+  const [scope, originId, destinationId, countryCode] = useWatch({
     control,
-    name: ['scope', 'originId', 'destinationId'],
+    name: ['scope', 'originId', 'destinationId', 'destinationCountry'],
   });
-  const { field: countryField, fieldState } = useController({
-    control,
-    name: 'destinationCountry',
-  });
-  const countryName = useCountryName(countryField.value);
+  const countryName = useCountryName(countryCode);
   const options = provincesQuery.data?.flatMap(listDistrictOptions);
   const findLabel = (id: string) => options?.find(({ value }) => value === id)?.label ?? '';
   const destinationLabel = scope === 'domestic' ? findLabel(destinationId) : countryName;
@@ -49,14 +48,27 @@ export function RouteFields({ control }: { control: Control<FeeFormValues> }) {
         {scope === 'domestic' ? (
           <FormPickerField {...pickerProps} name="destinationId" label={t('fees.to')} />
         ) : (
-          <CountryField
-            label={t('fees.to')}
-            value={countryField.value}
-            error={fieldState.error?.message}
-            onChange={(country) => countryField.onChange(country.code)}
-          />
+          <DestinationCountryField control={control} />
         )}
       </FieldCell>
     </FieldRow>
+  );
+}
+
+function DestinationCountryField({ control }: Props) {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'destinationCountry' });
+  return (
+    <FocusTarget ref={ref}>
+      <CountryField
+        label={t('fees.to')}
+        value={value}
+        error={error?.message}
+        onChange={({ code }) => onChange(code)}
+      />
+    </FocusTarget>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { HOME_COUNTRY } from '@/lib/address/address';
 
 import { useGroupField } from '../form/fieldGroup';
+import { FocusTarget } from '../form/FocusTarget';
 import type { FormControlProps } from '../form/FormTextField';
 import { CountryField } from './CountryField';
 
@@ -12,7 +13,7 @@ export function AddressCountryField<Values extends FieldValues, Output>({
   ...group
 }: FormControlProps<Values, Output> & { includesHomeCountry: boolean }) {
   const { t } = useTranslation();
-  const country = useGroupField(group, 'country');
+  const { focusRef, ...country } = useGroupField(group, 'country');
   const requiresPostalCode = useGroupField(group, 'requiresPostalCode');
   const placeFields = [
     useGroupField(group, 'province'),
@@ -22,19 +23,21 @@ export function AddressCountryField<Values extends FieldValues, Output>({
   ];
 
   return (
-    <CountryField
-      label={t('address.country')}
-      value={country.value}
-      error={country.error}
-      includesHomeCountry={includesHomeCountry}
-      onChange={(chosenCountry) => {
-        // Typed places are not in the domestic lists, and picked ones are not abroad.
-        if (country.value === HOME_COUNTRY || chosenCountry.code === HOME_COUNTRY) {
-          placeFields.forEach((field) => field.setValue(''));
-        }
-        requiresPostalCode.setValue(chosenCountry.requiresPostalCode);
-        country.setValue(chosenCountry.code);
-      }}
-    />
+    <FocusTarget ref={focusRef}>
+      <CountryField
+        label={t('address.country')}
+        value={country.value}
+        error={country.error}
+        includesHomeCountry={includesHomeCountry}
+        onChange={(chosenCountry) => {
+          // Typed places are not in the domestic lists, and picked ones are not abroad.
+          if (country.value === HOME_COUNTRY || chosenCountry.code === HOME_COUNTRY) {
+            placeFields.forEach((field) => field.setValue(''));
+          }
+          requiresPostalCode.setValue(chosenCountry.requiresPostalCode);
+          country.setValue(chosenCountry.code);
+        }}
+      />
+    </FocusTarget>
   );
 }

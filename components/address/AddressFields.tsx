@@ -40,16 +40,15 @@ export function AddressFields<Values extends FieldValues, Output>({
       {scope !== 'domestic' && (
         <AddressCountryField {...group} includesHomeCountry={scope === 'any'} />
       )}
-      {isDomestic && <DomesticPlaceFields {...group} />}
+      {isDomestic ? <DomesticPlaceFields {...group} /> : <ForeignPlaceFields {...group} />}
       <FormTextField
         {...getGroupField(group, 'line')}
-        {...(isDomestic ? doneKeyProps : nextKeyProps)}
+        {...doneKeyProps}
         label={t('address.line')}
         placeholder={t('address.linePlaceholder')}
         autoCapitalize="words"
         autoComplete="street-address"
       />
-      {!isDomestic && <ForeignPlaceFields {...group} />}
     </>
   );
 }

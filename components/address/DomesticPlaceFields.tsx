@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useProvinceCodes } from '@/lib/api/postalCodes';
 
 import { useGroupField } from '../form/fieldGroup';
+import { FocusTarget } from '../form/FocusTarget';
 import type { FormControlProps } from '../form/FormTextField';
 import { SelectField } from '../form/PickerField';
 import { PickerSheet } from '../form/PickerSheet';
@@ -17,9 +18,9 @@ export function DomesticPlaceFields<Values extends FieldValues, Output>(
   group: FormControlProps<Values, Output>,
 ) {
   const { t } = useTranslation();
-  const province = useGroupField(group, 'province');
-  const district = useGroupField(group, 'district');
-  const neighbourhood = useGroupField(group, 'neighbourhood');
+  const { focusRef: provinceRef, ...province } = useGroupField(group, 'province');
+  const { focusRef: districtRef, ...district } = useGroupField(group, 'district');
+  const { focusRef: neighbourhoodRef, ...neighbourhood } = useGroupField(group, 'neighbourhood');
   const postalCode = useGroupField(group, 'postalCode');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   // A prefilled address needs no list. A new province's loads while its district is being chosen.
@@ -41,19 +42,25 @@ export function DomesticPlaceFields<Values extends FieldValues, Output>(
 
   return (
     <>
-      <RegionFields
-        value={{ province: province.value, district: district.value }}
-        errors={{ province: province.error, district: district.error }}
-        onChange={setRegion}
-      />
-      <SelectField
-        label={t('address.neighbourhood')}
-        valueLabel={neighbourhood.value}
-        hint={postalCode.value ? t('address.postalCodeIs', { code: postalCode.value }) : undefined}
-        error={district.value ? (neighbourhood.error ?? postalCode.error) : undefined}
-        disabled={!district.value}
-        onPress={() => setIsPickerOpen(true)}
-      />
+      <FocusTarget ref={province.value ? districtRef : provinceRef}>
+        <RegionFields
+          value={{ province: province.value, district: district.value }}
+          errors={{ province: province.error, district: district.error }}
+          onChange={setRegion}
+        />
+      </FocusTarget>
+      <FocusTarget ref={neighbourhoodRef}>
+        <SelectField
+          label={t('address.neighbourhood')}
+          valueLabel={neighbourhood.value}
+          hint={
+            postalCode.value ? t('address.postalCodeIs', { code: postalCode.value }) : undefined
+          }
+          error={district.value ? (neighbourhood.error ?? postalCode.error) : undefined}
+          disabled={!district.value}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </FocusTarget>
       <PickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}

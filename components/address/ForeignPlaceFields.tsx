@@ -1,7 +1,7 @@
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { doneKeyProps, getGroupField, nextKeyProps } from '../form/fieldGroup';
+import { getGroupField, nextKeyProps } from '../form/fieldGroup';
 import { FormTextField, type FormControlProps } from '../form/FormTextField';
 
 export function ForeignPlaceFields<Values extends FieldValues, Output>(
@@ -27,7 +27,7 @@ export function ForeignPlaceFields<Values extends FieldValues, Output>(
       />
       <FormTextField
         {...getGroupField(group, 'postalCode')}
-        {...doneKeyProps}
+        {...nextKeyProps}
         label={t(requiresPostalCode ? 'address.postalCode' : 'address.optionalPostalCode')}
         autoCapitalize="characters"
         autoComplete="postal-code"

@@ -8,6 +8,7 @@ import { Column } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FieldError } from './Field';
+import { FocusTarget } from './FocusTarget';
 import type { FormControlProps } from './FormTextField';
 
 type Props = {
@@ -46,14 +47,14 @@ export function FormCheckbox<Values extends FieldValues, Output>({
   name,
   label,
 }: FormControlProps<Values, Output> & { label: string }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
   return (
-    <Checkbox
-      label={label}
-      isChecked={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
+    <FocusTarget ref={ref}>
+      <Checkbox label={label} isChecked={value} onChange={onChange} error={error?.message} />
+    </FocusTarget>
   );
 }
 

@@ -9,6 +9,7 @@ import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { Field, FieldBox, type FieldProps } from './Field';
+import { FocusTarget } from './FocusTarget';
 import type { FormControlProps } from './FormTextField';
 import { PickerSheet, type PickerSheetProps } from './PickerSheet';
 
@@ -88,17 +89,22 @@ export function FormPickerField<Values extends FieldValues, Output>({
     /** Called after the form's value has changed. */
     onChange?: (value: string) => void;
   }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <PickerField<string>
-      {...props}
-      value={field.value}
-      error={fieldState.error?.message}
-      onChange={(value) => {
-        field.onChange(value);
-        onChange?.(value);
-      }}
-    />
+    <FocusTarget ref={ref}>
+      <PickerField<string>
+        {...props}
+        value={field.value}
+        error={fieldState.error?.message}
+        onChange={(value) => {
+          field.onChange(value);
+          onChange?.(value);
+        }}
+      />
+    </FocusTarget>
   );
 }
 

@@ -18,7 +18,8 @@ export function useGroupField<Values extends FieldValues, Output>(
   key: string,
 ) {
   const { field, fieldState } = useController(getGroupField(group, key));
-  return { value: field.value, setValue: field.onChange, error: fieldState.error?.message };
+  const { ref, value, onChange } = field;
+  return { focusRef: ref, value, setValue: onChange, error: fieldState.error?.message };
 }
 
 /** For a group's text field, which cannot name the field that the surrounding form puts next. */

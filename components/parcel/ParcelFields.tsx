@@ -37,6 +37,8 @@ export function ParcelFields<Values extends FieldValues, Output>({
 }: Props<Values, Output>) {
   const { t } = useTranslation();
   const { value: type, setValue: setType } = useGroupField(group, 'type');
+  // A form focuses its invalid fields in the order of registration, and the weight comes first.
+  useGroupField(group, 'weightKg');
   const { value: lengthCm, setValue: setLength } = useGroupField(group, 'lengthCm');
   const { value: widthCm, setValue: setWidth } = useGroupField(group, 'widthCm');
   const { value: heightCm, setValue: setHeight } = useGroupField(group, 'heightCm');

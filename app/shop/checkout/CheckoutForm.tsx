@@ -6,7 +6,6 @@ import { FormCheckbox } from '@/components/form/Checkbox';
 import { showSubmitError } from '@/components/form/showSubmitError';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { showToast } from '@/components/Toast';
 import { toAddress } from '@/lib/address/addressForm';
 import type { Basket } from '@/lib/api/basket';
 import { useCheckOut } from '@/lib/api/shopOrders';
@@ -26,16 +25,11 @@ export function CheckoutForm({ basket, previousAddress }: Props) {
   const checkOut = useCheckOut();
   const openLegalDocument = useOpenLegalDocument();
 
-  const submitForm = form.handleSubmit(
-    ({ address }) =>
-      checkOut.mutate(
-        { basket, address: toAddress(address) },
-        { onError: (error) => showSubmitError(form, error) },
-      ),
-    (errors) => {
-      // The checkbox cannot take focus, and is usually below the visible area.
-      if (!errors.address) showToast({ kind: 'error', message: t('shop.termsRequired') });
-    },
+  const submitForm = form.handleSubmit(({ address }) =>
+    checkOut.mutate(
+      { basket, address: toAddress(address) },
+      { onError: (error) => showSubmitError(form, error) },
+    ),
   );
 
   return (
