@@ -1,6 +1,15 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { getMaxFontScale, typeScale, useColors, type ColorName, type TextVariant } from '@/theme';
+import { i18n } from '@/lib/i18n/i18n';
+import {
+  breakFiLigatures,
+  fontFamilies,
+  getMaxFontScale,
+  typeScale,
+  useColors,
+  type ColorName,
+  type TextVariant,
+} from '@/theme';
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -18,15 +27,20 @@ export function Text({
   align,
   isUnbreakable,
   style,
+  children,
   ...props
 }: TextProps) {
   const colors = useColors();
+  const isTurkishTitle =
+    typeScale[variant].fontFamily === fontFamilies.title && i18n.language === 'tr';
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[typeScale[variant], { color: colors[color], textAlign: align }, style]}
       {...(isUnbreakable && unbreakableProps)}
       {...props}
-    />
+    >
+      {isTurkishTitle && typeof children === 'string' ? breakFiLigatures(children) : children}
+    </NativeText>
   );
 }

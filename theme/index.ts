@@ -1,3 +1,4 @@
+export * from './ligatures';
 export * from './metrics';
 export * from './palettes';
 export * from './themeContext';

@@ -75,7 +75,7 @@ test('password reset', async ({ app, page, api, t, capture }) => {
 
 test('account', async ({ app, page, api, t, capture }) => {
   await app.openAsGuest({ path: 'account' });
-  await expect(page.getByText(t('account.guestTitle'))).toBeVisible();
+  await expect(page.getByText(t('account.guestMessage'))).toBeVisible();
   await capture('account-guest');
 
   await app.restart('settings');

@@ -20,7 +20,8 @@ body::before { content: ''; position: absolute; z-index: -1; inset: 0 0 auto; he
     linear-gradient(90deg, var(--gridLine) 1px, transparent 0) 20px 0 / 40px 40px;
   mask-image: linear-gradient(#000, transparent); }
 main { display: flex; flex: 1; flex-direction: column; gap: 16px; padding: 16px 0; }
-h1, h2, .brand { font-family: 'Plus Jakarta Sans', system-ui, sans-serif; font-weight: 700; }
+h1, h2, .brand { font-family: 'Plus Jakarta Sans', system-ui, sans-serif; font-weight: 700;
+  font-variant-ligatures: no-common-ligatures; }
 h1 { font-size: 1.75rem; line-height: 1.29; }
 h2 { font-size: 1.125rem; line-height: 1.44; }
 strong { font-weight: 600; }
