@@ -28,7 +28,7 @@ export function EmptyState({ illustration, title, message, action, secondaryActi
           {message}
         </Text>
       </Column>
-      <Column gap="xs">
+      <Column gap="xs" style={styles.actions}>
         {action && <Button {...action} />}
         {secondaryAction && <Button variant="text" {...secondaryAction} />}
       </Column>
@@ -39,4 +39,5 @@ export function EmptyState({ illustration, title, message, action, secondaryActi
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: space.xl },
   text: { width: '100%', maxWidth: 320 },
+  actions: { minWidth: 168, maxWidth: '100%' },
 });

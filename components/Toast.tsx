@@ -13,9 +13,11 @@ import {
   sizes,
   space,
   useActiveColorScheme,
+  useIsLargeText,
 } from '@/theme';
 
 import { Button } from './Button';
+import { Decoration } from './Decoration';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -54,10 +56,13 @@ export function showErrorToast(error: unknown): void {
 
 function ToastMessage({ message, kind = 'success', action }: ToastContent) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { icon, color } = appearanceByKind[kind];
   return (
-    <Row role="status" gap="sm" style={styles.toast}>
-      <Icon name={icon} color={color} />
+    <Row role="status" wrap={isLargeText} style={styles.toast}>
+      <Decoration>
+        <Icon name={icon} color={color} />
+      </Decoration>
       <Text variant="smallStrong" style={styles.message}>
         {message}
       </Text>
@@ -109,6 +114,7 @@ export function ToastHost() {
 
 const useStyles = createThemedStyles((colors) => ({
   toast: {
+    columnGap: space.sm,
     maxWidth: '90%',
     minHeight: sizes.control,
     paddingHorizontal: space.lg,

@@ -30,7 +30,7 @@ export const MAX_PINNED_FONT_SCALE = 1.3;
 
 const maxFontScaleByTitle: Partial<Record<TextVariant, number>> = {
   display: 1.3,
-  title: 1.5,
+  title: 1.4,
   subtitle: 1.6,
   heading: 1.8,
 };

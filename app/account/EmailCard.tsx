@@ -18,7 +18,9 @@ export function EmailCard({ member }: { member: User }) {
           <Badge tone="warning" icon="alert-circle" label={t('account.unverified')} />
         )}
       </Row>
-      <Text selectable>{member.email}</Text>
+      <Text selectable variant="small">
+        {member.email}
+      </Text>
       <Text variant="caption" color="textSecondary">
         {t('account.emailIsFixed')}
       </Text>

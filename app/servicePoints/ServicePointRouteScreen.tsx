@@ -5,10 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { Card } from '@/components/Card';
+import { Decoration } from '@/components/Decoration';
 import { IconButton } from '@/components/IconButton';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { DetailSkeleton } from '@/components/Skeleton';
+import { Column } from '@/components/Stack';
 import { useHolidays, useServicePoint, type ServicePoint } from '@/lib/api/servicePoints';
 import { createBounds, createRouteBounds, STREET_SPAN } from '@/lib/servicePoints/bounds';
 import { useServices } from '@/lib/services/servicesContext';
@@ -18,6 +20,7 @@ import { MapLayout } from './MapLayout';
 import { PointActions } from './PointActions';
 import { PointDetails } from './PointDetails';
 import { PointPanel } from './PointPanel';
+import { RouteIllustration } from './RouteIllustration';
 import { useRoutePlan } from './useRoutePlan';
 
 export function ServicePointRouteScreen({ route }: ScreenProps<'ServicePointRoute'>) {
@@ -48,6 +51,11 @@ function PointRoute({ point }: { point: ServicePoint }) {
   if (!map.isAvailable) {
     return (
       <Screen title={point.name} footer={<PointActions point={point} plan={plan} />}>
+        <Decoration>
+          <Column fill align="center" justify="center">
+            <RouteIllustration />
+          </Column>
+        </Decoration>
         <Card>
           <PointDetails point={point} />
         </Card>

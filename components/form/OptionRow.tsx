@@ -1,5 +1,6 @@
 import { createThemedStyles, radius, space } from '@/theme';
 
+import { Decoration } from '../Decoration';
 import { Icon, type IconName } from '../Icon';
 import { Column } from '../Stack';
 import { Text } from '../Text';
@@ -23,7 +24,11 @@ export function OptionRow({ label, description, icon, isSelected, onPress }: Pro
       onPress={onPress}
       style={[styles.row, isSelected && styles.selected]}
     >
-      {icon && <Icon name={icon} color={isSelected ? 'brand' : 'textSecondary'} />}
+      {icon && (
+        <Decoration>
+          <Icon name={icon} color={isSelected ? 'brand' : 'textSecondary'} />
+        </Decoration>
+      )}
       <Column fill>
         <Text variant={isSelected ? 'bodyStrong' : 'body'} color={isSelected ? 'brand' : 'text'}>
           {label}

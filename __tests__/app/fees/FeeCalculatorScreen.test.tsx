@@ -69,7 +69,7 @@ describe('FeeCalculatorScreen', () => {
 
     await enterWeight('31');
 
-    expect(await screen.findByText('Enter 0.01–30 kg.')).toBeOnTheScreen();
+    expect(await screen.findByText('Enter 0.01 to 30 kg.')).toBeOnTheScreen();
     expect(screen.queryByText('₺168.00')).not.toBeOnTheScreen();
     // The pending debounce would otherwise fire outside act(), before the cleanup.
     await screen.unmountAsync();
@@ -81,7 +81,7 @@ describe('FeeCalculatorScreen', () => {
     await pressButton('Calculate fee');
 
     expect(await screen.findAllByText('Choose a district.')).toHaveLength(2);
-    expect(screen.getAllByText('Enter 1–150 cm.')).toHaveLength(3);
+    expect(screen.getAllByText('Enter 1 to 150 cm.')).toHaveLength(3);
   });
 
   it("swaps a box's preset for an envelope's when the type changes", async () => {

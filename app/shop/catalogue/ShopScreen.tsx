@@ -64,11 +64,13 @@ export function ShopScreen() {
               onChangeText={setSearchText}
             />
           )}
-          <CategoryChips
-            categories={categories}
-            selectedCategory={category}
-            onSelect={setCategoryId}
-          />
+          {(categories.length > 0 || categoriesQuery.isLoading) && (
+            <CategoryChips
+              categories={categories}
+              selectedCategory={category}
+              onSelect={setCategoryId}
+            />
+          )}
         </>
       }
     >

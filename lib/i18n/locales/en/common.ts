@@ -44,7 +44,7 @@ export const common = {
   serverUnreachable: 'Can’t reach Turna',
   offlineWithAge: '{{cause}} · updated {{time}}',
   offlineTitle: 'No connection',
-  offlineMessage: 'This will load by itself as soon as you’re back online.',
+  offlineMessage: 'This will load once you’re back online.',
   loadFailedTitle: 'This didn’t load',
   networkError: 'We couldn’t reach Turna. Check your connection and try again.',
   serverError: 'Our service isn’t responding. Please try again in a moment.',

@@ -29,8 +29,8 @@ export const fees = {
   dimensions: { lengthCm: 'Length', widthCm: 'Width', heightCm: 'Height' },
   kg: 'kg',
   cm: 'cm',
-  invalidWeight: 'Enter {{min, number}}–{{max}}\u00A0kg.',
-  invalidDimension: 'Enter {{min}}–{{max}}\u00A0cm.',
+  invalidWeight: 'Enter {{min, number}} to {{max}}\u00A0kg.',
+  invalidDimension: 'Enter {{min}} to {{max}}\u00A0cm.',
   invalidAmount: 'Enter an amount above zero, like 1250.50.',
   ambiguousAmount: 'This could be read two ways. Type {{digits}}, or use at most two decimals.',
 
