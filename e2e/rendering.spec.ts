@@ -35,6 +35,8 @@ test('a pickup code opens, with no skeleton, while the API stalls', async ({
   const { member, path, shownCode } = await depositParcel(api);
   await app.openAsMember({ member, storage: PUSH_OFF });
   await expect.poll(() => app.readStorage('queryCache')).toContain('lockerParcels');
+  // Home mounts behind the link, so its archive has to be cached too.
+  await expect.poll(() => app.readStorage('queryCache')).toContain('archive');
 
   network.stall('.*');
   await app.restart(path);
