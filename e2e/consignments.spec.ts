@@ -14,8 +14,9 @@ import {
 import { fillDomesticParcel } from './support/fees';
 import { expect, test } from './support/fixtures';
 import { declineWithTestCard, payWithTestCard } from './support/payments';
+import { pressStepButton } from './support/steps';
 
-const goForward = (page: Page) => getButton(page, 'Continue').click();
+const goForward = (page: Page) => pressStepButton(page, 'Continue');
 const getHeading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
 async function fillSmallParcel(page: Page) {

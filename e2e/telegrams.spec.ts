@@ -4,6 +4,7 @@ import { getField, submitSignIn } from './support/accounts';
 import { fillAddress, KADIKOY_ADDRESS } from './support/address';
 import { expect, test } from './support/fixtures';
 import { declineWithTestCard, payWithTestCard } from './support/payments';
+import { pressStepButton } from './support/steps';
 import {
   composeTelegram,
   createPaidTelegram,
@@ -54,7 +55,7 @@ test('9. Saved text', async ({ app, page }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Telegram');
   await pressButton(page, 'Send a telegram');
-  await pressButton(page, 'Continue');
+  await pressStepButton(page, 'Continue');
   await pressButton(page, 'Bayram wishes');
 
   await expect(getField(page, 'Message')).toHaveValue('Bayramınız kutlu olsun.');
@@ -95,7 +96,7 @@ test('a declined card keeps the draft, which can be paid again', async ({ app, p
 
 test('a draft survives a restart', async ({ app, page }) => {
   await app.openAsGuest({ path: 'telegram/new' });
-  await pressButton(page, 'Continue');
+  await pressStepButton(page, 'Continue');
   await getField(page, 'Message').fill(TELEGRAM_TEXT);
 
   await app.restart('telegram');
@@ -112,7 +113,7 @@ test('a draft survives a sign-in', async ({ api, app, page, t }) => {
 
   await page.getByRole('button', { name: 'Have an account? Sign in' }).click();
   await submitSignIn(page, t, member);
-  await pressButton(page, 'Back to review');
+  await pressStepButton(page, 'Back to review');
 
   await expect(page.getByText(TELEGRAM_TEXT)).toBeVisible();
 });
@@ -130,9 +131,9 @@ test('a looked-up telegram follows the desk’s reports', async ({ api, app, ope
 
 test('a recipient saved in the composer is readable offline', async ({ app, network, page, t }) => {
   await app.openAsMember({ path: 'telegram/new' });
-  await pressButton(page, 'Continue');
+  await pressStepButton(page, 'Continue');
   await getField(page, 'Message').fill(TELEGRAM_TEXT);
-  await pressButton(page, 'Continue');
+  await pressStepButton(page, 'Continue');
   await fillAddress(page, t);
   await pressButton(page, 'Save this recipient');
   await expect.poll(() => app.readStorage('queryCache')).toContain(KADIKOY_ADDRESS.line);

@@ -16,6 +16,7 @@ import { Text } from '../Text';
 import { showToast } from '../Toast';
 import { StartOverButton } from './StartOverButton';
 import { StepProgress } from './StepProgress';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import type { StepFlow } from './useStepFlow';
 
 /** The header and Android's back button dispatch the first, the iOS swipe the second. */
@@ -43,6 +44,7 @@ export function StepScreen<Values extends FieldValues, Output, Name extends stri
   const isReview = stepIndex === stepCount - 1;
   // The header then asks the step's question and is the only way back, leaving room for the form.
   const isCompact = useIsShortScreen();
+  const { recordTap, isSecondTap } = useDoubleTapGuard();
 
   usePreventRemove(stepIndex > 0 || isEditingFromReview, ({ data: { action } }) => {
     if (BACK_ACTION_TYPES.includes(action.type)) flow.goBack();
@@ -58,23 +60,28 @@ export function StepScreen<Values extends FieldValues, Output, Name extends stri
     navigation.dispatch(StackActions.popToTop());
   };
 
+  const goForward = () => {
+    if (isSecondTap()) return;
+    recordTap();
+    void flow.goForward();
+  };
+
+  const submit = () => {
+    if (!isSecondTap()) void flow.submit(onSubmit);
+  };
+
   const footer = (
     <Row gap="sm" align="stretch">
       {stepIndex > 0 && !isEditingFromReview && !isCompact && (
         <Button variant="secondary" label={t('common.back')} onPress={flow.goBack} />
       )}
       {isReview ? (
-        <Button
-          fill
-          requiresConnection
-          {...submitButton}
-          onPress={() => void flow.submit(onSubmit)}
-        />
+        <Button fill requiresConnection {...submitButton} onPress={submit} />
       ) : (
         <Button
           fill
           label={t(isEditingFromReview ? 'steps.backToReview' : 'common.continue')}
-          onPress={() => void flow.goForward()}
+          onPress={goForward}
         />
       )}
     </Row>

@@ -9,9 +9,10 @@ import {
 import { fillDomesticParcel } from '../support/fees';
 import { payWithTestCard } from '../support/payments';
 import { expect, test } from '../support/screenshots';
+import { pressStepButton } from '../support/steps';
 
 test('form', async ({ api, app, capture, page, t }) => {
-  const goForward = () => getButton(page, t('common.continue')).click();
+  const goForward = () => pressStepButton(page, t('common.continue'));
   const { member, memberApi } = await createReturningSender(api);
   await memberApi.post('/saved-recipients', { address: BERLIN_ADDRESS });
   await app.openAsMember({ member, path: 'send' });

@@ -1,6 +1,7 @@
 import { getButton, MAIN_MEMBER } from '../support/accounts';
 import { getSelectField } from '../support/address';
 import { expect, test } from '../support/screenshots';
+import { pressStepButton } from '../support/steps';
 import {
   composeTelegram,
   createPaidTelegram,
@@ -9,7 +10,7 @@ import {
 } from '../support/telegrams';
 
 test('composer', async ({ api, app, capture, page, t }) => {
-  const goForward = () => pressButton(page, t('common.continue'));
+  const goForward = () => pressStepButton(page, t('common.continue'));
   await app.openAsMember({ member: await api.signIn(MAIN_MEMBER), path: 'telegram' });
   await expect(page.getByText('₺145')).toBeVisible();
   await capture('entry');
@@ -94,7 +95,7 @@ test('guest states', async ({ app, capture, network, page, t }) => {
   await composeTelegram(page, t);
   await pressButton(page, t('steps.editSection', { title: t('telegrams.sender') }));
   await capture('step-4-sender-guest');
-  await pressButton(page, t('steps.backToReview'));
+  await pressStepButton(page, t('steps.backToReview'));
 
   network.fail('POST /telegrams/quote');
   await app.restart('telegram/new');

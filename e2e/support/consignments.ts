@@ -6,6 +6,7 @@ import type { Schemas } from '@/lib/api/types';
 import { getButton, getField } from './accounts';
 import { KADIKOY_ADDRESS } from './address';
 import type { ApiClient } from './api';
+import { pressStepButton } from './steps';
 
 export const CANKAYA_ADDRESS = {
   name: 'Ayşe Yılmaz',
@@ -45,7 +46,7 @@ export async function listConsignments(api: ApiClient) {
 
 /** From a returning sender's first step to the review of a small 2 kg parcel. */
 export async function fillUntilReview(page: Page, t: TFunction) {
-  const goForward = () => getButton(page, t('common.continue')).click();
+  const goForward = () => pressStepButton(page, t('common.continue'));
   await goForward();
   await getButton(page, KADIKOY_ADDRESS.name).click();
   await goForward();

@@ -7,6 +7,7 @@ import { payOnBankPage } from '../../server/dev/fakeBank/payer';
 import { getButton, getField } from './accounts';
 import { fillAddress, KADIKOY_ADDRESS } from './address';
 import type { ApiClient } from './api';
+import { pressStepButton } from './steps';
 
 type Telegram = Schemas['Telegram'];
 
@@ -52,7 +53,7 @@ export function pressButton(page: Page, name: string) {
 
 /** Fills in the composer from its first step to the review, for delivery tomorrow. */
 export async function composeTelegram(page: Page, t: TFunction) {
-  const goForward = () => pressButton(page, t('common.continue'));
+  const goForward = () => pressStepButton(page, t('common.continue'));
   await page.getByRole('radio', { name: t('telegrams.occasions.congratulation.name') }).click();
   await goForward();
   await getField(page, t('telegrams.message')).fill(TELEGRAM_TEXT);

@@ -13,6 +13,7 @@ import {
   stubQuote,
   stubSendingApi,
 } from '@/__tests__/support/sendParcel';
+import { pressStepButton } from '@/__tests__/support/steps';
 import { toAddressValues } from '@/lib/address/addressForm';
 import { getDraft } from '@/lib/drafts/draftStore';
 
@@ -64,7 +65,7 @@ describe('customs', () => {
   it('needs the contents, the value and the confirmation', async () => {
     await openDraft(PARCEL_STEP_INDEX, { recipient: berlinRecipient });
 
-    await pressButton('Continue');
+    await pressStepButton('Continue');
 
     expect(await screen.findByText('Describe the contents for customs.')).toBeOnTheScreen();
     expect(screen.getByText('Fill in this field.')).toBeOnTheScreen();
@@ -74,12 +75,12 @@ describe('customs', () => {
   it('drops its errors when the recipient becomes a domestic one', async () => {
     api.on('GET /saved-recipients', { items: [{ id: 'recipient-1', address: testAddress }] });
     await openDraft(PARCEL_STEP_INDEX, { recipient: berlinRecipient });
-    await pressButton('Continue');
+    await pressStepButton('Continue');
     await screen.findByText('Describe the contents for customs.');
 
     await userEvent.press(screen.getAllByRole('button', { name: 'Back' })[1]);
     await pressButton(testAddress.name);
-    await pressButton('Continue');
+    await pressStepButton('Continue');
 
     expect(await screen.findByLabelText('Contents (optional)')).toBeOnTheScreen();
     expect(screen.queryByText('Describe the contents for customs.')).toBeNull();
@@ -88,7 +89,7 @@ describe('customs', () => {
   it('sends a value typed in Turkish notation as a decimal', async () => {
     await openDraft(PARCEL_STEP_INDEX, { recipient: berlinRecipient, hasNoProhibitedItems: true });
     await fillFields({ Contents: 'Cups', 'Declared value': '1.250,50' });
-    await pressButton('Continue');
+    await pressStepButton('Continue');
 
     await submitAtFee('₺124.50');
 

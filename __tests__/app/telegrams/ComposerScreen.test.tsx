@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 
 import { api, createProblem, renderScreen, testMember } from '@/__tests__/support';
 import { stubPostalCodeApi, testAddress } from '@/__tests__/support/postalCodes';
+import { pressStepButton } from '@/__tests__/support/steps';
 import { createTelegram, testDeliveryOptions } from '@/__tests__/support/telegrams';
 import { ComposerScreen } from '@/app/telegrams/composer/ComposerScreen';
 import { toAddressValues } from '@/lib/address/addressForm';
@@ -57,7 +58,7 @@ describe('text', () => {
   it('offers the texts of the chosen occasion', async () => {
     await renderStep('occasion', { text: '' });
     await userEvent.press(screen.getByRole('radio', { name: /Invitation/ }));
-    await pressButton('Continue');
+    await pressStepButton('Continue');
     await pressButton(/We are getting married/);
     expect(screen.getByLabelText('Message')).toHaveDisplayValue(/^We are getting married/);
   });
@@ -73,14 +74,14 @@ describe('text', () => {
     await renderStep('text');
     await typeMessage('🌷'.repeat(1000));
     expect(screen.getByText('1,000 / 1,000 characters')).toBeOnTheScreen();
-    await pressButton('Continue');
+    await pressStepButton('Continue');
     expect(await screen.findByText('Who is it for?')).toBeOnTheScreen();
   });
 
   it('refuses 1,001 characters', async () => {
     await renderStep('text');
     await typeMessage('a'.repeat(1001));
-    await pressButton('Continue');
+    await pressStepButton('Continue');
     expect(await screen.findByText(/at most 1,?000 characters/)).toBeOnTheScreen();
   });
 

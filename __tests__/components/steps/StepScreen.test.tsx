@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { renderScreen } from '@/__tests__/support';
 import { pressButton } from '@/__tests__/support/forms';
 import { setUpShortScreen } from '@/__tests__/support/shortScreen';
+import { pressStepButton } from '@/__tests__/support/steps';
 import { FormTextField } from '@/components/form/FormTextField';
 import { ReviewSection } from '@/components/steps/ReviewSection';
 import { StepScreen } from '@/components/steps/StepScreen';
@@ -64,13 +65,13 @@ async function submitAndGetKey(): Promise<string> {
 describe('validation', () => {
   it('stays on a step that is invalid', async () => {
     await renderScreen(ExampleScreen);
-    await pressButton('Continue');
+    await pressStepButton('Continue');
     expect(await screen.findByText('Enter a name')).toBeOnTheScreen();
   });
 
   it('removes the error once the value is corrected', async () => {
     await renderScreen(ExampleScreen);
-    await pressButton('Continue');
+    await pressStepButton('Continue');
     await typeText('Name', 'Elif');
     await waitFor(() => expect(screen.queryByText('Enter a name')).toBeNull());
   });
@@ -78,7 +79,7 @@ describe('validation', () => {
   it('continues without flagging a later step', async () => {
     await renderScreen(ExampleScreen);
     await typeText('Name', 'Elif');
-    await pressButton('Continue');
+    await pressStepButton('Continue');
     expect(await screen.findByRole('progressbar', { name: 'Step 2 of 3' })).toBeOnTheScreen();
     expect(screen.queryByText('Enter a city')).toBeNull();
   });
@@ -88,6 +89,24 @@ describe('validation', () => {
     onRender.mockClear();
     await typeText('Name', 'Elif');
     expect(onRender).not.toHaveBeenCalled();
+  });
+});
+
+describe('tapping twice', () => {
+  it.each([
+    [100, 'Step 2 of 3'],
+    [400, 'Step 3 of 3'],
+  ])('%i ms apart opens %s', async (intervalMs, expectedStep) => {
+    saveDraft('telegram', VALID_VALUES);
+    await renderScreen(ExampleScreen);
+    const clock = jest.spyOn(performance, 'now').mockReturnValue(0);
+
+    await pressButton('Continue');
+    clock.mockReturnValue(intervalMs);
+    await pressButton('Continue');
+    clock.mockRestore();
+
+    expect(screen.getByRole('progressbar', { name: expectedStep })).toBeOnTheScreen();
   });
 });
 
@@ -117,7 +136,7 @@ describe('going back', () => {
   it('returns straight to the review after an edit', async () => {
     await renderReview();
     await pressButton('Edit: Name');
-    await pressButton('Back to review');
+    await pressStepButton('Back to review');
     expect(await screen.findByText('Review step')).toBeOnTheScreen();
   });
 });
@@ -164,7 +183,7 @@ describe('the idempotency key', () => {
     await renderReview();
     const firstKey = await submitAndGetKey();
     await pressButton('Edit: Name');
-    await pressButton('Back to review');
+    await pressStepButton('Back to review');
     expect(await submitAndGetKey()).toBe(firstKey);
     expect(onSubmit).toHaveBeenCalledTimes(2);
   });
@@ -174,7 +193,7 @@ describe('the idempotency key', () => {
     const firstKey = await submitAndGetKey();
     await pressButton('Edit: Name');
     await typeText('Name', 'Can');
-    await pressButton('Back to review');
+    await pressStepButton('Back to review');
     expect(await submitAndGetKey()).not.toBe(firstKey);
   });
 });
